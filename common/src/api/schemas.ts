@@ -1,0 +1,4 @@
+import type { components } from './schema.gen';
+
+export type Schemas = components['schemas'];
+export type { paths } from './schema.gen';

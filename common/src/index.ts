@@ -1,0 +1,6 @@
+export * from './api/client';
+export * from './api/schemas';
+export * from './colors';
+export * from './duration';
+export * from './languages';
+export * from './signInQr';

@@ -1,0 +1,1414 @@
+# Generated from server/openapi/ by "npm run generate". DO NOT EDIT.
+openapi: 3.0.3
+info:
+  title: Klarzeit API
+  version: 1.0.0
+  description: Serves the cleaners' phone app (bearer token) and the owners' console (session cookie).
+    Instants are RFC 3339, ranges include both ends, and another company's id answers as an unknown
+    id does. A request body is limited to 1 MiB unless its operation sets x-max-body-bytes.
+servers:
+  - url: /api
+security:
+  - managerSession: []
+paths:
+  /health:
+    get:
+      operationId: getHealth
+      security: []
+      responses:
+        "200":
+          description: The database is reachable.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - status
+                properties:
+                  status:
+                    type: string
+        default:
+          $ref: "#/components/responses/Error"
+  /live:
+    get:
+      operationId: subscribeManagerEvents
+      description: WebSocket. Each message is a LiveEvent of the manager's company.
+      responses:
+        "101":
+          description: The connection was upgraded.
+        default:
+          $ref: "#/components/responses/Error"
+  /plan/live:
+    get:
+      operationId: subscribePlanEvents
+      description: WebSocket. Each message is a LiveEvent of type plan_changed for the token's employee.
+        The client offers the subprotocols "bearer" and its token. Revocation closes the socket.
+      security:
+        - phoneToken: []
+      responses:
+        "101":
+          description: The connection was upgraded.
+        default:
+          $ref: "#/components/responses/Error"
+  /auth/register:
+    post:
+      operationId: registerCompany
+      description: Refuses with email_taken or rate_limited.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/Registration"
+      responses:
+        "201":
+          description: The company exists and its manager is signed in.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Session"
+        default:
+          $ref: "#/components/responses/Error"
+  /auth/login:
+    post:
+      operationId: signInManager
+      description: Refuses with invalid_credentials or rate_limited.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ManagerCredentials"
+      responses:
+        "200":
+          description: The manager is signed in.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Session"
+        default:
+          $ref: "#/components/responses/Error"
+  /auth/logout:
+    post:
+      operationId: signOutManager
+      responses:
+        "204":
+          description: The session has ended on the server.
+        default:
+          $ref: "#/components/responses/Error"
+  /auth/session:
+    get:
+      operationId: getSession
+      responses:
+        "200":
+          description: The signed-in manager and their company.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Session"
+        default:
+          $ref: "#/components/responses/Error"
+  /auth/password:
+    post:
+      operationId: changePassword
+      description: Refuses with the field cause wrong_password.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PasswordChange"
+      responses:
+        "204":
+          description: The manager's other sessions have ended.
+        default:
+          $ref: "#/components/responses/Error"
+  /auth/password-reset:
+    post:
+      operationId: requestPasswordReset
+      description: Mails a link to /reset-password#<token>, valid once and for one hour.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/MailRequest"
+      responses:
+        "204":
+          description: The same reply whether or not the account exists.
+        default:
+          $ref: "#/components/responses/Error"
+  /auth/password-reset/confirm:
+    post:
+      operationId: resetPassword
+      description: Refuses with invalid_token.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PasswordReset"
+      responses:
+        "200":
+          description: The manager is signed in, and all other sessions have ended.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Session"
+        default:
+          $ref: "#/components/responses/Error"
+  /auth/invitation/accept:
+    post:
+      operationId: acceptInvitation
+      description: Refuses with invalid_token or email_taken.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/InvitationAcceptance"
+      responses:
+        "201":
+          description: The new manager is signed in.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Session"
+        default:
+          $ref: "#/components/responses/Error"
+  /managers:
+    get:
+      operationId: listManagers
+      responses:
+        "200":
+          description: The managers and the open invitations.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ManagerList"
+        default:
+          $ref: "#/components/responses/Error"
+  /managers/{id}:
+    delete:
+      operationId: removeManager
+      description: Refuses with cannot_remove_self.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "204":
+          description: The manager's sessions have ended.
+        default:
+          $ref: "#/components/responses/Error"
+  /invitations:
+    post:
+      operationId: inviteManager
+      description: Mails a link to /accept-invitation#<token>, valid once and for 7 days. Refuses with
+        already_manager or mail_not_configured.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/MailRequest"
+      responses:
+        "201":
+          description: The mail is queued.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Invitation"
+        default:
+          $ref: "#/components/responses/Error"
+  /invitations/{id}:
+    delete:
+      operationId: revokeInvitation
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "204":
+          description: The link no longer works.
+        default:
+          $ref: "#/components/responses/Error"
+  /company:
+    get:
+      operationId: getCompany
+      responses:
+        "200":
+          description: The manager's company.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Company"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateCompany
+      description: An omitted field keeps its value. invoiceNumberStart is refused with the cause
+        numbering_started once an invoice has been issued.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CompanyUpdate"
+      responses:
+        "200":
+          description: The updated company.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Company"
+        default:
+          $ref: "#/components/responses/Error"
+  /company/logo:
+    get:
+      operationId: getCompanyLogo
+      responses:
+        "200":
+          description: The logo.
+          content:
+            image/png:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: "#/components/responses/Error"
+    put:
+      operationId: uploadCompanyLogo
+      description: A PNG or JPEG of at most 2 MiB and 4,000 by 4,000 pixels. Refuses with
+        unsupported_image, image_too_large or body_too_large.
+      x-max-body-bytes: 2101248
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required:
+                - file
+              properties:
+                file:
+                  type: string
+                  format: binary
+      responses:
+        "200":
+          description: The updated company.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Company"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteCompanyLogo
+      responses:
+        "204":
+          description: The company has no logo.
+        default:
+          $ref: "#/components/responses/Error"
+  /plan:
+    get:
+      operationId: getPlan
+      description: The employee's assignments from `from` to `to` (at most 200 days), and their entries
+        and correction requests from the first day of the month of `from`. An open entry is included
+        whatever its date. Refuses with 403 revoked.
+      security:
+        - phoneToken: []
+      parameters:
+        - $ref: "#/components/parameters/From"
+        - $ref: "#/components/parameters/To"
+        - name: If-None-Match
+          in: header
+          schema:
+            type: string
+            maxLength: 256
+      responses:
+        "200":
+          description: The plan.
+          headers:
+            ETag:
+              required: true
+              schema:
+                type: string
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Plan"
+        "304":
+          description: The plan has not changed.
+        default:
+          $ref: "#/components/responses/Error"
+  /auth/code:
+    post:
+      operationId: signInWithCode
+      description: Refuses with 401 not_recognised, 403 revoked or 429 rate_limited (details.retryAfterSeconds).
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CodeCredentials"
+      responses:
+        "200":
+          description: The phone is signed in.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PhoneSession"
+        default:
+          $ref: "#/components/responses/Error"
+  /sync:
+    post:
+      operationId: pushSyncOps
+      description: Applies at most 500 ops and answers each one. Ops are validated one by one, so a bad op
+        never fails the batch. A revoked token may call this route for 30 days.
+      security:
+        - phoneToken: []
+      x-skip-body-validation: true
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SyncRequest"
+      responses:
+        "200":
+          description: One result per op.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SyncResponse"
+        default:
+          $ref: "#/components/responses/Error"
+components:
+  securitySchemes:
+    managerSession:
+      type: apiKey
+      in: cookie
+      name: klarzeit_session
+    phoneToken:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT
+  parameters:
+    Id:
+      name: id
+      in: path
+      required: true
+      schema:
+        type: string
+        format: uuid
+    From:
+      name: from
+      in: query
+      required: true
+      schema:
+        $ref: "#/components/schemas/Date"
+    To:
+      name: to
+      in: query
+      required: true
+      schema:
+        $ref: "#/components/schemas/Date"
+  responses:
+    Error:
+      description: The request was refused or failed.
+      content:
+        application/json:
+          schema:
+            $ref: "#/components/schemas/Error"
+  schemas:
+    Error:
+      type: object
+      required:
+        - code
+        - message
+      properties:
+        code:
+          type: string
+          description: A stable snake_case key that clients translate.
+        message:
+          type: string
+        fields:
+          type: object
+          description: Dotted field path to a snake_case cause. The general causes are required, invalid,
+            too_short, too_long, too_small and too_large.
+          additionalProperties:
+            type: string
+        details:
+          type: object
+          description: Values that the translation of the code needs.
+          additionalProperties: true
+    Date:
+      type: string
+      format: date
+      description: YYYY-MM-DD, from 2000 to 2099.
+      maxLength: 10
+      x-go-type: calendar.Date
+      x-go-type-import:
+        path: klarzeit/server/internal/calendar
+    WallTime:
+      type: string
+      description: HH:mm in the company's time zone.
+      pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+      maxLength: 5
+      x-go-type: calendar.WallTime
+      x-go-type-import:
+        path: klarzeit/server/internal/calendar
+    Name:
+      type: string
+      pattern: \S
+      minLength: 1
+      maxLength: 120
+    Email:
+      type: string
+      format: email-address
+      minLength: 1
+      maxLength: 254
+    OptionalEmail:
+      type: string
+      description: An e-mail address, or the empty string for none.
+      format: email-address
+      maxLength: 254
+    Language:
+      type: string
+      enum:
+        - de
+        - tr
+        - pl
+        - ro
+        - ar
+        - bg
+        - en
+        - ru
+        - uk
+    PostalAddress:
+      type: object
+      description: A part that is not known yet is the empty string.
+      required:
+        - street
+        - postalCode
+        - city
+        - countryCode
+      properties:
+        street:
+          type: string
+          maxLength: 120
+        postalCode:
+          type: string
+          maxLength: 12
+        city:
+          type: string
+          maxLength: 80
+        countryCode:
+          type: string
+          pattern: ^[A-Z]{2}$
+          maxLength: 2
+    LiveEvent:
+      type: object
+      required:
+        - type
+      properties:
+        type:
+          $ref: "#/components/schemas/LiveEventType"
+    LiveEventType:
+      type: string
+      enum:
+        - plan_changed
+        - plan_delivered
+        - time_entries_changed
+        - employees_changed
+        - sites_changed
+        - invoices_changed
+        - company_changed
+    NewPassword:
+      type: string
+      description: At most 72 bytes of UTF-8.
+      minLength: 8
+      maxLength: 72
+    Registration:
+      type: object
+      required:
+        - email
+        - password
+        - displayName
+        - company
+      properties:
+        email:
+          $ref: "#/components/schemas/Email"
+        password:
+          $ref: "#/components/schemas/NewPassword"
+        displayName:
+          $ref: "#/components/schemas/Name"
+        company:
+          $ref: "#/components/schemas/NewCompany"
+    ManagerCredentials:
+      type: object
+      required:
+        - email
+        - password
+      properties:
+        email:
+          $ref: "#/components/schemas/Email"
+        password:
+          type: string
+          minLength: 1
+          maxLength: 72
+    PasswordChange:
+      type: object
+      required:
+        - currentPassword
+        - newPassword
+      properties:
+        currentPassword:
+          type: string
+          minLength: 1
+          maxLength: 72
+        newPassword:
+          $ref: "#/components/schemas/NewPassword"
+    MailRequest:
+      type: object
+      required:
+        - email
+      properties:
+        email:
+          $ref: "#/components/schemas/Email"
+        language:
+          $ref: "#/components/schemas/Language"
+    PasswordReset:
+      type: object
+      required:
+        - token
+        - password
+      properties:
+        token:
+          type: string
+          maxLength: 64
+        password:
+          $ref: "#/components/schemas/NewPassword"
+    InvitationAcceptance:
+      type: object
+      required:
+        - token
+        - displayName
+        - password
+      properties:
+        token:
+          type: string
+          maxLength: 64
+        displayName:
+          $ref: "#/components/schemas/Name"
+        password:
+          $ref: "#/components/schemas/NewPassword"
+    Session:
+      type: object
+      required:
+        - manager
+        - company
+      properties:
+        manager:
+          $ref: "#/components/schemas/Manager"
+        company:
+          $ref: "#/components/schemas/Company"
+    Manager:
+      type: object
+      required:
+        - id
+        - email
+        - displayName
+      properties:
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+        displayName:
+          type: string
+    Invitation:
+      type: object
+      required:
+        - id
+        - email
+        - expiresAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+        expiresAt:
+          type: string
+          format: date-time
+    ManagerList:
+      type: object
+      required:
+        - items
+        - invitations
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Manager"
+        invitations:
+          type: array
+          items:
+            $ref: "#/components/schemas/Invitation"
+    TimeZone:
+      type: string
+      description: An IANA name, such as Europe/Berlin.
+      format: time-zone
+      maxLength: 64
+    FederalState:
+      type: string
+      description: DE observes the nationwide public holidays only.
+      enum:
+        - DE
+        - BB
+        - BE
+        - BW
+        - BY
+        - HB
+        - HE
+        - HH
+        - MV
+        - NI
+        - NW
+        - RP
+        - SH
+        - SL
+        - SN
+        - ST
+        - TH
+    CustomHoliday:
+      type: object
+      required:
+        - date
+        - name
+        - yearly
+      properties:
+        date:
+          $ref: "#/components/schemas/Date"
+        name:
+          $ref: "#/components/schemas/Name"
+        yearly:
+          type: boolean
+          description: The day and month apply in every year.
+    NewCompany:
+      type: object
+      required:
+        - name
+        - timeZone
+      properties:
+        name:
+          $ref: "#/components/schemas/Name"
+        timeZone:
+          $ref: "#/components/schemas/TimeZone"
+    CompanyUpdate:
+      type: object
+      properties:
+        name:
+          $ref: "#/components/schemas/Name"
+        timeZone:
+          $ref: "#/components/schemas/TimeZone"
+        defaultHourlyRateCents:
+          type: integer
+          minimum: 0
+          maximum: 100000
+        billingAddress:
+          $ref: "#/components/schemas/PostalAddress"
+        taxNumber:
+          type: string
+          maxLength: 30
+        vatId:
+          type: string
+          maxLength: 30
+        iban:
+          type: string
+          maxLength: 50
+        email:
+          $ref: "#/components/schemas/OptionalEmail"
+        phone:
+          type: string
+          maxLength: 40
+        smallBusiness:
+          type: boolean
+          description: Invoices carry no VAT (UStG §19).
+        paymentTermDays:
+          type: integer
+          minimum: 0
+          maximum: 120
+        invoiceNumberPrefix:
+          type: string
+          pattern: ^[A-Za-z0-9/_.-]*$
+          maxLength: 12
+        invoiceNumberStart:
+          type: integer
+          minimum: 1
+          maximum: 999999999
+        federalState:
+          $ref: "#/components/schemas/FederalState"
+        nightStart:
+          $ref: "#/components/schemas/WallTime"
+        nightEnd:
+          $ref: "#/components/schemas/WallTime"
+        customHolidays:
+          type: array
+          maxItems: 100
+          items:
+            $ref: "#/components/schemas/CustomHoliday"
+        coordinateRetentionDays:
+          type: integer
+          minimum: 1
+          maximum: 730
+    Company:
+      type: object
+      required:
+        - id
+        - name
+        - timeZone
+        - defaultHourlyRateCents
+        - billingAddress
+        - taxNumber
+        - vatId
+        - iban
+        - email
+        - phone
+        - smallBusiness
+        - paymentTermDays
+        - invoiceNumberPrefix
+        - invoiceNumberStart
+        - federalState
+        - nightStart
+        - nightEnd
+        - customHolidays
+        - coordinateRetentionDays
+        - numberingStarted
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          $ref: "#/components/schemas/Name"
+        timeZone:
+          $ref: "#/components/schemas/TimeZone"
+        defaultHourlyRateCents:
+          type: integer
+          minimum: 0
+          maximum: 100000
+        billingAddress:
+          $ref: "#/components/schemas/PostalAddress"
+        taxNumber:
+          type: string
+          maxLength: 30
+        vatId:
+          type: string
+          maxLength: 30
+        iban:
+          type: string
+          maxLength: 50
+        email:
+          $ref: "#/components/schemas/OptionalEmail"
+        phone:
+          type: string
+          maxLength: 40
+        smallBusiness:
+          type: boolean
+          description: Invoices carry no VAT (UStG §19).
+        paymentTermDays:
+          type: integer
+          minimum: 0
+          maximum: 120
+        invoiceNumberPrefix:
+          type: string
+          pattern: ^[A-Za-z0-9/_.-]*$
+          maxLength: 12
+        invoiceNumberStart:
+          type: integer
+          minimum: 1
+          maximum: 999999999
+        federalState:
+          $ref: "#/components/schemas/FederalState"
+        nightStart:
+          $ref: "#/components/schemas/WallTime"
+        nightEnd:
+          $ref: "#/components/schemas/WallTime"
+        customHolidays:
+          type: array
+          maxItems: 100
+          items:
+            $ref: "#/components/schemas/CustomHoliday"
+        coordinateRetentionDays:
+          type: integer
+          minimum: 1
+          maximum: 730
+        numberingStarted:
+          type: boolean
+          description: An invoice has been issued.
+        logoId:
+          type: string
+          format: uuid
+          description: Changes with each upload.
+        createdAt:
+          type: string
+          format: date-time
+    Plan:
+      type: object
+      required:
+        - version
+        - employee
+        - company
+        - assignments
+        - sites
+        - timeEntries
+        - correctionRequests
+        - utcOffsets
+      properties:
+        version:
+          type: integer
+          format: int64
+        employee:
+          $ref: "#/components/schemas/PhoneEmployee"
+        company:
+          $ref: "#/components/schemas/PhoneCompany"
+        assignments:
+          type: array
+          items:
+            $ref: "#/components/schemas/PlanAssignment"
+        sites:
+          type: array
+          description: Every site that an assignment, entry or request of this reply refers to.
+          items:
+            $ref: "#/components/schemas/PlanSite"
+        timeEntries:
+          type: array
+          items:
+            $ref: "#/components/schemas/PlanTimeEntry"
+        correctionRequests:
+          type: array
+          items:
+            $ref: "#/components/schemas/PlanCorrectionRequest"
+        utcOffsets:
+          type: array
+          description: Ascending; covers the oldest entry until a year after `to`.
+          items:
+            $ref: "#/components/schemas/UtcOffset"
+    UtcOffset:
+      type: object
+      required:
+        - from
+        - offsetMinutes
+      properties:
+        from:
+          type: string
+          format: date-time
+        offsetMinutes:
+          type: integer
+    PlanAssignment:
+      type: object
+      required:
+        - id
+        - siteId
+        - date
+        - plannedStart
+        - plannedEnd
+        - startsAt
+        - endsAt
+        - notes
+      properties:
+        id:
+          type: string
+          format: uuid
+        siteId:
+          type: string
+          format: uuid
+        date:
+          $ref: "#/components/schemas/Date"
+        plannedStart:
+          $ref: "#/components/schemas/WallTime"
+        plannedEnd:
+          $ref: "#/components/schemas/WallTime"
+        startsAt:
+          type: string
+          format: date-time
+        endsAt:
+          type: string
+          format: date-time
+        notes:
+          type: string
+    PlanSite:
+      type: object
+      required:
+        - id
+        - name
+        - address
+        - lat
+        - lng
+        - radiusM
+        - notes
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        address:
+          type: string
+        lat:
+          type: number
+          format: double
+          nullable: true
+        lng:
+          type: number
+          format: double
+          nullable: true
+        radiusM:
+          type: integer
+        notes:
+          type: string
+    PlanTimeEntry:
+      type: object
+      required:
+        - id
+        - assignmentId
+        - siteId
+        - date
+        - status
+        - startedAt
+        - stoppedAt
+        - workedSeconds
+        - note
+        - corrected
+        - correctionReason
+        - voided
+        - pauses
+        - gpsFixes
+        - corrections
+      properties:
+        id:
+          type: string
+          format: uuid
+        assignmentId:
+          type: string
+          format: uuid
+          nullable: true
+        siteId:
+          type: string
+          format: uuid
+        date:
+          $ref: "#/components/schemas/Date"
+        status:
+          $ref: "#/components/schemas/TimeEntryStatus"
+        startedAt:
+          type: string
+          format: date-time
+        stoppedAt:
+          type: string
+          format: date-time
+          nullable: true
+        workedSeconds:
+          type: integer
+        note:
+          type: string
+          nullable: true
+        corrected:
+          type: boolean
+          description: A manager corrected, created or voided it.
+        correctionReason:
+          type: string
+          nullable: true
+        voided:
+          type: boolean
+        pauses:
+          type: array
+          items:
+            $ref: "#/components/schemas/Pause"
+        gpsFixes:
+          type: array
+          items:
+            $ref: "#/components/schemas/PlanGpsFix"
+        corrections:
+          type: array
+          description: Oldest first.
+          items:
+            $ref: "#/components/schemas/PlanCorrection"
+    PlanCorrection:
+      type: object
+      required:
+        - createdAt
+        - reason
+        - previousWorkedSeconds
+        - workedSeconds
+      properties:
+        createdAt:
+          type: string
+          format: date-time
+        reason:
+          type: string
+        previousWorkedSeconds:
+          type: integer
+          nullable: true
+          description: Null when the entry was open or did not exist.
+        workedSeconds:
+          type: integer
+    PlanGpsFix:
+      type: object
+      required:
+        - id
+        - event
+        - capturedAt
+        - distanceM
+        - flag
+      properties:
+        id:
+          type: string
+          format: uuid
+        event:
+          $ref: "#/components/schemas/TimerEvent"
+        capturedAt:
+          type: string
+          format: date-time
+        distanceM:
+          type: number
+          format: double
+          nullable: true
+        flag:
+          $ref: "#/components/schemas/GpsFlag"
+    PlanCorrectionRequest:
+      type: object
+      required:
+        - id
+        - assignmentId
+        - timeEntryId
+        - siteId
+        - reason
+        - startedAt
+        - stoppedAt
+        - note
+        - status
+        - declineReason
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        assignmentId:
+          type: string
+          format: uuid
+          nullable: true
+        timeEntryId:
+          type: string
+          format: uuid
+          nullable: true
+        siteId:
+          type: string
+          format: uuid
+        reason:
+          $ref: "#/components/schemas/CorrectionRequestReason"
+        startedAt:
+          type: string
+          format: date-time
+        stoppedAt:
+          type: string
+          format: date-time
+        note:
+          type: string
+          nullable: true
+        status:
+          $ref: "#/components/schemas/CorrectionRequestStatus"
+        declineReason:
+          type: string
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+    Pause:
+      type: object
+      required:
+        - id
+        - startedAt
+        - endedAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        startedAt:
+          type: string
+          format: date-time
+        endedAt:
+          type: string
+          format: date-time
+          nullable: true
+    TimeEntryStatus:
+      type: string
+      enum:
+        - running
+        - paused
+        - done
+    TimerEvent:
+      type: string
+      enum:
+        - start
+        - pause
+        - resume
+        - stop
+    GpsFlag:
+      type: string
+      enum:
+        - ok
+        - far
+        - low_accuracy
+        - no_location
+    CorrectionRequestReason:
+      type: string
+      enum:
+        - forgot_start
+        - forgot_stop
+        - stopped_by_mistake
+    CorrectionRequestStatus:
+      type: string
+      enum:
+        - pending
+        - accepted
+        - declined
+    CodeCredentials:
+      type: object
+      required:
+        - code
+        - deviceId
+      properties:
+        code:
+          type: string
+          maxLength: 64
+        deviceId:
+          type: string
+          minLength: 1
+          maxLength: 128
+    PhoneSession:
+      type: object
+      required:
+        - token
+        - employee
+        - company
+      properties:
+        token:
+          type: string
+        employee:
+          $ref: "#/components/schemas/PhoneEmployee"
+        company:
+          $ref: "#/components/schemas/PhoneCompany"
+    PhoneEmployee:
+      type: object
+      required:
+        - id
+        - name
+        - language
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        language:
+          $ref: "#/components/schemas/Language"
+    PhoneCompany:
+      type: object
+      required:
+        - name
+        - timeZone
+        - coordinateRetentionDays
+      properties:
+        name:
+          type: string
+        timeZone:
+          type: string
+        coordinateRetentionDays:
+          type: integer
+    SyncRequest:
+      type: object
+      required:
+        - deviceTime
+        - ops
+      properties:
+        deviceTime:
+          type: string
+          format: date-time
+        ops:
+          type: array
+          maxItems: 500
+          x-go-type: "[]json.RawMessage"
+          items:
+            $ref: "#/components/schemas/SyncOp"
+    SyncOp:
+      type: object
+      required:
+        - id
+        - table
+        - recordId
+        - payload
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        table:
+          $ref: "#/components/schemas/SyncTable"
+        recordId:
+          type: string
+          format: uuid
+        payload:
+          description: The record as it stands.
+          x-go-type: json.RawMessage
+          anyOf:
+            - $ref: "#/components/schemas/TimeEntryPayload"
+            - $ref: "#/components/schemas/PausePayload"
+            - $ref: "#/components/schemas/GpsFixPayload"
+            - $ref: "#/components/schemas/CorrectionRequestPayload"
+        createdAt:
+          type: string
+          format: date-time
+    SyncTable:
+      type: string
+      enum:
+        - time_entries
+        - pauses
+        - gps_fixes
+        - correction_requests
+    TimeEntryPayload:
+      type: object
+      required:
+        - assignmentId
+        - startedAt
+      properties:
+        assignmentId:
+          type: string
+          format: uuid
+        siteId:
+          type: string
+          format: uuid
+          nullable: true
+        startedAt:
+          type: string
+          format: date-time
+        stoppedAt:
+          type: string
+          format: date-time
+          nullable: true
+        note:
+          type: string
+          maxLength: 500
+          nullable: true
+    PausePayload:
+      type: object
+      required:
+        - timeEntryId
+        - startedAt
+      properties:
+        timeEntryId:
+          type: string
+          format: uuid
+        startedAt:
+          type: string
+          format: date-time
+        endedAt:
+          type: string
+          format: date-time
+          nullable: true
+    GpsFixPayload:
+      type: object
+      required:
+        - timeEntryId
+        - event
+        - capturedAt
+      properties:
+        timeEntryId:
+          type: string
+          format: uuid
+        event:
+          $ref: "#/components/schemas/TimerEvent"
+        capturedAt:
+          type: string
+          format: date-time
+        lat:
+          type: number
+          format: double
+          minimum: -90
+          maximum: 90
+          nullable: true
+        lng:
+          type: number
+          format: double
+          minimum: -180
+          maximum: 180
+          nullable: true
+        accuracyM:
+          type: number
+          format: double
+          minimum: 0
+          nullable: true
+        mocked:
+          type: boolean
+    CorrectionRequestPayload:
+      type: object
+      description: Immutable. Names the entry to correct or, if none was started, the assignment.
+      required:
+        - reason
+        - startedAt
+        - stoppedAt
+      properties:
+        assignmentId:
+          type: string
+          format: uuid
+          nullable: true
+        timeEntryId:
+          type: string
+          format: uuid
+          nullable: true
+        reason:
+          $ref: "#/components/schemas/CorrectionRequestReason"
+        startedAt:
+          type: string
+          format: date-time
+        stoppedAt:
+          type: string
+          format: date-time
+        note:
+          type: string
+          maxLength: 500
+          nullable: true
+    SyncResponse:
+      type: object
+      required:
+        - results
+        - accessRevoked
+      properties:
+        results:
+          type: array
+          items:
+            $ref: "#/components/schemas/SyncResult"
+        accessRevoked:
+          type: boolean
+    SyncResult:
+      type: object
+      required:
+        - id
+        - status
+      properties:
+        id:
+          type: string
+        status:
+          $ref: "#/components/schemas/SyncStatus"
+        code:
+          type: string
+    SyncStatus:
+      type: string
+      enum:
+        - accepted
+        - retry
+        - rejected
