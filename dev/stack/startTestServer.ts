@@ -1,0 +1,59 @@
+import { execFileSync, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdir, rm } from 'node:fs/promises';
+import path from 'node:path';
+import { createDatabaseIfMissing, dropDatabase } from './database';
+import {
+  assertGoInstalled,
+  assertPortsFree,
+  assertRedisReachable,
+  waitUntilListening,
+} from './prerequisites';
+import { getServerEnvironment } from './serverEnvironment';
+import { rootDirectory, type StackSettings } from './settings';
+
+export type TestServer = {
+  url: string;
+  /** Stops the server and drops its database. */
+  stop: () => Promise<void>;
+};
+
+/** Builds the server binary and runs it on `port`. The database of `settings` is emptied first. */
+export async function startTestServer(
+  settings: StackSettings,
+  port: number,
+  extraEnvironment: Record<string, string> = {},
+): Promise<TestServer> {
+  const binaryPath = path.join(settings.dataDirectory, 'server');
+  const environment = {
+    ...getServerEnvironment(settings, `127.0.0.1:${port}`),
+    ...extraEnvironment,
+  };
+
+  assertGoInstalled();
+  await assertRedisReachable(settings.redisUrl);
+  await assertPortsFree([port], "the tests' base port setting");
+  await dropDatabase(settings);
+  await createDatabaseIfMissing(settings);
+  await rm(environment.DATA_DIR, { recursive: true, force: true });
+  await mkdir(environment.DATA_DIR, { recursive: true });
+  execFileSync('go', ['build', '-o', binaryPath, './cmd/server'], {
+    cwd: path.join(rootDirectory, 'server'),
+    stdio: 'inherit',
+  });
+
+  const server = spawn(binaryPath, { env: environment, stdio: 'inherit' });
+  const exit = once(server, 'exit');
+  const exitController = new AbortController();
+  server.once('exit', code => exitController.abort(new Error(`The server exited with ${code}`)));
+  await waitUntilListening(port, exitController.signal);
+
+  return {
+    url: `http://127.0.0.1:${port}`,
+    async stop() {
+      server.kill();
+      await exit;
+      await dropDatabase(settings);
+    },
+  };
+}
