@@ -1,0 +1,11 @@
+import { createApiClient } from '@klarzeit/common';
+import axios from 'axios';
+
+export const http = axios.create({
+  baseURL: '/api',
+  timeout: 30_000,
+  // Repeats the name of an array parameter, as OpenAPI's form style does.
+  paramsSerializer: { indexes: null },
+});
+
+export const api = createApiClient(http);

@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+import { parseWallTime } from '../lib/parseInput';
+import { ParsedInput, type ValueInputProps } from './ParsedInput';
+
+/** The value is HH:mm, or '' when empty. */
+export function TimeInput(props: ValueInputProps<string>) {
+  const { t } = useTranslation();
+  return (
+    <ParsedInput
+      inputMode="numeric"
+      placeholder="--:--"
+      {...props}
+      emptyValue=""
+      parseText={parseWallTime}
+      formatValue={time => time}
+      parseErrorMessage={t('inputs.invalidTime')}
+    />
+  );
+}

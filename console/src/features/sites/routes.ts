@@ -1,0 +1,10 @@
+import { lazyPage, type FeatureRoutes } from '../../app/lazyPage';
+
+export const sitesRoutes: FeatureRoutes = {
+  pages: [
+    {
+      path: 'sites',
+      lazy: lazyPage(['sites'], async () => (await import('./SitesPage')).SitesPage),
+    },
+  ],
+};

@@ -1,0 +1,10 @@
+import { lazyPage, type FeatureRoutes } from '../../app/lazyPage';
+
+export const staffRoutes: FeatureRoutes = {
+  pages: [
+    {
+      path: 'staff',
+      lazy: lazyPage(['staff'], async () => (await import('./StaffPage')).StaffPage),
+    },
+  ],
+};

@@ -1,0 +1,7 @@
+import { useTranslation } from 'react-i18next';
+import { PageHeader } from '../../components/PageHeader';
+
+export function TimeEntriesPage() {
+  const { t } = useTranslation();
+  return <PageHeader title={t('navigation.timeEntries')} />;
+}

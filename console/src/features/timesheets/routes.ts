@@ -1,0 +1,10 @@
+import { lazyPage, type FeatureRoutes } from '../../app/lazyPage';
+
+export const timesheetsRoutes: FeatureRoutes = {
+  pages: [
+    {
+      path: 'timesheets',
+      lazy: lazyPage(['timesheets'], async () => (await import('./TimesheetsPage')).TimesheetsPage),
+    },
+  ],
+};

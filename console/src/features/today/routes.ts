@@ -1,0 +1,10 @@
+import { lazyPage, type FeatureRoutes } from '../../app/lazyPage';
+
+export const todayRoutes: FeatureRoutes = {
+  pages: [
+    {
+      index: true,
+      lazy: lazyPage(['today'], async () => (await import('./TodayPage')).TodayPage),
+    },
+  ],
+};

@@ -1,0 +1,53 @@
+import { isDate } from './calendar';
+
+/** Trims `text`, drops bidi marks and maps Arabic digits and separators to ASCII. */
+function normalizeInput(text: string): string {
+  return text
+    .replace(/[٠-٩۰-۹]/g, digit => String(digit.charCodeAt(0) % 16))
+    .replace(/[٫،]/g, ',')
+    .replace(/\p{Bidi_Control}/gu, '')
+    .trim();
+}
+
+function padToTwoDigits(digits: string): string {
+  return digits.padStart(2, '0');
+}
+
+/**
+ * Returns the cents of "25", "25,50", "25.50", "25,- €" or "1.250,00", or null. "1.250" is null:
+ * its separator may mark thousands or decimals.
+ */
+export function parseMoney(text: string): number | null {
+  const amount = normalizeInput(text).replace(/\s|€|euro?|[.,][-–]+/gi, '');
+  const match =
+    /^(\d{1,9})(?:[.,](\d{0,2}))?$/.exec(amount) ??
+    /^()[.,](\d{1,2})$/.exec(amount) ??
+    /^(\d{1,3}(?:\.\d{3})+),(\d{1,2})$/.exec(amount) ??
+    /^(\d{1,3}(?:,\d{3})+)\.(\d{1,2})$/.exec(amount);
+  if (!match) return null;
+  const [, euros = '', cents = ''] = match;
+  return Number(euros.replace(/\D/g, '')) * 100 + Number(cents.padEnd(2, '0'));
+}
+
+/** Returns HH:mm for "8", "830", "0830", "8:30", "8.30" or "8:30 Uhr", or null. */
+export function parseWallTime(text: string): string | null {
+  const match = /^(\d{1,2})(?:[:.,h ]?(\d{2}))?\s*(?:uhr|h)?$/i.exec(normalizeInput(text));
+  if (!match) return null;
+  const [, hours = '', minutes = '00'] = match;
+  const time = `${padToTwoDigits(hours)}:${minutes}`;
+  if (time === '24:00') return '00:00';
+  return Number(hours) < 24 && Number(minutes) < 60 ? time : null;
+}
+
+/** Returns YYYY-MM-DD for a day-first date such as "1.2.", "1/2/27" or "01022027", or null. */
+export function parseDate(text: string, defaultYear: number): string | null {
+  const input = normalizeInput(text);
+  if (isDate(input)) return input;
+  const match =
+    /^(\d{1,2})[./\-, ]+(\d{1,2})(?:[./\-, ]+(\d{2}|\d{4})?)?$/.exec(input) ??
+    /^(\d{2})(\d{2})(\d{2}|\d{4})?$/.exec(input);
+  if (!match) return null;
+  const [, day = '', month = '', year = String(defaultYear)] = match;
+  const date = `${year.padStart(4, '20')}-${padToTwoDigits(month)}-${padToTwoDigits(day)}`;
+  return isDate(date) ? date : null;
+}

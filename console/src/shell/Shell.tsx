@@ -1,0 +1,69 @@
+import { ActionIcon, Drawer, Text } from '@mantine/core';
+import { useDisclosure, useNetwork } from '@mantine/hooks';
+import { CloudOff, Menu as MenuIcon } from 'lucide-react';
+import { Suspense } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Outlet, useNavigation } from 'react-router';
+import { useCompany } from '../api/session';
+import { LoadingSkeleton } from '../components/LoadingSkeleton';
+import { Logo } from '../components/Logo';
+import { Notice } from '../components/Notice';
+import { AccountMenu } from './AccountMenu';
+import { Navigation } from './Navigation';
+import classes from './Shell.module.css';
+
+function Brand() {
+  return (
+    <div className={classes.brand}>
+      <Logo />
+      <div className={classes.brandText}>
+        <Text size="md" fw={700} lh={1.2}>
+          Klarzeit
+        </Text>
+        <Text size="xs" c="dimmed" truncate>
+          <bdi>{useCompany().name}</bdi>
+        </Text>
+      </div>
+    </div>
+  );
+}
+
+export function Shell() {
+  const { t } = useTranslation();
+  const [isDrawerOpen, drawer] = useDisclosure();
+  const { online } = useNetwork();
+  const isNavigating = useNavigation().state === 'loading';
+  return (
+    <div className={classes.shell}>
+      <a href="#main" className={classes.skipLink}>
+        {t('navigation.skip')}
+      </a>
+      {isNavigating && <div className={classes.progressBar} />}
+      <aside className={classes.sidebar}>
+        <Brand />
+        <Navigation />
+        <AccountMenu />
+      </aside>
+      <header className={classes.topBar}>
+        <ActionIcon size={44} aria-label={t('navigation.open')} onClick={drawer.open}>
+          <MenuIcon size={22} />
+        </ActionIcon>
+        <Brand />
+        <AccountMenu compact />
+      </header>
+      <Drawer opened={isDrawerOpen} onClose={drawer.close} size={288} title={t('navigation.title')}>
+        <Navigation onNavigate={drawer.close} />
+      </Drawer>
+      <main id="main" className={classes.main}>
+        {!online && (
+          <Notice tone="paused" icon={CloudOff} mb="md">
+            {t('states.offline')}
+          </Notice>
+        )}
+        <Suspense fallback={<LoadingSkeleton />}>
+          <Outlet />
+        </Suspense>
+      </main>
+    </div>
+  );
+}
