@@ -4,6 +4,7 @@ paths:
       operationId: signInWithCode
       description: Refuses with 401 not_recognised, 403 revoked or 429 rate_limited (details.retryAfterSeconds).
       security: []
+      x-skip-origin-check: true
       requestBody:
         required: true
         content:

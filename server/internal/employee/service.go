@@ -1,0 +1,16 @@
+// Package employee manages employees and their sign-in codes.
+package employee
+
+import (
+	"klarzeit/server/internal/platform"
+)
+
+// Service implements the package's operations.
+type Service struct {
+	platform.Dependencies
+}
+
+// NewService returns the service.
+func NewService(dependencies platform.Dependencies) *Service {
+	return &Service{Dependencies: dependencies}
+}
