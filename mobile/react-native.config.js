@@ -1,0 +1,6 @@
+module.exports = {
+  project: {
+    android: { packageName: 'de.klarzeit.app' },
+    ios: { automaticPodsInstallation: true },
+  },
+};
