@@ -7,15 +7,15 @@ export type TestLogins = {
   employees: { name: string; language: Language; code: string }[];
 };
 
-const manager = { email: 'owner@rheinglanz.example', password: 'rheinglanz-dev' };
+export const managerCredentials = { email: 'owner@rheinglanz.example', password: 'rheinglanz-dev' };
 
 async function signInOrRegister(connection: Connection) {
   try {
-    return await signInManager(connection, manager);
+    return await signInManager(connection, managerCredentials);
   } catch (error) {
     if (getApiError(error)?.code !== 'invalid_credentials') throw error;
     return registerCompany(connection, {
-      ...manager,
+      ...managerCredentials,
       displayName: 'Sabine Krüger',
       company: { name: 'Rheinglanz Gebäudereinigung GmbH', timeZone: 'Europe/Berlin' },
     });
@@ -24,5 +24,5 @@ async function signInOrRegister(connection: Connection) {
 
 export async function seedCompany({ ports }: StackSettings): Promise<TestLogins> {
   await signInOrRegister({ serverUrl: getLocalUrl(ports.server) });
-  return { manager, employees: [] };
+  return { manager: managerCredentials, employees: [] };
 }

@@ -1,6 +1,7 @@
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdir, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createDatabaseIfMissing, dropDatabase } from './database';
 import {
@@ -18,31 +19,23 @@ export type TestServer = {
   stop: () => Promise<void>;
 };
 
-/** Builds the server binary and runs it on `port`. The database of `settings` is emptied first. */
-export async function startTestServer(
+/** Runs the binary at `binaryPath` on `port`. The database of `settings` is emptied first. */
+export async function startServerBinary(
+  binaryPath: string,
   settings: StackSettings,
   port: number,
   extraEnvironment: Record<string, string> = {},
 ): Promise<TestServer> {
-  const binaryPath = path.join(settings.dataDirectory, 'server');
-  const environment = {
-    ...getServerEnvironment(settings, `127.0.0.1:${port}`),
-    ...extraEnvironment,
-  };
+  const env = { ...getServerEnvironment(settings, `127.0.0.1:${port}`), ...extraEnvironment };
 
-  assertGoInstalled();
   await assertRedisReachable(settings.redisUrl);
   await assertPortsFree([port], "the tests' base port setting");
   await dropDatabase(settings);
   await createDatabaseIfMissing(settings);
-  await rm(environment.DATA_DIR, { recursive: true, force: true });
-  await mkdir(environment.DATA_DIR, { recursive: true });
-  execFileSync('go', ['build', '-o', binaryPath, './cmd/server'], {
-    cwd: path.join(rootDirectory, 'server'),
-    stdio: 'inherit',
-  });
+  await rm(env.DATA_DIR, { recursive: true, force: true });
+  await mkdir(env.DATA_DIR, { recursive: true });
 
-  const server = spawn(binaryPath, { env: environment, stdio: 'inherit' });
+  const server = spawn(binaryPath, { cwd: tmpdir(), env, stdio: 'inherit' });
   const exit = once(server, 'exit');
   const exitController = new AbortController();
   server.once('exit', code => exitController.abort(new Error(`The server exited with ${code}`)));
@@ -56,4 +49,19 @@ export async function startTestServer(
       await dropDatabase(settings);
     },
   };
+}
+
+/** Builds the server from the checkout, and runs it as `startServerBinary` does. */
+export function startTestServer(
+  settings: StackSettings,
+  port: number,
+  extraEnvironment: Record<string, string> = {},
+): Promise<TestServer> {
+  const binaryPath = path.join(settings.dataDirectory, 'server');
+  assertGoInstalled();
+  execFileSync('go', ['build', '-o', binaryPath, './cmd/server'], {
+    cwd: path.join(rootDirectory, 'server'),
+    stdio: 'inherit',
+  });
+  return startServerBinary(binaryPath, settings, port, extraEnvironment);
 }
