@@ -4,3 +4,4 @@ export * from './colors';
 export * from './duration';
 export * from './languages';
 export * from './signInQr';
+export * from './typedInput';

@@ -172,3 +172,6 @@ export type HoursView = {
   workedSeconds: number;
   unsentCount: number;
 };
+
+/** Everything that one pull delivers. */
+export type PlanSnapshot = Records & { profile: Profile };

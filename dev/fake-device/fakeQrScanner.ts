@@ -1,0 +1,19 @@
+import { createElement, useEffect, type ComponentType } from 'react';
+import type { QrScannerProps } from '../../mobile/src/device/Device';
+
+/** Returns a scanner that shows `Picture`, and `scanQr`, which holds a code in front of it. */
+export function createFakeQrScanner(Picture?: ComponentType<QrScannerProps>) {
+  const listeners = new Set<(content: string) => void>();
+
+  function QrScanner(props: QrScannerProps) {
+    const { isActive, onScan } = props;
+    useEffect(() => {
+      if (!isActive) return;
+      listeners.add(onScan);
+      return () => void listeners.delete(onScan);
+    }, [isActive, onScan]);
+    return Picture ? createElement(Picture, props) : null;
+  }
+
+  return { QrScanner, scanQr: (content: string) => listeners.forEach(onScan => onScan(content)) };
+}

@@ -1,0 +1,15 @@
+/** The part of the browser's localStorage that the fake device uses. */
+export type Persistence = {
+  getItem(key: string): string | null;
+  setItem(key: string, value: string): void;
+  removeItem(key: string): void;
+};
+
+export function createMemoryPersistence(): Persistence {
+  const values = new Map<string, string>();
+  return {
+    getItem: key => values.get(key) ?? null,
+    setItem: (key, value) => void values.set(key, value),
+    removeItem: key => void values.delete(key),
+  };
+}

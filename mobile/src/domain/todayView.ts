@@ -1,0 +1,37 @@
+import {
+  buildAssignmentViews,
+  hasOpenEntry,
+  isStartWindowOpen,
+  type ViewContext,
+} from './assignmentViews';
+import { sumBy } from './collections';
+import { toLocalDate } from './companyTime';
+import type { AssignmentView, Instant, Records, TodayView } from './types';
+
+function selectHero(items: AssignmentView[], now: Instant): AssignmentView | null {
+  const remaining = items.filter(
+    item =>
+      item.status === 'planned' &&
+      !item.correctionRequests.some(request => request.status === 'pending'),
+  );
+  const startable = remaining.filter(item => item.canStart);
+  const current = startable.find(({ assignment }) => assignment && now < assignment.endsAt);
+  return items.find(hasOpenEntry) ?? current ?? startable.at(-1) ?? remaining[0] ?? null;
+}
+
+export function buildTodayView(records: Records, context: ViewContext): TodayView {
+  const date = toLocalDate(context.now, context.utcOffsets);
+  const items = buildAssignmentViews(records, context).filter(
+    item =>
+      item.date === date ||
+      hasOpenEntry(item) ||
+      (item.assignment && isStartWindowOpen(item.assignment, context)),
+  );
+  return {
+    date,
+    items,
+    hero: selectHero(items, context.now),
+    doneCount: items.filter(item => item.status === 'done').length,
+    workedSeconds: sumBy(items, item => item.workedSeconds),
+  };
+}

@@ -1,0 +1,83 @@
+import { describeCorrectionRequest } from '../api/syncPayloads';
+import { insertCorrectionRequest, loadViewRecords } from '../db/recordRepository';
+import { buildAssignmentView, hasOpenEntry } from '../domain/assignmentViews';
+import { toLocalDate } from '../domain/companyTime';
+import { resolveProposal, type ProposalInput } from '../domain/correctionProposal';
+import { normalizeNote } from '../domain/timerState';
+import type { AssignmentView, CorrectionReason, CorrectionRequest } from '../domain/types';
+import { getViewContext, reportError, type SessionContext } from './context';
+import { enqueueChanges } from './sync/enqueueChanges';
+import type { SyncService } from './sync/syncService';
+import type { TimerService } from './timerService';
+
+export type CorrectionRequestInput = ProposalInput & { reason: CorrectionReason; note: string };
+
+export type CorrectionRequestResult = 'ok' | 'invalid' | 'storage_failed';
+
+export function createCorrectionRequestService(
+  context: SessionContext,
+  sync: SyncService,
+  timer: TimerService,
+) {
+  const { device, database } = context;
+
+  function buildRequest(
+    view: AssignmentView,
+    input: CorrectionRequestInput,
+  ): CorrectionRequest | null {
+    const time = getViewContext(context);
+    const proposal = resolveProposal(view, input, time);
+    if (proposal.error !== null) return null;
+    return {
+      id: device.createId(),
+      assignmentId: view.timeEntry ? view.timeEntry.assignmentId : view.id,
+      timeEntryId: view.timeEntry?.id ?? null,
+      site: view.site,
+      date: toLocalDate(proposal.startedAt, time.utcOffsets),
+      reason: input.reason,
+      startedAt: proposal.startedAt,
+      stoppedAt: proposal.stoppedAt,
+      note: normalizeNote(input.note),
+      status: 'pending',
+      declineReason: null,
+      createdAt: time.now,
+      isUnsent: true,
+    };
+  }
+
+  /** Returns false if the stored view no longer allows the request, as after a double tap. */
+  function storeRequest(viewId: string, request: CorrectionRequest): Promise<boolean> {
+    return database.runTransaction(async tx => {
+      const records = await loadViewRecords(tx, [viewId]);
+      const view = buildAssignmentView(viewId, records, getViewContext(context));
+      if (!view?.correctionReasons.includes(request.reason)) return false;
+      await insertCorrectionRequest(tx, request);
+      await enqueueChanges(tx, device, [describeCorrectionRequest(request)]);
+      return true;
+    });
+  }
+
+  return {
+    /** Stops an open entry first, so that the next assignment can be started. */
+    async requestCorrection(
+      view: AssignmentView,
+      input: CorrectionRequestInput,
+    ): Promise<CorrectionRequestResult> {
+      const request = context.isClosed() ? null : buildRequest(view, input);
+      if (!request || !view.correctionReasons.includes(input.reason)) return 'invalid';
+      if (view.timeEntry && hasOpenEntry(view)) {
+        const { status } = await timer.stopTimeEntry(view.timeEntry.id);
+        if (status === 'storage_failed') return status;
+      }
+      try {
+        if (!(await storeRequest(view.id, request))) return 'invalid';
+      } catch (error) {
+        reportError(context, error);
+        return 'storage_failed';
+      }
+      await context.onRecordsChanged();
+      sync.requestSync();
+      return 'ok';
+    },
+  };
+}
