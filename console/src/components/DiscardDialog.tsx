@@ -1,20 +1,23 @@
+import { Button, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from './ConfirmDialog';
+import { Dialog, DialogFooter } from './Dialog';
 
 type DiscardDialogProps = { onDiscard: () => void; onClose: () => void };
 
+/** Asks before typed input is dropped. Exactly one of the two callbacks is called. */
 export function DiscardDialog({ onDiscard, onClose }: DiscardDialogProps) {
   const { t } = useTranslation();
   return (
-    <ConfirmDialog
-      title={t('discard.title')}
-      confirmLabel={t('discard.confirm')}
-      cancelLabel={t('discard.cancel')}
-      destructive
-      onConfirm={onDiscard}
-      onClose={onClose}
-    >
-      {t('discard.message')}
-    </ConfirmDialog>
+    <Dialog title={t('discard.title')} onClose={onClose} size={440} layout="compact">
+      <Text>{t('discard.message')}</Text>
+      <DialogFooter>
+        <Button variant="default" onClick={onClose} data-autofocus>
+          {t('discard.cancel')}
+        </Button>
+        <Button color="red" onClick={onDiscard}>
+          {t('discard.confirm')}
+        </Button>
+      </DialogFooter>
+    </Dialog>
   );
 }

@@ -51,3 +51,8 @@ export function parseDate(text: string, defaultYear: number): string | null {
   const date = `${year.padStart(4, '20')}-${padToTwoDigits(month)}-${padToTwoDigits(day)}`;
   return isDate(date) ? date : null;
 }
+
+export function parseInteger(text: string): number | null {
+  const digits = normalizeInput(text);
+  return /^\d+$/.test(digits) ? Number(digits) : null;
+}

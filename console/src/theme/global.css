@@ -69,6 +69,18 @@ h1 {
   line-height: 1.3;
 }
 
+.mantine-Tabs-tab[data-variant='pills'] {
+  min-height: 36px;
+  padding-inline: 14px;
+  color: var(--kz-planned-text);
+  font-weight: 600;
+}
+
+.mantine-Tabs-tab[data-variant='pills'][data-active] {
+  background: var(--kz-done-fill);
+  color: var(--kz-done-text);
+}
+
 /* E-mail addresses and phone numbers read left to right, aligned with their label. */
 [dir='rtl'] input:is([type='email'], [type='tel'], [dir='ltr']) {
   direction: ltr;

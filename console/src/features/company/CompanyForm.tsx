@@ -1,0 +1,95 @@
+import type { Schemas } from '@klarzeit/common';
+import { Button, Text } from '@mantine/core';
+import { useForm, type UseFormReturnType } from '@mantine/form';
+import { useDidUpdate, useWindowEvent } from '@mantine/hooks';
+import type { ComponentType } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useBlocker } from 'react-router';
+import { api } from '../../api/client';
+import { useCompany } from '../../api/session';
+import { useApiMutation } from '../../api/useApiMutation';
+import { DiscardDialog } from '../../components/DiscardDialog';
+import { Notice } from '../../components/Notice';
+import { notifySuccess } from '../../components/notifications';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useValidators } from '../../hooks/useValidators';
+import classes from './CompanyPage.module.css';
+
+type Company = Schemas['Company'];
+
+export type CompanyFieldsProps = { form: UseFormReturnType<Company> };
+
+/** Only changed fields are sent, so a save keeps another manager's changes to the others. */
+function getChangedFields(values: Company, initialValues: Company): Schemas['CompanyUpdate'] {
+  return Object.fromEntries(
+    Object.entries(values).filter(
+      ([name, value]) =>
+        JSON.stringify(value) !== JSON.stringify(initialValues[name as keyof Company]),
+    ),
+  );
+}
+
+export function CompanyForm({ Fields }: { Fields: ComponentType<CompanyFieldsProps> }) {
+  const { t } = useTranslation(['company', 'common']);
+  const company = useCompany();
+  const { validateRequired } = useValidators();
+  const form: CompanyFieldsProps['form'] = useForm<Company>({
+    initialValues: company,
+    validate: {
+      name: validateRequired,
+      defaultHourlyRateCents: validateRequired,
+      paymentTermDays: validateRequired,
+      invoiceNumberPrefix: prefix => (/^[\w/.-]*$/.test(prefix) ? null : t('numbers.invalid')),
+      invoiceNumberStart: validateRequired,
+      nightStart: validateRequired,
+      nightEnd: validateRequired,
+      customHolidays: { date: validateRequired, name: validateRequired },
+      coordinateRetentionDays: validateRequired,
+    },
+  });
+  const getChanges = () => getChangedFields(form.getValues(), form.getInitialValues());
+  const hasChanges = Object.keys(getChanges()).length > 0;
+
+  function resetForm(values: Company) {
+    form.setInitialValues(values);
+    form.reset();
+  }
+
+  const update = useApiMutation('company_changed', () =>
+    api.patch('/company', { body: getChanges() }),
+  );
+  const { formProps, isSubmitting, errorMessage } = useFormSubmit({
+    form,
+    namespace: 'company',
+    async onSubmit() {
+      resetForm(await update.mutateAsync());
+      notifySuccess(t('common:states.saved'));
+    },
+  });
+
+  useDidUpdate(() => {
+    if (!hasChanges) resetForm(company);
+  }, [company]);
+  const blocker = useBlocker(hasChanges);
+  useWindowEvent('beforeunload', event => hasChanges && event.preventDefault());
+
+  return (
+    <form {...formProps}>
+      <Fields form={form} />
+      <div className={classes.saveBar}>
+        {errorMessage && (
+          <Notice tone="missed" w="100%">
+            {errorMessage}
+          </Notice>
+        )}
+        {hasChanges && <Text c="dimmed">{t('unsavedChanges')}</Text>}
+        <Button type="submit" loading={isSubmitting}>
+          {t('common:actions.save')}
+        </Button>
+      </div>
+      {blocker.state === 'blocked' && (
+        <DiscardDialog onDiscard={blocker.proceed} onClose={blocker.reset} />
+      )}
+    </form>
+  );
+}
