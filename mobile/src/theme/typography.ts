@@ -1,0 +1,31 @@
+import type { TextStyle } from 'react-native';
+
+export const fontFamilies = { latin: 'Inter', arabic: 'Noto Sans Arabic' };
+
+const typeScale = {
+  timer: { fontSize: 40, fontWeight: '700' },
+  title: { fontSize: 28, fontWeight: '800' },
+  section: { fontSize: 22, fontWeight: '800' },
+  cardTitle: { fontSize: 18, fontWeight: '700' },
+  strong: { fontSize: 16, fontWeight: '700' },
+  body: { fontSize: 15, fontWeight: '500' },
+  label: { fontSize: 14, fontWeight: '600' },
+  meta: { fontSize: 14, fontWeight: '500' },
+  caption: { fontSize: 12, fontWeight: '600' },
+} satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof typeScale;
+export type Script = keyof typeof fontFamilies;
+
+export function getTextStyle(variant: TextVariant, script: Script): TextStyle {
+  const { fontSize, fontWeight } = typeScale[variant];
+  const latinLineHeightRatio = fontSize > 20 ? 1.2 : 1.35;
+  // Android clips Arabic ascenders and descenders at the Latin line height.
+  const lineHeightRatio = script === 'arabic' ? 1.55 : latinLineHeightRatio;
+  return {
+    fontFamily: fontFamilies[script],
+    fontSize,
+    fontWeight,
+    lineHeight: Math.round(fontSize * lineHeightRatio),
+  };
+}
