@@ -1,0 +1,65 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button/Button';
+import { CorrectionRequestCard } from '../../components/Correction/CorrectionRequestCard';
+import { Info, PencilLine } from '../../components/Icon/icons';
+import { BackHeader } from '../../components/Layout/BackHeader';
+import { StackScreen } from '../../components/Layout/StackScreen';
+import { Notice } from '../../components/Notice/Notice';
+import { hasTimerButtons, TimerButtons } from '../../components/Timer/TimerButtons';
+import { TimerNotices } from '../../components/Timer/TimerNotices';
+import { useAssignment } from '../../hooks';
+import { useFormat } from '../../i18n/useFormat';
+import type { AppStackParams } from '../../navigation/params';
+import { AssignmentPlaceholder } from './AssignmentPlaceholder';
+import { SiteCards } from './SiteCards';
+import { TimeEntryCards } from './TimeEntryCards';
+import { TimerCard } from './TimerCard';
+
+type Props = NativeStackScreenProps<AppStackParams, 'Assignment'>;
+
+export function AssignmentScreen({ route, navigation }: Props) {
+  const { t } = useTranslation();
+  const { formatDay, formatSchedule } = useFormat();
+  const query = useAssignment(route.params.viewId);
+  const view = query.data;
+  if (!view) return <AssignmentPlaceholder query={query} />;
+
+  return (
+    <StackScreen
+      header={
+        <BackHeader
+          title={view.site.name}
+          titleContent="user"
+          subtitle={`${formatDay(view.date)} · ${formatSchedule(view)}`}
+        />
+      }
+      footer={hasTimerButtons(view) && <TimerButtons view={view} />}
+    >
+      <TimerCard view={view} />
+      <TimerNotices view={view} />
+      {!view.assignment && (
+        <Notice tone="planned" icon={Info} message={t('assignment.notInPlan')} />
+      )}
+      <SiteCards view={view} />
+      {view.timeEntry && <TimeEntryCards timeEntry={view.timeEntry} />}
+      {view.correctionRequests.map(request => (
+        <CorrectionRequestCard key={request.id} request={request} />
+      ))}
+      {view.correctionReasons.length > 0 && (
+        <Button
+          label={t('correction.title')}
+          icon={PencilLine}
+          variant="secondary"
+          isCompact
+          onPress={() =>
+            navigation.navigate('CorrectionRequest', {
+              viewId: view.id,
+              reasons: view.correctionReasons,
+            })
+          }
+        />
+      )}
+    </StackScreen>
+  );
+}
