@@ -1,0 +1,5 @@
+import { createRoot } from 'react-dom/client';
+import { Shell } from './Shell';
+import './shell.css';
+
+createRoot(document.getElementById('root') as HTMLElement).render(<Shell />);
