@@ -53,7 +53,12 @@
   padding: 0;
 }
 
-.root[data-layout='panel'] .content {
+.root[data-layout='drawer'] .inner {
+  justify-content: flex-start;
+  padding: 0;
+}
+
+.root:is([data-layout='panel'], [data-layout='drawer']) .content {
   height: 100dvh;
   max-height: none;
   border-radius: 0;

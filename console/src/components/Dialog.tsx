@@ -7,8 +7,11 @@ type DialogProps = {
   title: ReactNode;
   onClose: () => void;
   size?: ModalProps['size'];
-  /** `panel` docks the dialog at the end of the screen; `compact` stays small on phones too. */
-  layout?: 'default' | 'panel' | 'compact';
+  /**
+   * `panel` docks the dialog at the end of the screen and `drawer` at its start. `drawer` and
+   * `compact` keep their size on phones.
+   */
+  layout?: 'default' | 'panel' | 'drawer' | 'compact';
   /** False leaves signing in as the only way out. */
   closable?: boolean;
   children: ReactNode;
@@ -39,7 +42,7 @@ export function Dialog(props: DialogProps) {
       title={title}
       onClose={onClose}
       size={size}
-      fullScreen={isPhone && layout !== 'compact'}
+      fullScreen={isPhone && (layout === 'default' || layout === 'panel')}
       closeOnEscape={closable && !isCovered}
       closeOnClickOutside={closable}
       withCloseButton={closable}

@@ -18,7 +18,9 @@ function padToTwoDigits(digits: string): string {
  * its separator may mark thousands or decimals.
  */
 export function parseMoney(text: string): number | null {
-  const amount = normalizeInput(text).replace(/\s|€|euro?|[.,][-–]+/gi, '');
+  const amount = normalizeInput(text)
+    .replace(/€|euro?|[.,][-–]+/gi, '')
+    .trim();
   const match =
     /^(\d{1,9})(?:[.,](\d{0,2}))?$/.exec(amount) ??
     /^()[.,](\d{1,2})$/.exec(amount) ??

@@ -1,7 +1,7 @@
-import { ActionIcon, Drawer, Text } from '@mantine/core';
+import { ActionIcon, Text } from '@mantine/core';
 import { useDisclosure, useNetwork } from '@mantine/hooks';
 import { CloudOff, Menu as MenuIcon } from 'lucide-react';
-import { Suspense } from 'react';
+import { lazy, Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Outlet, useNavigation } from 'react-router';
 import { useCompany } from '../api/session';
@@ -11,6 +11,8 @@ import { Notice } from '../components/Notice';
 import { AccountMenu } from './AccountMenu';
 import { Navigation } from './Navigation';
 import classes from './Shell.module.css';
+
+const NavigationDrawer = lazy(() => import('./NavigationDrawer'));
 
 function Brand() {
   return (
@@ -51,9 +53,7 @@ export function Shell() {
         <Brand />
         <AccountMenu compact />
       </header>
-      <Drawer opened={isDrawerOpen} onClose={drawer.close} size={288} title={t('navigation.title')}>
-        <Navigation onNavigate={drawer.close} />
-      </Drawer>
+      <Suspense>{isDrawerOpen && <NavigationDrawer onClose={drawer.close} />}</Suspense>
       <main id="main" className={classes.main}>
         {!online && (
           <Notice tone="paused" icon={CloudOff} mb="md">
