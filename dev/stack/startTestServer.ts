@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { mkdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { createInterface } from 'node:readline';
 import { createDatabaseIfMissing, dropDatabase } from './database';
 import {
   assertGoInstalled,
@@ -35,7 +36,12 @@ export async function startServerBinary(
   await rm(env.DATA_DIR, { recursive: true, force: true });
   await mkdir(env.DATA_DIR, { recursive: true });
 
-  const server = spawn(binaryPath, { cwd: tmpdir(), env, stdio: 'inherit' });
+  const server = spawn(binaryPath, { cwd: tmpdir(), env });
+  for (const stream of [server.stdout, server.stderr]) {
+    createInterface(stream).on('line', line => {
+      if (!line.includes('"level":"INFO"')) console.error(line);
+    });
+  }
   const exit = once(server, 'exit');
   const exitController = new AbortController();
   server.once('exit', code => exitController.abort(new Error(`The server exited with ${code}`)));
