@@ -311,6 +311,309 @@ paths:
           description: The company has no logo.
         default:
           $ref: "#/components/responses/Error"
+  /invoices:
+    get:
+      operationId: listInvoices
+      description: Drafts first, then by descending number.
+      parameters:
+        - name: filter
+          in: query
+          schema:
+            $ref: "#/components/schemas/InvoiceFilter"
+        - name: search
+          in: query
+          description: Part of the number or of the client's name.
+          schema:
+            type: string
+            maxLength: 120
+        - name: cursor
+          in: query
+          schema:
+            type: string
+            maxLength: 64
+        - name: limit
+          in: query
+          schema:
+            type: integer
+            minimum: 1
+            maximum: 200
+      responses:
+        "200":
+          description: One page, and the totals of all invoices.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/InvoiceList"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createInvoiceDraft
+      description: Reserves the client's unbilled Done entries of a period of at most 731 days. Refuses
+        with nothing_to_bill.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/NewInvoice"
+      responses:
+        "201":
+          description: The draft.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Invoice"
+        default:
+          $ref: "#/components/responses/Error"
+  /invoice-drafts:
+    post:
+      operationId: createInvoiceDrafts
+      description: Creates a draft for each client with unbilled time in the period.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/InvoicePeriod"
+      responses:
+        "201":
+          description: The drafts, by client name; none if all time is billed.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/InvoiceDraftList"
+        default:
+          $ref: "#/components/responses/Error"
+  /unbilled-time:
+    get:
+      operationId: listUnbilledTime
+      parameters:
+        - $ref: "#/components/parameters/From"
+        - $ref: "#/components/parameters/To"
+      responses:
+        "200":
+          description: What a draft for the period would hold, by client name.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/UnbilledTimeList"
+        default:
+          $ref: "#/components/responses/Error"
+  /invoices/{id}:
+    get:
+      operationId: getInvoice
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The invoice.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Invoice"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: refreshInvoiceDraft
+      description: Rebuilds the draft from the current entries and rates. An omitted date keeps its value.
+        Refuses with invoice_not_draft.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/InvoiceDraftUpdate"
+      responses:
+        "200":
+          description: The draft.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Invoice"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteInvoiceDraft
+      description: Refuses with invoice_not_draft.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "204":
+          description: The draft's entries are unbilled again.
+        default:
+          $ref: "#/components/responses/Error"
+  /invoices/{id}/review:
+    get:
+      operationId: getInvoiceReview
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The entries behind the lines, and what needs attention.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/InvoiceReview"
+        default:
+          $ref: "#/components/responses/Error"
+  /invoices/{id}/issue:
+    post:
+      operationId: issueInvoice
+      description: Refuses with invoice_not_draft, nothing_to_bill, unreviewed_overlap
+        (details.entryCount), missing_details (fields names each InvoiceRequiredDetail),
+        invoice_number_taken (details.number) or draft_changed (details.totalCents and
+        details.grossCents). After draft_changed the draft is up to date, and can be issued.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - name: version
+          in: query
+          description: The version of the draft that the manager has seen.
+          schema:
+            type: integer
+            minimum: 1
+            maximum: 999999999
+      responses:
+        "200":
+          description: The issued invoice.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Invoice"
+        default:
+          $ref: "#/components/responses/Error"
+  /invoices/{id}/cancel:
+    post:
+      operationId: cancelInvoice
+      description: Releases the entries. Refuses with invoice_not_issued, invoice_cancelled,
+        invoice_is_cancellation or invoice_number_taken.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "201":
+          description: The cancellation invoice.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Invoice"
+        default:
+          $ref: "#/components/responses/Error"
+  /invoices/{id}/payment:
+    put:
+      operationId: markInvoicePaid
+      description: Refuses with invoice_not_issued, invoice_cancelled or invoice_is_cancellation. A paidOn
+        after today has the cause in_future.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/InvoicePayment"
+      responses:
+        "200":
+          description: The paid invoice.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Invoice"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: markInvoiceUnpaid
+      description: Refuses with invoice_not_issued, invoice_cancelled or invoice_is_cancellation.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The open invoice.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Invoice"
+        default:
+          $ref: "#/components/responses/Error"
+  /invoices/{id}/send:
+    post:
+      operationId: sendInvoice
+      description: Mails both files to the client's current address. Refuses with invoice_not_issued,
+        invoice_cancelled, client_email_missing, mail_pending or mail_not_configured.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "202":
+          description: The invoice, with its pending mail.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Invoice"
+        default:
+          $ref: "#/components/responses/Error"
+  /invoices/{id}/preview:
+    get:
+      operationId: getInvoicePreview
+      description: Refuses with invoice_not_draft.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: A PDF without a number, marked as a draft.
+          headers:
+            Content-Disposition:
+              required: true
+              schema:
+                type: string
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: "#/components/responses/Error"
+  /invoices/{id}/pdf:
+    get:
+      operationId: getInvoicePdf
+      description: Refuses with invoice_not_issued.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The PDF as stored at issue.
+          headers:
+            Content-Disposition:
+              required: true
+              schema:
+                type: string
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: "#/components/responses/Error"
+  /invoices/{id}/xrechnung:
+    get:
+      operationId: getInvoiceXRechnung
+      description: Refuses with invoice_not_issued.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The XRechnung 3 file (UBL) as stored at issue.
+          headers:
+            Content-Disposition:
+              required: true
+              schema:
+                type: string
+          content:
+            application/xml:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: "#/components/responses/Error"
   /plan:
     get:
       operationId: getPlan
@@ -859,6 +1162,376 @@ components:
         createdAt:
           type: string
           format: date-time
+    InvoiceStatus:
+      type: string
+      enum:
+        - draft
+        - issued
+        - paid
+        - cancelled
+    InvoiceKind:
+      type: string
+      enum:
+        - invoice
+        - cancellation
+    InvoiceFilter:
+      type: string
+      description: open includes overdue, and cancelled includes cancellation invoices.
+      enum:
+        - draft
+        - open
+        - overdue
+        - paid
+        - cancelled
+    VatMode:
+      type: string
+      enum:
+        - standard
+        - small_business
+        - reverse_charge
+    InvoicePeriod:
+      type: object
+      required:
+        - periodFrom
+        - periodTo
+      properties:
+        periodFrom:
+          $ref: "#/components/schemas/Date"
+        periodTo:
+          $ref: "#/components/schemas/Date"
+    NewInvoice:
+      type: object
+      required:
+        - clientId
+        - periodFrom
+        - periodTo
+      properties:
+        clientId:
+          type: string
+          format: uuid
+        periodFrom:
+          $ref: "#/components/schemas/Date"
+        periodTo:
+          $ref: "#/components/schemas/Date"
+    InvoiceDraftUpdate:
+      type: object
+      properties:
+        periodFrom:
+          $ref: "#/components/schemas/Date"
+        periodTo:
+          $ref: "#/components/schemas/Date"
+    InvoicePayment:
+      type: object
+      required:
+        - paidOn
+      properties:
+        paidOn:
+          $ref: "#/components/schemas/Date"
+    Invoice:
+      type: object
+      description: A cancellation invoice has negative hours and amounts.
+      required:
+        - id
+        - companyId
+        - kind
+        - status
+        - version
+        - number
+        - clientId
+        - clientName
+        - periodFrom
+        - periodTo
+        - lines
+        - vatMode
+        - totalCents
+        - vatCents
+        - grossCents
+        - overdue
+        - hasChangedEntries
+      properties:
+        id:
+          type: string
+          format: uuid
+        companyId:
+          type: string
+          format: uuid
+        kind:
+          $ref: "#/components/schemas/InvoiceKind"
+        status:
+          $ref: "#/components/schemas/InvoiceStatus"
+        version:
+          type: integer
+          description: Incremented whenever the draft changes.
+        number:
+          type: string
+          nullable: true
+          description: Null for a draft.
+        clientId:
+          type: string
+          format: uuid
+        clientName:
+          type: string
+        periodFrom:
+          $ref: "#/components/schemas/Date"
+        periodTo:
+          $ref: "#/components/schemas/Date"
+        lines:
+          type: array
+          items:
+            $ref: "#/components/schemas/InvoiceLine"
+        vatMode:
+          $ref: "#/components/schemas/VatMode"
+        totalCents:
+          type: integer
+          description: The net sum of the lines.
+        vatCents:
+          type: integer
+        grossCents:
+          type: integer
+        issueDate:
+          $ref: "#/components/schemas/Date"
+        dueDate:
+          $ref: "#/components/schemas/Date"
+        paidOn:
+          $ref: "#/components/schemas/Date"
+        overdue:
+          type: boolean
+        hasChangedEntries:
+          type: boolean
+          description: An entry changed after the issue, and has not been reviewed since.
+        cancels:
+          $ref: "#/components/schemas/InvoiceReference"
+        cancelledBy:
+          $ref: "#/components/schemas/InvoiceReference"
+        mail:
+          $ref: "#/components/schemas/InvoiceMail"
+    InvoiceLine:
+      type: object
+      description: One site at one rate.
+      required:
+        - siteId
+        - siteName
+        - firstDate
+        - lastDate
+        - hours
+        - rateCents
+        - amountCents
+      properties:
+        siteId:
+          type: string
+          format: uuid
+        siteName:
+          type: string
+        firstDate:
+          $ref: "#/components/schemas/Date"
+        lastDate:
+          $ref: "#/components/schemas/Date"
+        hours:
+          type: number
+          format: double
+        rateCents:
+          type: integer
+        amountCents:
+          type: integer
+    InvoiceReference:
+      type: object
+      required:
+        - id
+        - number
+      properties:
+        id:
+          type: string
+          format: uuid
+        number:
+          type: string
+    InvoiceMail:
+      type: object
+      description: The latest mail of the invoice.
+      required:
+        - status
+        - recipient
+        - attemptCount
+      properties:
+        status:
+          $ref: "#/components/schemas/InvoiceMailStatus"
+        recipient:
+          type: string
+        attemptCount:
+          type: integer
+        sentAt:
+          type: string
+          format: date-time
+    InvoiceMailStatus:
+      type: string
+      enum:
+        - pending
+        - sent
+        - failed
+    InvoiceList:
+      type: object
+      required:
+        - items
+        - totals
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Invoice"
+        nextCursor:
+          type: string
+        totals:
+          $ref: "#/components/schemas/InvoiceTotals"
+    InvoiceTotals:
+      type: object
+      description: Gross amounts, whatever the filter. The open ones include the overdue ones.
+      required:
+        - draftCount
+        - draftCents
+        - openCount
+        - openCents
+        - overdueCount
+        - overdueCents
+      properties:
+        draftCount:
+          type: integer
+        draftCents:
+          type: integer
+        openCount:
+          type: integer
+        openCents:
+          type: integer
+        overdueCount:
+          type: integer
+        overdueCents:
+          type: integer
+    InvoiceDraftList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Invoice"
+    UnbilledTimeList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/UnbilledTime"
+    UnbilledTime:
+      type: object
+      required:
+        - clientId
+        - clientName
+        - hours
+        - totalCents
+      properties:
+        clientId:
+          type: string
+          format: uuid
+        clientName:
+          type: string
+        hours:
+          type: number
+          format: double
+        totalCents:
+          type: integer
+    InvoiceReview:
+      type: object
+      required:
+        - entries
+      properties:
+        entries:
+          type: array
+          items:
+            $ref: "#/components/schemas/InvoiceEntry"
+        draftCheck:
+          $ref: "#/components/schemas/InvoiceDraftCheck"
+    InvoiceEntry:
+      type: object
+      description: A time entry as it is billed.
+      required:
+        - id
+        - lineIndex
+        - employeeName
+        - date
+        - startedAt
+        - stoppedAt
+        - workedSeconds
+        - needsReview
+        - hasUnreviewedOverlap
+      properties:
+        id:
+          type: string
+          format: uuid
+        lineIndex:
+          type: integer
+        employeeName:
+          type: string
+        date:
+          $ref: "#/components/schemas/Date"
+        startedAt:
+          type: string
+          format: date-time
+        stoppedAt:
+          type: string
+          format: date-time
+        workedSeconds:
+          type: integer
+        needsReview:
+          type: boolean
+        hasUnreviewedOverlap:
+          type: boolean
+        currentWorkedSeconds:
+          type: integer
+          description: Present if the entry's times have changed since; 0 if it was voided.
+    InvoiceDraftCheck:
+      type: object
+      required:
+        - missingDetails
+        - hasIban
+        - openEntryIds
+        - olderEntryCount
+      properties:
+        currentGrossCents:
+          type: integer
+          description: Present if entries, rates or the VAT mode have changed since the draft.
+        missingDetails:
+          type: array
+          items:
+            $ref: "#/components/schemas/InvoiceRequiredDetail"
+        hasIban:
+          type: boolean
+        openEntryIds:
+          type: array
+          description: The client's running and paused entries in the period.
+          items:
+            type: string
+            format: uuid
+        olderEntryCount:
+          type: integer
+          description: Unbilled Done entries before the period.
+        oldestEntryDate:
+          $ref: "#/components/schemas/Date"
+    InvoiceRequiredDetail:
+      type: string
+      description: The record and its field. A vatId can stand in for company.taxNumber.
+      enum:
+        - company.billingAddress.street
+        - company.billingAddress.postalCode
+        - company.billingAddress.city
+        - company.taxNumber
+        - company.email
+        - company.phone
+        - client.billingAddress.street
+        - client.billingAddress.postalCode
+        - client.billingAddress.city
+        - client.email
+        - client.vatId
     Plan:
       type: object
       required:
