@@ -50,6 +50,54 @@ paths:
           description: The connection was upgraded.
         default:
           $ref: "#/components/responses/Error"
+  /absences:
+    post:
+      operationId: createAbsence
+      description: Refuses with absence_overlap (details firstDate and lastDate), and lastDate with the
+        causes before_start and range_too_long (over 366 days).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/AbsenceInput"
+      responses:
+        "201":
+          description: The absence.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Absence"
+        default:
+          $ref: "#/components/responses/Error"
+  /absences/{id}:
+    parameters:
+      - $ref: "#/components/parameters/Id"
+    put:
+      operationId: updateAbsence
+      description: Refuses with stale_version, and as createAbsence does.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/AbsenceInput"
+      responses:
+        "200":
+          description: The updated absence.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Absence"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteAbsence
+      responses:
+        "204":
+          description: The absence is deleted.
+        default:
+          $ref: "#/components/responses/Error"
   /auth/register:
     post:
       operationId: registerCompany
@@ -232,6 +280,157 @@ paths:
       responses:
         "204":
           description: The link no longer works.
+        default:
+          $ref: "#/components/responses/Error"
+  /assignment-series:
+    post:
+      operationId: createAssignmentSeries
+      description: Creates one assignment per crew member and matching date. firstDate lies within a year
+        of today (cause out_of_range). Refuses lastDate with the causes before_start and
+        no_occurrence, employeeIds with inactive, and plannedEnd with equals_start.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/AssignmentSeriesInput"
+      responses:
+        "201":
+          description: The series.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AssignmentSeries"
+        default:
+          $ref: "#/components/responses/Error"
+  /assignment-series/{id}:
+    parameters:
+      - $ref: "#/components/parameters/Id"
+    get:
+      operationId: getAssignmentSeries
+      responses:
+        "200":
+          description: The series.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AssignmentSeries"
+        default:
+          $ref: "#/components/responses/Error"
+    put:
+      operationId: updateAssignmentSeries
+      description: Applies the values to the occurrences from firstDate on. Past, started, deleted and
+        singly edited occurrences stay as they are. Refuses with stale_version, and as
+        createAssignmentSeries does.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/AssignmentSeriesInput"
+      responses:
+        "200":
+          description: The updated series.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AssignmentSeries"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: endAssignmentSeries
+      description: Deletes the occurrences from `from` on, except past and started ones.
+      parameters:
+        - $ref: "#/components/parameters/From"
+      responses:
+        "204":
+          description: The series has ended.
+        default:
+          $ref: "#/components/responses/Error"
+  /assignments:
+    post:
+      operationId: createAssignment
+      description: Past dates are allowed. Refuses employeeId with the cause inactive, and plannedEnd with
+        the cause equals_start.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/NewAssignment"
+      responses:
+        "201":
+          description: The assignment.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Assignment"
+        default:
+          $ref: "#/components/responses/Error"
+  /assignments/{id}:
+    parameters:
+      - $ref: "#/components/parameters/Id"
+    patch:
+      operationId: updateAssignment
+      description: An omitted field keeps its value. A new employeeId for an assignment that needs cover
+        is a substitution. Refuses with stale_version, and as createAssignment does.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/AssignmentUpdate"
+      responses:
+        "200":
+          description: The updated assignment.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Assignment"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteAssignment
+      description: Its time entries stay, flagged assignment_deleted. Refuses with stale_version.
+      parameters:
+        - name: version
+          in: query
+          schema:
+            $ref: "#/components/schemas/EditVersion"
+      responses:
+        "204":
+          description: The assignment is deleted.
+        default:
+          $ref: "#/components/responses/Error"
+  /assignments/{id}/restore:
+    parameters:
+      - $ref: "#/components/parameters/Id"
+    post:
+      operationId: restoreAssignment
+      description: Undoes a deletion. Refuses with not_found if the site has been deleted.
+      responses:
+        "200":
+          description: The restored assignment.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Assignment"
+        default:
+          $ref: "#/components/responses/Error"
+  /assignments/{id}/substitutes:
+    parameters:
+      - $ref: "#/components/parameters/Id"
+    get:
+      operationId: findSubstitutes
+      description: Active employees who are neither absent nor planned at the assignment's time. Those who
+        know the site come first, then those with the least planned time in that week.
+      responses:
+        "200":
+          description: The substitutes.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SubstituteList"
         default:
           $ref: "#/components/responses/Error"
   /company:
@@ -690,6 +889,56 @@ paths:
                 $ref: "#/components/schemas/SyncResponse"
         default:
           $ref: "#/components/responses/Error"
+  /schedule:
+    get:
+      operationId: getSchedule
+      description: The company's plan from `from` to `to` (at most 42 days).
+      parameters:
+        - $ref: "#/components/parameters/From"
+        - $ref: "#/components/parameters/To"
+      responses:
+        "200":
+          description: The schedule.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Schedule"
+        default:
+          $ref: "#/components/responses/Error"
+  /schedule/today:
+    get:
+      operationId: getTodaySchedule
+      description: Today's assignments; earlier ones that reach into today, have an open entry or were
+        missed yesterday; and those of the next 6 days that need cover or have a substitute.
+      responses:
+        "200":
+          description: The schedule.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TodaySchedule"
+        default:
+          $ref: "#/components/responses/Error"
+  /schedule/copy-previous-week:
+    post:
+      operationId: copyPreviousWeek
+      description: Copies the assignments of the week before `date` into its week. Skips occurrences of a
+        series, inactive or deleted employees, deleted sites, and what the week already has.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/WeekCopyRequest"
+      responses:
+        "200":
+          description: What was copied.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/WeekCopyResult"
+        default:
+          $ref: "#/components/responses/Error"
 components:
   securitySchemes:
     managerSession:
@@ -831,6 +1080,54 @@ components:
         - sites_changed
         - invoices_changed
         - company_changed
+    AbsenceKind:
+      type: string
+      enum:
+        - sick
+        - holiday
+    AbsenceInput:
+      type: object
+      required:
+        - employeeId
+        - kind
+        - firstDate
+        - lastDate
+      properties:
+        employeeId:
+          type: string
+          format: uuid
+        kind:
+          $ref: "#/components/schemas/AbsenceKind"
+        firstDate:
+          $ref: "#/components/schemas/Date"
+        lastDate:
+          $ref: "#/components/schemas/Date"
+        version:
+          $ref: "#/components/schemas/EditVersion"
+    Absence:
+      type: object
+      required:
+        - id
+        - employeeId
+        - kind
+        - firstDate
+        - lastDate
+        - version
+      properties:
+        id:
+          type: string
+          format: uuid
+        employeeId:
+          type: string
+          format: uuid
+        kind:
+          $ref: "#/components/schemas/AbsenceKind"
+        firstDate:
+          $ref: "#/components/schemas/Date"
+        lastDate:
+          $ref: "#/components/schemas/Date"
+        version:
+          type: integer
     NewPassword:
       type: string
       description: At most 72 bytes of UTF-8.
@@ -963,6 +1260,257 @@ components:
           type: array
           items:
             $ref: "#/components/schemas/Invitation"
+    AssignmentSeriesInput:
+      type: object
+      required:
+        - employeeIds
+        - siteId
+        - firstDate
+        - weekdays
+        - intervalWeeks
+        - plannedStart
+        - plannedEnd
+      properties:
+        employeeIds:
+          type: array
+          minItems: 1
+          maxItems: 30
+          uniqueItems: true
+          items:
+            type: string
+            format: uuid
+        siteId:
+          type: string
+          format: uuid
+        firstDate:
+          $ref: "#/components/schemas/Date"
+        lastDate:
+          $ref: "#/components/schemas/Date"
+        weekdays:
+          type: array
+          description: 1 is Monday, 7 is Sunday.
+          minItems: 1
+          maxItems: 7
+          uniqueItems: true
+          items:
+            type: integer
+            minimum: 1
+            maximum: 7
+        intervalWeeks:
+          type: integer
+          minimum: 1
+          maximum: 4
+        skipHolidays:
+          type: boolean
+        plannedStart:
+          $ref: "#/components/schemas/WallTime"
+        plannedEnd:
+          $ref: "#/components/schemas/WallTime"
+        notes:
+          $ref: "#/components/schemas/AssignmentNotes"
+        version:
+          $ref: "#/components/schemas/EditVersion"
+    AssignmentSeries:
+      type: object
+      description: The values of the latest edit, which apply from firstDate on.
+      required:
+        - id
+        - employeeIds
+        - siteId
+        - firstDate
+        - weekdays
+        - intervalWeeks
+        - skipHolidays
+        - plannedStart
+        - plannedEnd
+        - notes
+        - version
+      properties:
+        id:
+          type: string
+          format: uuid
+        employeeIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        siteId:
+          type: string
+          format: uuid
+        firstDate:
+          $ref: "#/components/schemas/Date"
+        lastDate:
+          $ref: "#/components/schemas/Date"
+        weekdays:
+          type: array
+          items:
+            type: integer
+        intervalWeeks:
+          type: integer
+        skipHolidays:
+          type: boolean
+        plannedStart:
+          $ref: "#/components/schemas/WallTime"
+        plannedEnd:
+          $ref: "#/components/schemas/WallTime"
+        notes:
+          type: string
+        version:
+          type: integer
+    EditVersion:
+      type: integer
+      description: The version that the edit is based on. Without it the edit is unconditional.
+      minimum: 1
+      maximum: 2147483647
+    AssignmentNotes:
+      type: string
+      maxLength: 1000
+    NewAssignment:
+      type: object
+      required:
+        - employeeId
+        - siteId
+        - date
+        - plannedStart
+        - plannedEnd
+      properties:
+        employeeId:
+          type: string
+          format: uuid
+        siteId:
+          type: string
+          format: uuid
+        date:
+          $ref: "#/components/schemas/Date"
+        plannedStart:
+          $ref: "#/components/schemas/WallTime"
+        plannedEnd:
+          $ref: "#/components/schemas/WallTime"
+        notes:
+          $ref: "#/components/schemas/AssignmentNotes"
+    AssignmentUpdate:
+      type: object
+      properties:
+        employeeId:
+          type: string
+          format: uuid
+        siteId:
+          type: string
+          format: uuid
+        date:
+          $ref: "#/components/schemas/Date"
+        plannedStart:
+          $ref: "#/components/schemas/WallTime"
+        plannedEnd:
+          $ref: "#/components/schemas/WallTime"
+        notes:
+          $ref: "#/components/schemas/AssignmentNotes"
+        version:
+          $ref: "#/components/schemas/EditVersion"
+    Assignment:
+      type: object
+      description: A plannedEnd before plannedStart lies on the next day.
+      required:
+        - id
+        - employeeId
+        - siteId
+        - date
+        - plannedStart
+        - plannedEnd
+        - startsAt
+        - endsAt
+        - notes
+        - version
+        - updatedAt
+        - status
+        - overlapping
+        - needsCover
+        - delivered
+      properties:
+        id:
+          type: string
+          format: uuid
+        employeeId:
+          type: string
+          format: uuid
+        siteId:
+          type: string
+          format: uuid
+        date:
+          $ref: "#/components/schemas/Date"
+        plannedStart:
+          $ref: "#/components/schemas/WallTime"
+        plannedEnd:
+          $ref: "#/components/schemas/WallTime"
+        startsAt:
+          type: string
+          format: date-time
+        endsAt:
+          type: string
+          format: date-time
+        notes:
+          type: string
+        version:
+          type: integer
+        updatedAt:
+          type: string
+          format: date-time
+        seriesId:
+          type: string
+          format: uuid
+        seriesDate:
+          $ref: "#/components/schemas/Date"
+        status:
+          $ref: "#/components/schemas/AssignmentStatus"
+        overlapping:
+          type: boolean
+          description: The employee has another assignment at the same time.
+        needsCover:
+          type: boolean
+          description: It can still be started, and its employee is absent, inactive or deleted.
+        substitutedEmployeeId:
+          type: string
+          format: uuid
+        delivered:
+          type: boolean
+          description: The employee's phone has received this version.
+        timeEntry:
+          $ref: "#/components/schemas/ScheduleEntry"
+    AssignmentStatus:
+      type: string
+      description: Derived from the entries of the assignment's employee, voided ones aside. Without an
+        entry it is late from 10 minutes after the planned start, and missed once the start window
+        closes.
+      enum:
+        - planned
+        - late
+        - running
+        - paused
+        - done
+        - missed
+    SubstituteList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Substitute"
+    Substitute:
+      type: object
+      required:
+        - employee
+        - siteAssignmentCount
+        - weekPlannedSeconds
+      properties:
+        employee:
+          $ref: "#/components/schemas/ScheduleEmployee"
+        siteAssignmentCount:
+          type: integer
+          description: Assignments at the site in the last 180 days.
+        weekPlannedSeconds:
+          type: integer
     TimeZone:
       type: string
       description: An IANA name, such as Europe/Berlin.
@@ -2086,3 +2634,146 @@ components:
         - accepted
         - retry
         - rejected
+    Schedule:
+      type: object
+      required:
+        - employees
+        - sites
+        - assignments
+        - absences
+        - holidays
+        - seriesLimitDate
+      properties:
+        employees:
+          type: array
+          description: Every active employee, and each other one that the reply refers to.
+          items:
+            $ref: "#/components/schemas/ScheduleEmployee"
+        sites:
+          type: array
+          description: Every site that the reply refers to.
+          items:
+            $ref: "#/components/schemas/ScheduleSite"
+        assignments:
+          type: array
+          description: Ordered by start.
+          items:
+            $ref: "#/components/schemas/Assignment"
+        absences:
+          type: array
+          items:
+            $ref: "#/components/schemas/Absence"
+        holidays:
+          type: array
+          items:
+            $ref: "#/components/schemas/ScheduleHoliday"
+        seriesLimitDate:
+          $ref: "#/components/schemas/Date"
+    TodaySchedule:
+      type: object
+      required:
+        - date
+        - schedule
+        - unplannedEntries
+      properties:
+        date:
+          $ref: "#/components/schemas/Date"
+        schedule:
+          $ref: "#/components/schemas/Schedule"
+        unplannedEntries:
+          type: array
+          description: Open entries that no assignment of the schedule shows.
+          items:
+            $ref: "#/components/schemas/ScheduleEntry"
+    ScheduleEmployee:
+      type: object
+      required:
+        - id
+        - name
+        - phone
+        - active
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        phone:
+          type: string
+        active:
+          type: boolean
+          description: False for a deleted employee too.
+    ScheduleSite:
+      type: object
+      required:
+        - id
+        - name
+        - address
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        address:
+          type: string
+    ScheduleHoliday:
+      type: object
+      required:
+        - date
+        - name
+      properties:
+        date:
+          $ref: "#/components/schemas/Date"
+        name:
+          type: string
+    ScheduleEntry:
+      type: object
+      required:
+        - id
+        - employeeId
+        - siteId
+        - status
+        - startedAt
+        - workedSeconds
+        - needsReview
+      properties:
+        id:
+          type: string
+          format: uuid
+        employeeId:
+          type: string
+          format: uuid
+        siteId:
+          type: string
+          format: uuid
+        status:
+          $ref: "#/components/schemas/TimeEntryStatus"
+        startedAt:
+          type: string
+          format: date-time
+        stoppedAt:
+          type: string
+          format: date-time
+        workedSeconds:
+          type: integer
+        needsReview:
+          type: boolean
+    WeekCopyRequest:
+      type: object
+      required:
+        - date
+      properties:
+        date:
+          $ref: "#/components/schemas/Date"
+    WeekCopyResult:
+      type: object
+      required:
+        - createdCount
+        - skippedCount
+      properties:
+        createdCount:
+          type: integer
+        skippedCount:
+          type: integer
+          description: Assignments left out because of an inactive employee or a deleted site.

@@ -1,0 +1,40 @@
+package plan
+
+import (
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"klarzeit/server/internal/api"
+	"klarzeit/server/internal/calendar"
+)
+
+// Absence is a row of absences. One employee's absences never overlap.
+type Absence struct {
+	ID         uuid.UUID
+	CompanyID  uuid.UUID
+	EmployeeID uuid.UUID
+	Kind       api.AbsenceKind
+	FirstDate  calendar.Date
+	LastDate   calendar.Date
+	Version    int
+}
+
+// ListAbsences returns the company's absences that have a day from from to to, earliest first.
+func ListAbsences(db *gorm.DB, companyID uuid.UUID, from, to calendar.Date) ([]Absence, error) {
+	var absences []Absence
+	err := db.Where("company_id = ? AND last_date >= ? AND first_date <= ?", companyID, from, to).
+		Order("first_date, id").Find(&absences).Error
+	return absences, err
+}
+
+// ToAPI returns the absence as the console sees it.
+func (a Absence) ToAPI() api.Absence {
+	return api.Absence{
+		ID:         a.ID,
+		EmployeeID: a.EmployeeID,
+		Kind:       a.Kind,
+		FirstDate:  a.FirstDate,
+		LastDate:   a.LastDate,
+		Version:    a.Version,
+	}
+}
