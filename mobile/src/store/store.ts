@@ -1,4 +1,4 @@
-import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { combineSlices, configureStore, Tuple } from '@reduxjs/toolkit';
 import type { Profile } from '../domain/types';
 import { authSlice } from './authSlice';
 import { languageSlice } from './languageSlice';
@@ -9,7 +9,8 @@ import { timerSlice } from './timerSlice';
 const reducer = combineSlices(startupSlice, languageSlice, authSlice, syncSlice, timerSlice);
 
 export function createStore() {
-  return configureStore({ reducer, devTools: false });
+  // Services dispatch plain actions, so the store needs no middleware.
+  return configureStore({ reducer, middleware: () => new Tuple(), devTools: false });
 }
 
 export type AppStore = ReturnType<typeof createStore>;

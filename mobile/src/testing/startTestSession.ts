@@ -1,6 +1,10 @@
 import { buildAssignmentView } from '../domain/assignmentViews';
 import { selectProfile } from '../store/store';
-import { flushPromises, type TestEnvironment } from './createTestEnvironment';
+import {
+  createTestEnvironment,
+  flushPromises,
+  type TestEnvironment,
+} from './createTestEnvironment';
 
 /** Launches the services, signs in unless the device already is, and waits for the first sync. */
 export async function startTestSession({ device, code, launchServices }: TestEnvironment) {
@@ -28,6 +32,28 @@ export async function startTestSession({ device, code, launchServices }: TestEnv
       expect(await session.startTimeEntry(assignmentId)).toEqual({ status: 'ok' });
       await flushPromises();
       return (await loadView(assignmentId)).timeEntry.id;
+    },
+  };
+}
+
+/** A signed-in session at 08:00 whose plan has `assignment`, at "Praxis" from 08:00 to 10:00. */
+export async function startWorkday() {
+  const environment = await createTestEnvironment();
+  const assignment = environment.addAssignment({
+    siteName: 'Praxis',
+    plannedStart: '08:00',
+    plannedEnd: '10:00',
+  });
+  const { controls } = environment.device;
+  return {
+    ...environment,
+    ...(await startTestSession(environment)),
+    assignment,
+    controls,
+    /** Lets `durationMs` pass, and waits for the work that timers start. */
+    async advanceTime(durationMs: number): Promise<void> {
+      controls.advanceTime(durationMs);
+      await flushPromises();
     },
   };
 }
