@@ -63,7 +63,7 @@ func (r *Runner) Run(ctx context.Context, jobs []Job) error {
 	scheduler := cron.New(cron.WithLocation(time.UTC))
 	for _, job := range jobs {
 		handlers.HandleFunc(job.Name, r.createHandler(job))
-		if _, err := scheduler.AddFunc(job.Schedule, func() { r.enqueueScheduled(ctx, job.Name) }); err != nil {
+		if _, err := scheduler.AddFunc(job.Schedule, func() { r.enqueueScheduled(ctx, job.Name, time.Now()) }); err != nil {
 			return fmt.Errorf("schedule %q of job %s: %w", job.Schedule, job.Name, err)
 		}
 	}
@@ -101,8 +101,8 @@ func (r *Runner) createHandler(job Job) asynq.HandlerFunc {
 }
 
 // enqueueScheduled names the task after the minute, so that only one instance's task is accepted.
-func (r *Runner) enqueueScheduled(ctx context.Context, jobName string) {
-	taskID := jobName + ":" + time.Now().UTC().Round(time.Minute).Format(time.RFC3339)
+func (r *Runner) enqueueScheduled(ctx context.Context, jobName string, now time.Time) {
+	taskID := jobName + ":" + now.UTC().Round(time.Minute).Format(time.RFC3339)
 	r.enqueue(ctx, jobName, asynq.TaskID(taskID), asynq.Retention(taskRetention))
 }
 
