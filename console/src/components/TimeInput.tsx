@@ -1,5 +1,5 @@
+import { parseWallTime } from '@klarzeit/common';
 import { useTranslation } from 'react-i18next';
-import { parseWallTime } from '../lib/parseInput';
 import { ParsedInput, type ValueInputProps } from './ParsedInput';
 
 /** The value is HH:mm, or '' when empty. */

@@ -1,5 +1,6 @@
+import { parseWallTime } from '@klarzeit/common';
 import { describe, expect, test } from 'vitest';
-import { parseDate, parseInteger, parseMoney, parseWallTime } from './parseInput';
+import { parseDate, parseInteger, parseMoney } from './parseInput';
 
 describe('parseMoney', () => {
   test.each([

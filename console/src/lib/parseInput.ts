@@ -1,13 +1,5 @@
+import { normalizeInput } from '@klarzeit/common';
 import { isDate } from './calendar';
-
-/** Trims `text`, drops bidi marks and maps Arabic digits and separators to ASCII. */
-function normalizeInput(text: string): string {
-  return text
-    .replace(/[٠-٩۰-۹]/g, digit => String(digit.charCodeAt(0) % 16))
-    .replace(/[٫،]/g, ',')
-    .replace(/\p{Bidi_Control}/gu, '')
-    .trim();
-}
 
 function padToTwoDigits(digits: string): string {
   return digits.padStart(2, '0');
@@ -29,16 +21,6 @@ export function parseMoney(text: string): number | null {
   if (!match) return null;
   const [, euros = '', cents = ''] = match;
   return Number(euros.replace(/\D/g, '')) * 100 + Number(cents.padEnd(2, '0'));
-}
-
-/** Returns HH:mm for "8", "830", "0830", "8:30", "8.30" or "8:30 Uhr", or null. */
-export function parseWallTime(text: string): string | null {
-  const match = /^(\d{1,2})(?:[:.,h ]?(\d{2}))?\s*(?:uhr|h)?$/i.exec(normalizeInput(text));
-  if (!match) return null;
-  const [, hours = '', minutes = '00'] = match;
-  const time = `${padToTwoDigits(hours)}:${minutes}`;
-  if (time === '24:00') return '00:00';
-  return Number(hours) < 24 && Number(minutes) < 60 ? time : null;
 }
 
 /** Returns YYYY-MM-DD for a day-first date such as "1.2.", "1/2/27" or "01022027", or null. */
