@@ -1,4 +1,4 @@
-// Package timeentry merges what phones record, and keeps managers' corrections.
+// Package timeentry holds time entries with their rules, and what managers do with them.
 package timeentry
 
 import (
