@@ -1,7 +1,7 @@
 import react from '@vitejs/plugin-react';
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vite';
-import { sqlImportPlugin } from '../fake-device/sqlImportPlugin';
+import { sqlImportPlugin } from '../fake-device/sqlImportPlugin.ts';
 
 const resolvePath = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 
