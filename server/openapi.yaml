@@ -433,6 +433,83 @@ paths:
                 $ref: "#/components/schemas/SubstituteList"
         default:
           $ref: "#/components/responses/Error"
+  /clients:
+    get:
+      operationId: listClients
+      parameters:
+        - $ref: "#/components/parameters/IncludeDeleted"
+      responses:
+        "200":
+          description: The clients, by name.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ClientList"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createClient
+      description: Refuses name with the cause taken.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/NewClient"
+      responses:
+        "201":
+          description: The new client.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Client"
+        default:
+          $ref: "#/components/responses/Error"
+  /clients/{id}:
+    get:
+      operationId: getClient
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The client, even if deleted.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Client"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateClient
+      description: An omitted field keeps its value. A deleted client stays editable, because its time
+        entries stay billable. Refuses name with the cause taken.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ClientUpdate"
+      responses:
+        "200":
+          description: The updated client.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Client"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteClient
+      description: Time entries and invoices stay. Refuses with client_has_sites.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "204":
+          description: The client is deleted.
+        default:
+          $ref: "#/components/responses/Error"
   /company:
     get:
       operationId: getCompany
@@ -508,6 +585,215 @@ paths:
       responses:
         "204":
           description: The company has no logo.
+        default:
+          $ref: "#/components/responses/Error"
+  /employees:
+    get:
+      operationId: listEmployees
+      parameters:
+        - $ref: "#/components/parameters/IncludeDeleted"
+      responses:
+        "200":
+          description: The employees, by name.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/EmployeeList"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createEmployee
+      description: Refuses personnelNumber with the cause taken.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/NewEmployee"
+      responses:
+        "201":
+          description: The new employee.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Employee"
+        default:
+          $ref: "#/components/responses/Error"
+  /employees/{id}:
+    get:
+      operationId: getEmployee
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The employee, even if deleted.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Employee"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateEmployee
+      description: An omitted field keeps its value. Deactivating revokes the code and keeps the
+        assignments. Refuses personnelNumber with the cause taken.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/EmployeeUpdate"
+      responses:
+        "200":
+          description: The updated employee.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Employee"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteEmployee
+      description: Revokes the code and deletes the upcoming assignments. Time entries stay.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "204":
+          description: The employee is deleted.
+        default:
+          $ref: "#/components/responses/Error"
+  /employees/{id}/deletion-preview:
+    get:
+      operationId: previewEmployeeDeletion
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: What a deletion would remove.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/DeletionPreview"
+        default:
+          $ref: "#/components/responses/Error"
+  /employees/{id}/code:
+    post:
+      operationId: issueSignInCode
+      description: Revokes the previous code. Refuses with employee_inactive.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "201":
+          description: The code, which no other reply repeats.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/IssuedSignInCode"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: revokeSignInCode
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "204":
+          description: The employee has no valid code.
+        default:
+          $ref: "#/components/responses/Error"
+  /sign-in-codes:
+    post:
+      operationId: issueSignInCodes
+      description: Issues a code for each employee, or for none. Refuses with employee_inactive.
+      x-timeout-seconds: 120
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SignInCodeSelection"
+      responses:
+        "201":
+          description: The codes, which no other reply repeats.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/IssuedSignInCodeList"
+        default:
+          $ref: "#/components/responses/Error"
+  /imports/{kind}/preview:
+    post:
+      operationId: previewImport
+      description: Reads an XLSX or CSV file of at most 5 MiB and 5,000 rows, and writes nothing. Refuses
+        with body_too_large, too_many_rows, unpacked_too_large, unsupported_file, malformed_csv
+        (details.rowNumber), no_rows, missing_column or duplicate_column (details.column) or
+        several_sheets (details.sheets).
+      x-max-body-bytes: 5246976
+      x-timeout-seconds: 60
+      parameters:
+        - $ref: "#/components/parameters/ImportKindPath"
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              $ref: "#/components/schemas/ImportUpload"
+      responses:
+        "200":
+          description: What an import would do with each row.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ImportReport"
+        default:
+          $ref: "#/components/responses/Error"
+  /imports/{kind}:
+    post:
+      operationId: runImport
+      description: Adds all new rows or none. Refuses as the preview does, and with faulty_rows.
+      x-max-body-bytes: 5246976
+      x-timeout-seconds: 60
+      parameters:
+        - $ref: "#/components/parameters/ImportKindPath"
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              $ref: "#/components/schemas/ImportUpload"
+      responses:
+        "200":
+          description: What the import did with each row.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ImportReport"
+        default:
+          $ref: "#/components/responses/Error"
+  /imports/{kind}/template:
+    get:
+      operationId: getImportTemplate
+      description: The headers are German for the language de, and otherwise English.
+      parameters:
+        - $ref: "#/components/parameters/ImportKindPath"
+        - name: language
+          in: query
+          schema:
+            $ref: "#/components/schemas/Language"
+      responses:
+        "200":
+          description: An XLSX file with the header row.
+          headers:
+            Content-Disposition:
+              required: true
+              schema:
+                type: string
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
         default:
           $ref: "#/components/responses/Error"
   /invoices:
@@ -939,6 +1225,133 @@ paths:
                 $ref: "#/components/schemas/WeekCopyResult"
         default:
           $ref: "#/components/responses/Error"
+  /sites:
+    get:
+      operationId: listSites
+      parameters:
+        - $ref: "#/components/parameters/IncludeDeleted"
+      responses:
+        "200":
+          description: The sites, by name.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SiteList"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createSite
+      description: clientName finds or creates the client. The rate defaults to the company's, the radius
+        to 200 m. A site without coordinates is geocoded in the background.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/NewSite"
+      responses:
+        "201":
+          description: The new site.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Site"
+        default:
+          $ref: "#/components/responses/Error"
+  /sites/{id}:
+    get:
+      operationId: getSite
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The site, even if deleted.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Site"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateSite
+      description: An omitted field keeps its value, except that a new address without lat and lng drops
+        the coordinates and is geocoded in the background. A deleted site accepts only a rate.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SiteUpdate"
+      responses:
+        "200":
+          description: The updated site.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Site"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteSite
+      description: Deletes the upcoming assignments. Time entries stay.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "204":
+          description: The site is deleted.
+        default:
+          $ref: "#/components/responses/Error"
+  /sites/{id}/deletion-preview:
+    get:
+      operationId: previewSiteDeletion
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: What a deletion would remove.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/DeletionPreview"
+        default:
+          $ref: "#/components/responses/Error"
+  /sites/{id}/rates/{validFrom}:
+    delete:
+      operationId: deleteSiteRate
+      description: Takes a rate change back. The first rate cannot be deleted.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - name: validFrom
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/Date"
+      responses:
+        "204":
+          description: The previous rate applies again.
+        default:
+          $ref: "#/components/responses/Error"
+  /geocoding/search:
+    post:
+      operationId: searchAddress
+      description: Refuses with geocoder_not_configured, geocoder_busy or geocoder_unavailable.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/AddressQuery"
+      responses:
+        "200":
+          description: At most five matches, best first. The data is from OpenStreetMap.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AddressMatchList"
+        default:
+          $ref: "#/components/responses/Error"
   /time-entries:
     get:
       operationId: listTimeEntries
@@ -1215,6 +1628,17 @@ components:
       required: true
       schema:
         $ref: "#/components/schemas/Date"
+    IncludeDeleted:
+      name: includeDeleted
+      in: query
+      schema:
+        type: boolean
+    ImportKindPath:
+      name: kind
+      in: path
+      required: true
+      schema:
+        $ref: "#/components/schemas/ImportKind"
     RecordCursor:
       name: cursor
       in: query
@@ -1772,6 +2196,82 @@ components:
           description: Assignments at the site in the last 180 days.
         weekPlannedSeconds:
           type: integer
+    NewClient:
+      type: object
+      required:
+        - name
+      properties:
+        name:
+          $ref: "#/components/schemas/Name"
+        billingAddress:
+          $ref: "#/components/schemas/PostalAddress"
+        vatId:
+          type: string
+          maxLength: 30
+        email:
+          $ref: "#/components/schemas/OptionalEmail"
+        buyerReference:
+          type: string
+          maxLength: 100
+        reverseCharge:
+          type: boolean
+          description: The client owes the VAT (UStG §13b).
+    ClientUpdate:
+      type: object
+      properties:
+        name:
+          $ref: "#/components/schemas/Name"
+        billingAddress:
+          $ref: "#/components/schemas/PostalAddress"
+        vatId:
+          type: string
+          maxLength: 30
+        email:
+          $ref: "#/components/schemas/OptionalEmail"
+        buyerReference:
+          type: string
+          maxLength: 100
+        reverseCharge:
+          type: boolean
+          description: The client owes the VAT (UStG §13b).
+    Client:
+      type: object
+      required:
+        - id
+        - name
+        - billingAddress
+        - vatId
+        - email
+        - buyerReference
+        - reverseCharge
+        - deleted
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        billingAddress:
+          $ref: "#/components/schemas/PostalAddress"
+        vatId:
+          type: string
+        email:
+          type: string
+        buyerReference:
+          type: string
+        reverseCharge:
+          type: boolean
+        deleted:
+          type: boolean
+    ClientList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Client"
     TimeZone:
       type: string
       description: An IANA name, such as Europe/Berlin.
@@ -1971,6 +2471,236 @@ components:
         createdAt:
           type: string
           format: date-time
+    PersonnelNumber:
+      type: string
+      maxLength: 30
+    PhoneNumber:
+      type: string
+      maxLength: 40
+    NewEmployee:
+      type: object
+      required:
+        - name
+        - language
+      properties:
+        name:
+          $ref: "#/components/schemas/Name"
+        language:
+          $ref: "#/components/schemas/Language"
+        personnelNumber:
+          $ref: "#/components/schemas/PersonnelNumber"
+        phone:
+          $ref: "#/components/schemas/PhoneNumber"
+    EmployeeUpdate:
+      type: object
+      properties:
+        name:
+          $ref: "#/components/schemas/Name"
+        language:
+          $ref: "#/components/schemas/Language"
+        personnelNumber:
+          $ref: "#/components/schemas/PersonnelNumber"
+        phone:
+          $ref: "#/components/schemas/PhoneNumber"
+        active:
+          type: boolean
+    Employee:
+      type: object
+      required:
+        - id
+        - name
+        - language
+        - personnelNumber
+        - phone
+        - active
+        - deleted
+        - codeState
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        language:
+          $ref: "#/components/schemas/Language"
+        personnelNumber:
+          type: string
+        phone:
+          type: string
+        active:
+          type: boolean
+          description: False for a deleted employee too.
+        deleted:
+          type: boolean
+        codeState:
+          $ref: "#/components/schemas/SignInCodeState"
+        codeIssuedAt:
+          type: string
+          format: date-time
+        lastContactAt:
+          type: string
+          format: date-time
+    EmployeeList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Employee"
+    DeletionPreview:
+      type: object
+      required:
+        - upcomingAssignmentCount
+      properties:
+        upcomingAssignmentCount:
+          type: integer
+          description: Assignments that have no time entry and whose planned start lies ahead.
+    SignInCodeState:
+      type: string
+      enum:
+        - none
+        - active
+        - revoked
+    SignInCodeSelection:
+      type: object
+      required:
+        - employeeIds
+      properties:
+        employeeIds:
+          type: array
+          minItems: 1
+          maxItems: 500
+          uniqueItems: true
+          items:
+            type: string
+            format: uuid
+    IssuedSignInCode:
+      type: object
+      required:
+        - employeeId
+        - code
+      properties:
+        employeeId:
+          type: string
+          format: uuid
+        code:
+          type: string
+    IssuedSignInCodeList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/IssuedSignInCode"
+    ImportKind:
+      type: string
+      enum:
+        - employees
+        - sites
+    ImportUpload:
+      type: object
+      required:
+        - file
+      properties:
+        file:
+          type: string
+          format: binary
+    ImportColumn:
+      type: string
+      enum:
+        - name
+        - firstName
+        - lastName
+        - language
+        - personnelNumber
+        - phone
+        - clientName
+        - address
+        - street
+        - houseNumber
+        - postalCode
+        - city
+        - hourlyRate
+        - radius
+        - lat
+        - lng
+        - notes
+    ImportReport:
+      type: object
+      required:
+        - rows
+        - ignoredHeaders
+      properties:
+        rows:
+          type: array
+          items:
+            $ref: "#/components/schemas/ImportRow"
+        ignoredHeaders:
+          type: array
+          description: The headers of the file that name no known column.
+          items:
+            type: string
+    ImportRow:
+      type: object
+      description: Holds employee or site, as far as it could be read.
+      required:
+        - rowNumber
+        - status
+        - faults
+      properties:
+        rowNumber:
+          type: integer
+          description: As a spreadsheet program shows it.
+        status:
+          $ref: "#/components/schemas/ImportRowStatus"
+        faults:
+          type: array
+          items:
+            $ref: "#/components/schemas/ImportFault"
+        employee:
+          $ref: "#/components/schemas/NewEmployee"
+        site:
+          $ref: "#/components/schemas/NewSite"
+        createdId:
+          type: string
+          format: uuid
+          description: Set by an import for a new row.
+    ImportRowStatus:
+      type: string
+      enum:
+        - new
+        - present
+        - faulty
+    ImportFault:
+      type: object
+      required:
+        - cause
+        - value
+      properties:
+        column:
+          $ref: "#/components/schemas/ImportColumn"
+        cause:
+          $ref: "#/components/schemas/ImportFaultCause"
+        value:
+          type: string
+          description: The start of the cell's text.
+    ImportFaultCause:
+      type: string
+      enum:
+        - required
+        - invalid
+        - too_long
+        - out_of_range
+        - ambiguous_number
+        - scientific_notation
+        - unreadable_text
+        - taken
+        - conflicting_row
+        - extra_cells
     InvoiceStatus:
       type: string
       enum:
@@ -3038,6 +3768,209 @@ components:
         skippedCount:
           type: integer
           description: Assignments left out because of an inactive employee or a deleted site.
+    SiteAddress:
+      type: string
+      pattern: \S
+      minLength: 1
+      maxLength: 300
+    SiteNotes:
+      type: string
+      maxLength: 2000
+    RadiusM:
+      type: integer
+      minimum: 50
+      maximum: 1000
+    HourlyRateCents:
+      type: integer
+      minimum: 0
+      maximum: 100000
+    NewSite:
+      type: object
+      required:
+        - name
+        - clientName
+        - address
+      properties:
+        name:
+          $ref: "#/components/schemas/Name"
+        clientName:
+          $ref: "#/components/schemas/Name"
+        address:
+          $ref: "#/components/schemas/SiteAddress"
+        lat:
+          type: number
+          format: double
+          nullable: true
+          minimum: -90
+          maximum: 90
+        lng:
+          type: number
+          format: double
+          nullable: true
+          minimum: -180
+          maximum: 180
+        radiusM:
+          $ref: "#/components/schemas/RadiusM"
+        hourlyRateCents:
+          $ref: "#/components/schemas/HourlyRateCents"
+        notes:
+          $ref: "#/components/schemas/SiteNotes"
+    SiteUpdate:
+      type: object
+      description: lat and lng go together; null removes them. hourlyRateCents applies from rateValidFrom
+        (default today) until the next change. 2000-01-01 replaces the first rate.
+      properties:
+        name:
+          $ref: "#/components/schemas/Name"
+        clientName:
+          $ref: "#/components/schemas/Name"
+        address:
+          $ref: "#/components/schemas/SiteAddress"
+        lat:
+          type: number
+          nullable: true
+          minimum: -90
+          maximum: 90
+          x-go-type: nullable.Nullable[float64]
+          x-go-type-import:
+            path: github.com/oapi-codegen/nullable
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: true
+        lng:
+          type: number
+          nullable: true
+          minimum: -180
+          maximum: 180
+          x-go-type: nullable.Nullable[float64]
+          x-go-type-import:
+            path: github.com/oapi-codegen/nullable
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: true
+        radiusM:
+          $ref: "#/components/schemas/RadiusM"
+        hourlyRateCents:
+          $ref: "#/components/schemas/HourlyRateCents"
+        rateValidFrom:
+          $ref: "#/components/schemas/Date"
+        notes:
+          $ref: "#/components/schemas/SiteNotes"
+    Site:
+      type: object
+      required:
+        - id
+        - name
+        - clientId
+        - clientName
+        - address
+        - lat
+        - lng
+        - locationStatus
+        - radiusM
+        - hourlyRateCents
+        - rates
+        - notes
+        - deleted
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        clientId:
+          type: string
+          format: uuid
+        clientName:
+          type: string
+        address:
+          type: string
+        lat:
+          type: number
+          format: double
+          nullable: true
+        lng:
+          type: number
+          format: double
+          nullable: true
+        locationStatus:
+          $ref: "#/components/schemas/SiteLocationStatus"
+        radiusM:
+          type: integer
+        hourlyRateCents:
+          type: integer
+          description: The rate of today.
+        rates:
+          type: array
+          description: Oldest first. The first is valid from 2000-01-01.
+          items:
+            $ref: "#/components/schemas/SiteRate"
+        notes:
+          type: string
+        deleted:
+          type: boolean
+    SiteLocationStatus:
+      type: string
+      description: Only a located site has coordinates. A pending one waits for the geocoder. An ambiguous
+        one has matches that a manager must choose from.
+      enum:
+        - located
+        - pending
+        - ambiguous
+        - not_found
+        - missing
+    SiteRate:
+      type: object
+      required:
+        - validFrom
+        - rateCents
+      properties:
+        validFrom:
+          $ref: "#/components/schemas/Date"
+        rateCents:
+          type: integer
+    SiteList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Site"
+    AddressQuery:
+      type: object
+      required:
+        - address
+      properties:
+        address:
+          $ref: "#/components/schemas/SiteAddress"
+    AddressMatch:
+      type: object
+      required:
+        - label
+        - lat
+        - lng
+        - exact
+      properties:
+        label:
+          type: string
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        exact:
+          type: boolean
+          description: False for a whole street or area.
+    AddressMatchList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/AddressMatch"
     TimeEntryFlag:
       type: string
       enum:
