@@ -7,7 +7,7 @@ import type { SqliteConnection } from '../device/Device';
  */
 export async function applyMigrations(connection: SqliteConnection): Promise<void> {
   const [versionRow] = await connection.execute('PRAGMA user_version');
-  const migrations: string[] = Object.values(bundle.migrations);
+  const migrations = Object.values(bundle.migrations);
   const pendingMigrations = migrations.slice(Number(versionRow?.[0]));
   if (pendingMigrations.length === 0) return;
   for (const statement of pendingMigrations.flatMap(sql => sql.split('--> statement-breakpoint'))) {
