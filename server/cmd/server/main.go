@@ -19,8 +19,7 @@ import (
 )
 
 func main() {
-	time.Local = time.UTC // pgx scans timestamps into the local zone, and replies carry UTC
-	logging.Disable()     // go-redis would print a line for every refused connection
+	logging.Disable() // go-redis would print a line for every refused connection
 	logger := slog.New(slog.NewJSONHandler(os.Stderr, nil))
 	slog.SetDefault(logger)
 	if err := runServer(logger); err != nil {

@@ -26,6 +26,7 @@ import (
 	"klarzeit/server/internal/live"
 	"klarzeit/server/internal/mail"
 	"klarzeit/server/internal/phoneplan"
+	"klarzeit/server/internal/phonesync"
 	"klarzeit/server/internal/phonetoken"
 	"klarzeit/server/internal/plan"
 	"klarzeit/server/internal/platform"
@@ -102,6 +103,7 @@ func createServices(dependencies platform.Dependencies) httpapi.Services {
 		Imports:     importer.NewService(dependencies),
 		Plans:       plan.NewService(dependencies),
 		TimeEntries: timeentry.NewService(dependencies),
+		PhoneSync:   phonesync.NewService(dependencies),
 		PhonePlans:  phoneplan.NewService(dependencies),
 		Invoices:    invoice.NewService(dependencies),
 		Timesheets:  timesheet.NewService(dependencies),

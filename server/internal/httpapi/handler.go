@@ -7,6 +7,7 @@ import (
 	"klarzeit/server/internal/importer"
 	"klarzeit/server/internal/invoice"
 	"klarzeit/server/internal/phoneplan"
+	"klarzeit/server/internal/phonesync"
 	"klarzeit/server/internal/plan"
 	"klarzeit/server/internal/platform"
 	"klarzeit/server/internal/privacy"
@@ -24,6 +25,7 @@ type Services struct {
 	Imports     *importer.Service
 	Plans       *plan.Service
 	TimeEntries *timeentry.Service
+	PhoneSync   *phonesync.Service
 	PhonePlans  *phoneplan.Service
 	Invoices    *invoice.Service
 	Timesheets  *timesheet.Service
