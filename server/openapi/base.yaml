@@ -52,6 +52,11 @@ components:
     From: { name: from, in: query, required: true, schema: { $ref: '#/components/schemas/Date' } }
     To: { name: to, in: query, required: true, schema: { $ref: '#/components/schemas/Date' } }
   responses:
+    Download:
+      description: A file, with its type and name in the headers.
+      content:
+        '*/*':
+          schema: { type: string, format: binary }
     Error:
       description: The request was refused or failed.
       content:
