@@ -38,3 +38,5 @@ func (a Absence) ToAPI() api.Absence {
 		Version:    a.Version,
 	}
 }
+
+func getAbsentEmployeeID(absence Absence) uuid.UUID { return absence.EmployeeID }

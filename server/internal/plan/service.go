@@ -6,6 +6,9 @@ import (
 	"klarzeit/server/internal/platform"
 )
 
+// RefreshSeriesJob names the job that keeps the occurrences of every series ahead of today.
+const RefreshSeriesJob = "refresh-series"
+
 // Service implements the package's operations.
 type Service struct {
 	platform.Dependencies
@@ -18,5 +21,5 @@ func NewService(dependencies platform.Dependencies) *Service {
 
 // ListJobs returns the background jobs.
 func (s *Service) ListJobs() []jobs.Job {
-	return nil
+	return []jobs.Job{{Name: RefreshSeriesJob, Schedule: "17 * * * *", Run: s.refreshAllSeries}}
 }

@@ -1,0 +1,80 @@
+package plan
+
+import (
+	"cmp"
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+
+	"klarzeit/server/internal/api"
+	"klarzeit/server/internal/apperror"
+	"klarzeit/server/internal/calendar"
+	"klarzeit/server/internal/database"
+)
+
+const maxAbsenceDays = 366
+
+// CreateAbsence records an absence. The employee's assignments stay, and need cover.
+func (s *Service) CreateAbsence(ctx context.Context, companyID uuid.UUID, input api.AbsenceInput) (api.Absence, error) {
+	absence := Absence{ID: database.NewID(), CompanyID: companyID}
+	err := s.changePlan(ctx, companyID, func(tx *transaction) error {
+		if err := tx.applyAbsenceInput(&absence, input); err != nil {
+			return err
+		}
+		return tx.db.Create(&absence).Error
+	})
+	return absence.ToAPI(), err
+}
+
+// UpdateAbsence replaces the absence's values.
+func (s *Service) UpdateAbsence(ctx context.Context, companyID, id uuid.UUID, input api.AbsenceInput) (api.Absence, error) {
+	var absence Absence
+	err := s.changePlan(ctx, companyID, func(tx *transaction) error {
+		if err := tx.filterByCompany().Take(&absence, "id = ?", id).Error; err != nil {
+			return database.MapNotFound(err, "absence")
+		}
+		if err := requireVersion(absence.Version, input.Version); err != nil {
+			return err
+		}
+		if err := tx.applyAbsenceInput(&absence, input); err != nil {
+			return err
+		}
+		return tx.db.Updates(&absence).Error
+	})
+	return absence.ToAPI(), err
+}
+
+// DeleteAbsence removes the absence. Substitutes keep the assignments that they were given.
+func (s *Service) DeleteAbsence(ctx context.Context, companyID, id uuid.UUID) error {
+	return s.changePlan(ctx, companyID, func(tx *transaction) error {
+		return database.RequireRow(tx.filterByCompany().Delete(&Absence{}, "id = ?", id), "absence")
+	})
+}
+
+func (tx *transaction) applyAbsenceInput(absence *Absence, input api.AbsenceInput) error {
+	if input.EmployeeID != absence.EmployeeID || absence.Version == 0 {
+		if err := tx.requireActiveEmployees("employeeId", input.EmployeeID); err != nil {
+			return err
+		}
+	}
+	absence.EmployeeID, absence.Kind = input.EmployeeID, input.Kind
+	absence.FirstDate, absence.LastDate = input.FirstDate, input.LastDate
+	absence.Version++
+	return cmp.Or(
+		calendar.ValidateRange(input.FirstDate, input.LastDate, maxAbsenceDays, "lastDate"),
+		tx.requireNoOtherAbsence(*absence),
+	)
+}
+
+func (tx *transaction) requireNoOtherAbsence(absence Absence) error {
+	query := tx.db.Where("employee_id = ? AND id <> ?", absence.EmployeeID, absence.ID)
+	others, err := ListAbsences(query, absence.CompanyID, absence.FirstDate, absence.LastDate)
+	if err != nil || len(others) == 0 {
+		return err
+	}
+	other := others[0]
+	message := fmt.Sprintf("the employee is already absent from %s to %s", other.FirstDate, other.LastDate)
+	return apperror.Conflict("absence_overlap", message).
+		WithDetail("firstDate", other.FirstDate).WithDetail("lastDate", other.LastDate)
+}

@@ -1,0 +1,36 @@
+package plan
+
+import (
+	"github.com/google/uuid"
+
+	"klarzeit/server/internal/database"
+)
+
+func indexBy[Key comparable, Item any](items []Item, getKey func(Item) Key) map[Key]Item {
+	itemsByKey := make(map[Key]Item, len(items))
+	for _, item := range items {
+		itemsByKey[getKey(item)] = item
+	}
+	return itemsByKey
+}
+
+func groupBy[Key comparable, Item any](items []Item, getKey func(Item) Key) map[Key][]Item {
+	itemsByKey := map[Key][]Item{}
+	for _, item := range items {
+		itemsByKey[getKey(item)] = append(itemsByKey[getKey(item)], item)
+	}
+	return itemsByKey
+}
+
+// collectIDs returns the distinct ids that getID yields.
+func collectIDs[Item any](items []Item, getID func(Item) uuid.UUID) database.UUIDArray {
+	var ids database.UUIDArray
+	isCollected := map[uuid.UUID]bool{}
+	for _, item := range items {
+		if id := getID(item); !isCollected[id] {
+			isCollected[id] = true
+			ids = append(ids, id)
+		}
+	}
+	return ids
+}
