@@ -16,6 +16,8 @@ CREATE TABLE employees (
     deleted_at             timestamptz,
     UNIQUE (company_id, id)
 );
+CREATE UNIQUE INDEX employees_personnel_number ON employees (company_id, personnel_number)
+    WHERE deleted_at IS NULL AND personnel_number <> '';
 
 CREATE TABLE sign_in_codes (
     id           uuid PRIMARY KEY,

@@ -1,0 +1,36 @@
+package employee
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"klarzeit/server/internal/api"
+	"klarzeit/server/internal/database"
+	"klarzeit/server/internal/patch"
+)
+
+// CreateEmployee adds an active employee without a code.
+func (s *Service) CreateEmployee(ctx context.Context, companyID uuid.UUID, input api.NewEmployee) (api.Employee, error) {
+	ids, err := Insert(s.DB.WithContext(ctx), companyID, []api.NewEmployee{input})
+	if err != nil {
+		return api.Employee{}, err
+	}
+	s.Events.NotifyManagers(companyID, api.LiveEventTypeEmployeesChanged)
+	return s.GetEmployee(ctx, companyID, ids[0])
+}
+
+// Insert adds up to 5,000 employees in one statement, and returns their ids in the order of inputs.
+func Insert(db *gorm.DB, companyID uuid.UUID, inputs []api.NewEmployee) ([]uuid.UUID, error) {
+	ids := make([]uuid.UUID, len(inputs))
+	employees := make([]Employee, len(inputs))
+	for index, input := range inputs {
+		created := Employee{ID: database.NewID(), CompanyID: companyID, Language: input.Language, Active: true}
+		patch.SetText(&created.Name, &input.Name)
+		patch.SetText(&created.PersonnelNumber, input.PersonnelNumber)
+		patch.SetText(&created.Phone, input.Phone)
+		ids[index], employees[index] = created.ID, created
+	}
+	return ids, mapTakenPersonnelNumber(db.Create(&employees).Error)
+}
