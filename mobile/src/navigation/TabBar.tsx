@@ -38,6 +38,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       onLayout={event => setTabBarHeight?.(event.nativeEvent.layout.height)}
       style={[styles.dock, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
     >
+      <View style={styles.backdrop} />
       {selectedName !== 'Today' && <TimerBar />}
       <View role="tablist" style={styles.bar}>
         {tabs.map(({ name, icon, labelKey }) => {
@@ -80,6 +81,17 @@ const createStyles = ({ colors }: Theme) =>
       gap: spacing.sm,
       paddingHorizontal: spacing.md,
       pointerEvents: 'box-none',
+    },
+    // Fades the content out before it would show between and below the bars.
+    backdrop: {
+      position: 'absolute',
+      top: spacing.xl,
+      bottom: 0,
+      start: 0,
+      end: 0,
+      backgroundColor: colors.background,
+      boxShadow: `0 0 20px 20px ${colors.background}`,
+      pointerEvents: 'none',
     },
     bar: {
       flexDirection: 'row',

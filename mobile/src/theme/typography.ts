@@ -17,7 +17,14 @@ const typeScale = {
 export type TextVariant = keyof typeof typeScale;
 export type Script = keyof typeof fontFamilies;
 
-export function getTextStyle(variant: TextVariant, script: Script): TextStyle {
+const maxSectionLength = 18;
+
+/** Returns a smaller variant for a long heading, whose words would otherwise break in the middle. */
+export function getHeadingVariant(heading: string): TextVariant {
+  return heading.length > maxSectionLength ? 'cardTitle' : 'section';
+}
+
+export function getTextStyle(variant: TextVariant, script: Script) {
   const { fontSize, fontWeight } = typeScale[variant];
   const latinLineHeightRatio = fontSize > 20 ? 1.2 : 1.35;
   // Android clips Arabic ascenders and descenders at the Latin line height.

@@ -24,14 +24,16 @@ export function CorrectionRequestCard({ request }: { request: CorrectionRequest 
   const { direction } = useTheme();
   const { formatTimeRange } = useFormat();
   const { icon, tone, labelKey } = statusChips[request.isUnsent ? 'unsent' : request.status];
-  const timeRange = formatTimeRange(request.startedAt, request.stoppedAt);
   return (
     <Card style={styles.card}>
       <IconTile icon={MessageSquareText} tone="planned" />
       <View accessible style={styles.texts}>
         <Text variant="strong">{t(`correction.reasons.${request.reason}`)}</Text>
-        <Text variant="meta" isSecondary>
-          {`${isolateUserText(request.site.name, direction)} · ${timeRange}`}
+        <Text variant="meta" content="user" isSecondary numberOfLines={2}>
+          {request.site.name}
+        </Text>
+        <Text variant="label" content="numeric">
+          {formatTimeRange(request.startedAt, request.stoppedAt)}
         </Text>
         <Chip icon={icon} tone={tone} label={t(labelKey)} />
         {request.declineReason !== null && (

@@ -37,7 +37,7 @@ export function TextField({ label, error, style, ...inputProps }: Props) {
   );
 }
 
-const createStyles = ({ colors, script }: Theme) =>
+const createStyles = ({ colors, direction, script }: Theme) =>
   StyleSheet.create({
     field: { gap: spacing.sm },
     input: {
@@ -50,6 +50,7 @@ const createStyles = ({ colors, script }: Theme) =>
       borderColor: colors.border,
       borderRadius: radii.field,
       borderWidth: 2,
+      writingDirection: direction,
       outlineStyle: 'solid',
       outlineWidth: 0,
     },

@@ -1,16 +1,25 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet, View } from 'react-native';
-import { spacing, useTheme } from '../../theme';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { getTextStyle, useTheme } from '../../theme';
 import { Text, type TextProps } from '../Text/Text';
 import { Icon } from './Icon';
 
 /** A line of secondary text that starts with a small icon. */
 export function IconLine({ icon, color, ...textProps }: TextProps & { icon: LucideIcon }) {
-  const { colors } = useTheme();
+  const { colors, script } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const { lineHeight } = getTextStyle('meta', textProps.content === 'user' ? 'latin' : script);
   const lineColor = color ?? colors.secondaryText;
   return (
     <View style={styles.line}>
-      <View style={styles.icon}>
+      <View
+        style={[
+          styles.icon,
+          {
+            height: lineHeight * Math.min(fontScale, textProps.maxFontSizeMultiplier ?? fontScale),
+          },
+        ]}
+      >
         <Icon icon={icon} color={lineColor} size="small" />
       </View>
       <Text variant="meta" color={lineColor} {...textProps} />
@@ -20,5 +29,5 @@ export function IconLine({ icon, color, ...textProps }: TextProps & { icon: Luci
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: 6, maxWidth: '100%' },
-  icon: { paddingTop: spacing.xxs },
+  icon: { justifyContent: 'center' },
 });

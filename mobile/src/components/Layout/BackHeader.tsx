@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../theme';
+import { getHeadingVariant, spacing } from '../../theme';
 import { IconButton } from '../Button/IconButton';
 import { ArrowLeft } from '../Icon/icons';
 import { Text, type TextProps } from '../Text/Text';
@@ -17,7 +17,7 @@ export function BackHeader({ title, titleContent, subtitle }: Props) {
       <View style={styles.texts}>
         <Text
           role="heading"
-          variant="section"
+          variant={getHeadingVariant(title)}
           content={titleContent}
           numberOfLines={2}
           maxFontSizeMultiplier={1.3}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
+  getHeadingVariant,
   maxContentWidth,
   overlayColors,
   radii,
@@ -48,7 +49,7 @@ export function Sheet({ title, onClose, children }: Props) {
             ]}
           >
             <View style={styles.header}>
-              <Text role="heading" variant="section">
+              <Text role="heading" variant={getHeadingVariant(title)} maxFontSizeMultiplier={1.3}>
                 {title}
               </Text>
               <IconButton icon={X} label={t('common.close')} isOnSurface onPress={onClose} />

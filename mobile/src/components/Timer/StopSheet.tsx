@@ -33,7 +33,7 @@ export function StopSheet({ timeEntry, isOpen, onClose, warning }: Props) {
     <Sheet title={t('timer.stopTitle')} onClose={onClose}>
       {warning !== undefined && <Notice tone="paused" message={warning} />}
       <SplitRow>
-        <Text variant="strong" content="user" isSecondary>
+        <Text variant="strong" content="user" isSecondary numberOfLines={2}>
           {timeEntry.site.name}
         </Text>
         <TimerText timeEntry={timeEntry} variant="section" />

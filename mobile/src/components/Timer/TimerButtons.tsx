@@ -83,7 +83,7 @@ function OpenTimerButtons({ timeEntry, isPaused }: { timeEntry: TimeEntry; isPau
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-    button: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
+    button: { flexGrow: 1, minWidth: '40%', maxWidth: '100%', paddingHorizontal: spacing.sm },
     opensAt: {
       minHeight: targetSizes.large,
       alignItems: 'center',

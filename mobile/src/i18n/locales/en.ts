@@ -37,14 +37,14 @@ export const en = {
   language: { title: 'Language', choose: 'Choose your language' },
   signIn: {
     title: 'Welcome to Klarzeit',
-    intro: 'Scan the card from your manager, or type its 8-character code.',
+    intro: 'Scan the card from your manager, or type the 8 characters of its code.',
     scan: 'Scan QR',
     or: 'or',
     code: 'Your code',
     submit: 'Sign in',
     demoHint: 'No code yet? Type “demo” to look around.',
     storedInEu: 'Your working times are stored in the EU',
-    cameraDenied: 'Klarzeit may not use the camera. Type your code below, or allow the camera.',
+    cameraDenied: 'Klarzeit has no access to the camera. Type your code below, or allow access.',
     expired: 'You were signed out. Please sign in again.',
     errors: {
       incomplete: 'The code has 8 letters and digits.',

@@ -25,6 +25,8 @@ export function AssignmentScreen({ route, navigation }: Props) {
   const view = query.data;
   if (!view) return <AssignmentPlaceholder query={query} />;
 
+  // Once the work is over, the record matters more than the way to the site.
+  const isUpcomingOrOpen = hasTimerButtons(view);
   return (
     <StackScreen
       header={
@@ -34,14 +36,14 @@ export function AssignmentScreen({ route, navigation }: Props) {
           subtitle={`${formatDay(view.date)} · ${formatSchedule(view)}`}
         />
       }
-      footer={hasTimerButtons(view) && <TimerButtons view={view} />}
+      footer={isUpcomingOrOpen && <TimerButtons view={view} />}
     >
       <TimerCard view={view} />
       <TimerNotices view={view} />
       {!view.assignment && (
         <Notice tone="planned" icon={Info} message={t('assignment.notInPlan')} />
       )}
-      <SiteCards view={view} />
+      {isUpcomingOrOpen && <SiteCards view={view} />}
       {view.timeEntry && <TimeEntryCards timeEntry={view.timeEntry} />}
       {view.correctionRequests.map(request => (
         <CorrectionRequestCard key={request.id} request={request} />
@@ -60,6 +62,7 @@ export function AssignmentScreen({ route, navigation }: Props) {
           }
         />
       )}
+      {!isUpcomingOrOpen && <SiteCards view={view} />}
     </StackScreen>
   );
 }

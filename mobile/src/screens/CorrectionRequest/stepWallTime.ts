@@ -1,5 +1,8 @@
 import { parseWallTime } from '@klarzeit/common';
 import dayjs from 'dayjs';
+import utc from 'dayjs/plugin/utc';
+
+dayjs.extend(utc);
 
 const minuteStep = 5;
 

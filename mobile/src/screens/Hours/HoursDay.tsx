@@ -35,7 +35,7 @@ function TimeEntryCard({ timeEntry }: { timeEntry: HoursEntryView }) {
       <View style={styles.entryRow}>
         <TimeColumn startsAt={startedAt} endsAt={stoppedAt} />
         <SplitRow style={styles.entryDetails}>
-          <Text variant="strong" content="user" style={styles.siteName}>
+          <Text variant="strong" content="user" numberOfLines={3} style={styles.siteName}>
             {site.name}
           </Text>
           {workedSeconds === null ? (

@@ -12,7 +12,6 @@ import { useLanguage } from '../../hooks';
 import { useStyles } from '../../theme';
 import { createStyles } from './FirstLanguageScreen.styles';
 import { LanguageOptions } from './LanguageOptions';
-import { useSaveLanguage } from './useSaveLanguage';
 
 /** The first launch. It previews the selected language, which is stored only on Continue. */
 export function FirstLanguageScreen() {
@@ -27,10 +26,10 @@ export function FirstLanguageScreen() {
 function LanguageForm(props: { value: Language; onChange: (value: Language) => void }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const saveLanguage = useSaveLanguage();
+  const { setLanguage } = useLanguage();
   return (
     <StackScreen
-      footer={<Button label={t('common.continue')} onPress={() => saveLanguage(props.value)} />}
+      footer={<Button label={t('common.continue')} onPress={() => setLanguage(props.value)} />}
     >
       <View style={styles.header}>
         <IconTile icon={Languages} />

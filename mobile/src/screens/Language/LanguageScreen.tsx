@@ -3,15 +3,13 @@ import { BackHeader } from '../../components/Layout/BackHeader';
 import { StackScreen } from '../../components/Layout/StackScreen';
 import { useLanguage } from '../../hooks';
 import { LanguageOptions } from './LanguageOptions';
-import { useSaveLanguage } from './useSaveLanguage';
 
 export function LanguageScreen() {
   const { t } = useTranslation();
-  const { language } = useLanguage();
-  const saveLanguage = useSaveLanguage();
+  const { language, setLanguage } = useLanguage();
   return (
     <StackScreen header={<BackHeader title={t('language.title')} />}>
-      <LanguageOptions value={language} onChange={saveLanguage} />
+      <LanguageOptions value={language} onChange={setLanguage} />
     </StackScreen>
   );
 }

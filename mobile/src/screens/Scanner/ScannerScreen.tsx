@@ -73,11 +73,13 @@ export function ScannerScreen() {
         {hasCamera ? (
           <View style={styles.target}>
             <Viewfinder />
-            <View style={styles.hint}>
-              <Text color={overlayColors.text} isCentered>
-                {t('scanner.hint')}
-              </Text>
-            </View>
+            {errorMessage === undefined && (
+              <View style={styles.hint}>
+                <Text color={overlayColors.text} isCentered>
+                  {t('scanner.hint')}
+                </Text>
+              </View>
+            )}
           </View>
         ) : (
           <Notice tone="missed" icon={CameraOff} message={t('scanner.unavailable')} />

@@ -3,7 +3,12 @@ import { getTextStyle, spacing, type Theme } from '../../theme';
 
 export const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
-    top: { alignItems: 'flex-start', paddingTop: spacing.xxl, paddingBottom: spacing.md },
+    top: {
+      alignItems: 'flex-start',
+      rowGap: spacing.md,
+      paddingTop: spacing.xxl,
+      paddingBottom: spacing.md,
+    },
     intro: { marginBottom: spacing.md },
     divider: {
       flexDirection: 'row',

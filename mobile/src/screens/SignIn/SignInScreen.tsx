@@ -118,7 +118,6 @@ function CodeForm() {
         label={t('signIn.code')}
         value={code}
         error={errorMessage}
-        placeholder="•••• ••••"
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

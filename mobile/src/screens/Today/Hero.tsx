@@ -1,7 +1,7 @@
 import { formatDuration } from '@klarzeit/common';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { StatusChip } from '../../components/Chip/StatusChip';
 import { IconLine } from '../../components/Icon/IconLine';
 import { MapPin } from '../../components/Icon/icons';
@@ -15,13 +15,17 @@ import { TimerText } from '../../components/Timer/TimerText';
 import { Touchable } from '../../components/Touchable/Touchable';
 import type { AssignmentView, TodayView } from '../../hooks';
 import { useFormat } from '../../i18n/useFormat';
-import { useStyles, useTheme } from '../../theme';
+import { getHeadingVariant, useStyles, useTheme } from '../../theme';
 import { createStyles } from './TodayScreen.styles';
+
+/** Below this width, in units of the text size, the site's name needs the ring's room. */
+const minWidthForRing = 350;
 
 /** The open entry or the next assignment with its timer buttons, or else the day's total. */
 export function Hero({ todayView }: { todayView: TodayView }) {
   const styles = useStyles(createStyles);
   const textColor = useTheme().colors.tones.done.text;
+  const { width, fontScale } = useWindowDimensions();
   const view = todayView.hero;
   const openTimeEntry = getOpenTimeEntry(view);
   return (
@@ -29,7 +33,9 @@ export function Hero({ todayView }: { todayView: TodayView }) {
       <View testID="hero" style={styles.hero}>
         <View style={styles.heroSummary}>
           {view ? <SiteSummary view={view} /> : <DaySummary todayView={todayView} />}
-          <DayProgress doneCount={todayView.doneCount} totalCount={todayView.items.length} />
+          {width / fontScale >= minWidthForRing && (
+            <DayProgress doneCount={todayView.doneCount} totalCount={todayView.items.length} />
+          )}
         </View>
         {view && openTimeEntry && (
           <SplitRow>
@@ -60,7 +66,7 @@ function SiteSummary({ view }: { view: AssignmentView }) {
         {view.status === 'planned' ? `${t('today.next')} · ${schedule}` : schedule}
       </Text>
       <Text
-        variant="section"
+        variant={getHeadingVariant(view.site.name)}
         content="user"
         color={textColor}
         numberOfLines={2}
