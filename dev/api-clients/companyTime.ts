@@ -33,6 +33,10 @@ export function getIsoWeekday(date: string): number {
   return dayjs.utc(date).day() || 7;
 }
 
+export function getMonthStart(date: string): string {
+  return dayjs.utc(date).startOf('month').format(dateFormat);
+}
+
 export function getWeekStart(date: string): string {
   return addDays(date, 1 - getIsoWeekday(date));
 }
@@ -42,10 +46,13 @@ export function toInstant(date: string, time: string): string {
   return dayjs.tz(`${date} ${time}`, companyTimeZone).toISOString();
 }
 
-/** Returns the planned times of a two-hour assignment whose start window is open at `now`. */
-export function getStartablePlan(now = new Date()) {
-  const start = getCompanyDateTime(now);
+/** Returns the planned times of an assignment that begins at `instant`. */
+export function getStartablePlan(instant = new Date(), durationMinutes = 120) {
+  const start = getCompanyDateTime(instant);
   // Wall-clock arithmetic in UTC keeps the two times different across a DST change.
-  const plannedEnd = dayjs.utc(`${start.date} ${start.time}`).add(2, 'hour').format('HH:mm');
+  const plannedEnd = dayjs
+    .utc(`${start.date} ${start.time}`)
+    .add(durationMinutes, 'minute')
+    .format('HH:mm');
   return { date: start.date, plannedStart: start.time, plannedEnd };
 }

@@ -1,7 +1,7 @@
 /** `npm run dev [-- PART...]`: starts the local stack, seeds it, and prints how to reach it. */
 import { mkdir } from 'node:fs/promises';
 import { concurrently } from 'concurrently';
-import { seedCompany } from '../seed/seedCompany';
+import { seedCompany, type TestLogins } from '../seed/seedCompany';
 import { createDatabaseIfMissing } from '../stack/database';
 import {
   assertGoInstalled,
@@ -9,7 +9,13 @@ import {
   assertRedisReachable,
   waitUntilListening,
 } from '../stack/prerequisites';
-import { parsePorts, readStackSettings, SetupError, type StackSettings } from '../stack/settings';
+import {
+  getLocalUrl,
+  parsePorts,
+  readStackSettings,
+  SetupError,
+  type StackSettings,
+} from '../stack/settings';
 import { startStandIns } from '../stack/standIns';
 import { getCommand, getRequiredPorts, parseParts, type Part } from './parts';
 import { formatSummary } from './summary';
@@ -22,14 +28,21 @@ async function prepareServer(settings: StackSettings): Promise<void> {
   await startStandIns(settings.ports);
 }
 
+async function seedOrReportFailure(settings: StackSettings): Promise<TestLogins | undefined> {
+  try {
+    const serverUrl = getLocalUrl(settings.ports.server);
+    const { logins, failures } = await seedCompany(serverUrl, settings.dataDirectory, new Date());
+    for (const failure of failures) console.error(`A seed step failed: ${failure}`);
+    return logins;
+  } catch (error) {
+    console.error(`Seeding failed: ${(error as Error).message}`);
+    return undefined;
+  }
+}
+
 async function seedAndPrintSummary(parts: Part[], settings: StackSettings): Promise<void> {
   await Promise.all(parts.map(part => waitUntilListening(settings.ports[part])));
-  const logins = parts.includes('server')
-    ? await seedCompany(settings).catch((error: Error) => {
-        console.error(`Seeding failed: ${error.message}`);
-        return undefined;
-      })
-    : undefined;
+  const logins = parts.includes('server') ? await seedOrReportFailure(settings) : undefined;
   console.log(formatSummary(parts, settings.ports, logins));
 }
 

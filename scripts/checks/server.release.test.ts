@@ -1,7 +1,7 @@
 import { cpSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
-import { managerCredentials } from '../../dev/seed/seedCompany';
+import { managerCredentials } from '../../dev/seed/sampleCompany';
 import { parsePorts, readStackSettings } from '../../dev/stack/settings';
 import { startServerBinary } from '../../dev/stack/startTestServer';
 import {
