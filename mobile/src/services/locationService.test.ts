@@ -65,6 +65,22 @@ test('a late position keeps the time of the tap', async () => {
   ]);
 });
 
+test.each([
+  [4000, [[6000]]],
+  [12_000, []],
+])('after a permission dialog of %i ms, GPS is asked with %j', async (dialogMs, expectedCalls) => {
+  const { device, controls, startEntry, assignment } = await startWorkday();
+  controls.update({ locationPermission: 'undetermined' });
+  device.location.requestPermission = async () => {
+    controls.advanceTime(dialogMs);
+    return 'granted';
+  };
+  const getPosition = jest.spyOn(device.location, 'getPosition');
+  await startEntry(assignment.id);
+
+  expect(getPosition.mock.calls).toEqual(expectedCalls);
+});
+
 test('a failing location service gives a no_location fix', async () => {
   const { device, startEntry, api, assignment } = await startWorkday();
   device.location.getPosition = () => Promise.reject(new Error('no provider'));

@@ -18,12 +18,15 @@ export function requestPosition(
   device: Device,
   isGranted: Promise<boolean>,
 ): Promise<Position | null> {
+  const deadline = device.clock.now() + locationTimeoutMs;
+  async function getPositionIfGranted(): Promise<Position | null> {
+    const hasPermission = await isGranted;
+    const remainingMs = deadline - device.clock.now();
+    return hasPermission && remainingMs > 0 ? device.location.getPosition(remainingMs) : null;
+  }
   return new Promise(resolve => {
     const cancelTimeout = device.clock.setTimeout(() => resolve(null), locationTimeoutMs);
-    isGranted
-      .then(hasPermission =>
-        hasPermission ? device.location.getPosition(locationTimeoutMs) : null,
-      )
+    getPositionIfGranted()
       .then(resolve, () => resolve(null))
       .finally(cancelTimeout);
   });
