@@ -51,7 +51,6 @@ export function ParsedInput<Value>(props: ParsedInputProps<Value>) {
   return (
     <TextInput
       autoComplete="off"
-      dir="ltr"
       {...inputProps}
       ref={inputRef}
       value={text}

@@ -22,8 +22,8 @@ function Brand() {
         <Text size="md" fw={700} lh={1.2}>
           Klarzeit
         </Text>
-        <Text size="xs" c="dimmed" truncate>
-          <bdi>{useCompany().name}</bdi>
+        <Text size="xs" c="dimmed" truncate dir="auto" w="fit-content" maw="100%">
+          {useCompany().name}
         </Text>
       </div>
     </div>

@@ -82,7 +82,7 @@ h1 {
 }
 
 /* E-mail addresses and phone numbers read left to right, aligned with their label. */
-[dir='rtl'] input:is([type='email'], [type='tel'], [dir='ltr']) {
+[dir='rtl'] input:is([type='email'], [type='tel'], [dir='ltr'], [dir='ltr'] > *) {
   direction: ltr;
   text-align: right;
 }

@@ -31,6 +31,7 @@
   background: var(--kz-done-fill);
   color: var(--kz-done-text);
   text-align: center;
+  text-wrap: balance;
 }
 
 .hero > * {

@@ -15,7 +15,7 @@ export function HeroIllustration() {
           <Center>
             <Stack align="center" gap={4}>
               <StatusChip tone="running" />
-              <Text className="kz-numeric" c="var(--kz-text)" fz={38} fw={700}>
+              <Text className="kz-numeric" c="var(--kz-text)" fz={34} fw={700}>
                 01:12:08
               </Text>
             </Stack>
