@@ -47,6 +47,10 @@
     white-space: nowrap;
   }
 
+  & [data-numeric] + [data-role='badges'] {
+    padding-inline-start: 28px;
+  }
+
   & td[data-role='title'] {
     font-weight: 600;
   }
@@ -100,7 +104,7 @@
       border-inline-start-width: 3px;
     }
 
-    & tr td {
+    & tr td[data-label] {
       padding: 0;
       overflow-wrap: anywhere;
     }
@@ -124,7 +128,7 @@
       white-space: normal;
     }
 
-    & td[data-role='selection'] {
+    & tr td[data-role='selection'] {
       grid-area: 1 / 1;
       width: auto;
       padding-inline-end: 12px;
@@ -132,6 +136,10 @@
 
     & td[data-role='title'] {
       grid-area: 1 / 2;
+    }
+
+    & td[data-role='badges'] {
+      grid-column: 1 / -1;
     }
 
     & td[data-role='actions'] {

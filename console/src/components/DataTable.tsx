@@ -9,9 +9,10 @@ export type Column<Row> = {
   render: (row: Row) => ReactNode;
   /**
    * On a phone each row is a card: `title` heads it, `selection` and `actions` flank the title,
-   * and other columns are labelled lines, left out when empty. `title` is also the row's button.
+   * `badges` is an unlabelled line, and other columns are labelled lines, left out when empty.
+   * `title` is also the row's button.
    */
-  role?: 'title' | 'selection' | 'actions';
+  role?: 'title' | 'selection' | 'actions' | 'badges';
   /** Aligns to the end, in tabular digits. */
   numeric?: boolean;
   hideOnPhone?: boolean;

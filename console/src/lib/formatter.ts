@@ -14,6 +14,8 @@ const dateStyles = {
   short: { weekday: 'short', day: 'numeric', month: 'short' },
   /** Monday 11 January */
   long: { weekday: 'long', day: 'numeric', month: 'long' },
+  /** Monday, 11 January 2027 */
+  full: { dateStyle: 'full' },
   /** Mon 11 */
   weekdayDay: { weekday: 'short', day: 'numeric' },
   /** Mon */

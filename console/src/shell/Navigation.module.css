@@ -44,17 +44,6 @@
   flex: 1;
 }
 
-.badge {
-  min-width: 24px;
-  padding: 2px 7px;
-  border-radius: 10px;
-  background: var(--kz-paused-fill);
-  color: var(--kz-paused-text);
-  font-size: var(--mantine-font-size-xs);
-  font-weight: 700;
-  text-align: center;
-}
-
 @media (max-width: 61.99em) {
   .link {
     min-height: 48px;

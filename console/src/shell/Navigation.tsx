@@ -12,6 +12,8 @@ import {
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NavLink } from 'react-router';
+import { CountBadge } from '../components/CountBadge';
+import { useReviewCounts } from '../features/timeEntries/useReviewCounts';
 import classes from './Navigation.module.css';
 
 const sections = [
@@ -43,6 +45,8 @@ const sections = [
 
 export function Navigation({ onNavigate }: { onNavigate?: () => void }) {
   const { t } = useTranslation();
+  const { timeEntries, correctionRequests, rejectedOps } = useReviewCounts();
+  const reviewCount = timeEntries + correctionRequests + rejectedOps;
   return (
     <nav className={classes.navigation} aria-label={t('navigation.title')}>
       {sections.map(({ heading, links }) => (
@@ -52,6 +56,7 @@ export function Navigation({ onNavigate }: { onNavigate?: () => void }) {
             <NavLink key={name} to={path} className={classes.link} onClick={onNavigate}>
               <Icon />
               <span className={classes.label}>{t(`navigation.${name}`)}</span>
+              {name === 'timeEntries' && <CountBadge count={reviewCount} />}
             </NavLink>
           ))}
         </Fragment>

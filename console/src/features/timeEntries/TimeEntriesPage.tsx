@@ -1,7 +1,81 @@
+import { Button, Tabs } from '@mantine/core';
+import { Plus } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
+import { CountBadge } from '../../components/CountBadge';
 import { PageHeader } from '../../components/PageHeader';
+import { WeekPicker } from '../../components/PeriodPicker';
+import { useUrlState, useWeekParam } from '../../hooks/useUrlState';
+import { EntryPanel } from './detail/EntryPanel';
+import { EntryList } from './EntryList';
+import { NewEntryModal } from './forms/NewEntryModal';
+import { RejectedOpList } from './RejectedOpList';
+import { RequestList } from './RequestList';
+import { useReviewCounts } from './useReviewCounts';
+
+const views = ['week', 'review', 'requests', 'rejected'] as const;
 
 export function TimeEntriesPage() {
-  const { t } = useTranslation();
-  return <PageHeader title={t('navigation.timeEntries')} />;
+  const { t } = useTranslation(['timeEntries', 'common']);
+  const [weekStart, setWeekStart] = useWeekParam();
+  const [params, updateParams] = useUrlState({
+    view: 'week',
+    entry: '',
+    new: '',
+    assignmentId: '',
+    date: '',
+  });
+  const view = views.find(name => name === params.view) ?? 'week';
+  const reviewCounts = useReviewCounts();
+  const counts = {
+    week: 0,
+    review: reviewCounts.timeEntries,
+    requests: reviewCounts.correctionRequests,
+    rejected: reviewCounts.rejectedOps,
+  };
+  const visibleViews = views.filter(
+    name => name !== 'rejected' || counts.rejected > 0 || view === name,
+  );
+  const openEntry = (id: string) => updateParams({ entry: id });
+
+  return (
+    <>
+      <PageHeader
+        title={t('common:navigation.timeEntries')}
+        controls={view === 'week' && <WeekPicker value={weekStart} onChange={setWeekStart} />}
+        actions={
+          <Button leftSection={<Plus />} onClick={() => updateParams({ new: '1' })}>
+            {t('create.title')}
+          </Button>
+        }
+      />
+      <Tabs variant="pills" value={view} onChange={nextView => updateParams({ view: nextView })}>
+        <Tabs.List mb="sm">
+          {visibleViews.map(name => (
+            <Tabs.Tab
+              key={name}
+              value={name}
+              rightSection={counts[name] > 0 && <CountBadge count={counts[name]} />}
+              styles={{ tabSection: { width: 'auto' } }}
+            >
+              {t(`views.${name}`)}
+            </Tabs.Tab>
+          ))}
+        </Tabs.List>
+        <Tabs.Panel value={view}>
+          {view === 'week' && <EntryList weekStart={weekStart} onOpenEntry={openEntry} />}
+          {view === 'review' && <EntryList weekStart={null} onOpenEntry={openEntry} />}
+          {view === 'requests' && <RequestList onOpenEntry={openEntry} />}
+          {view === 'rejected' && <RejectedOpList />}
+        </Tabs.Panel>
+      </Tabs>
+      {params.entry && <EntryPanel id={params.entry} onClose={() => openEntry('')} />}
+      {params.new && (
+        <NewEntryModal
+          assignmentId={params.assignmentId}
+          date={params.date}
+          onClose={() => updateParams({ new: null, assignmentId: null, date: null })}
+        />
+      )}
+    </>
+  );
 }

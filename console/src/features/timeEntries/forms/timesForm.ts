@@ -1,4 +1,4 @@
-import { getLocalDate } from '../../lib/calendar';
+import { getLocalDate } from '../../../lib/calendar';
 import {
   createRecordedMoment,
   floorToMinute,
@@ -16,12 +16,14 @@ export type RecordedTimes = {
 /** `date` is the day of `start`; the other moments follow it, across midnight too. */
 export type TimesValues = {
   date: string;
+  /** The stored date of an existing entry. */
+  recordedDate?: string;
   start: Moment;
   end: Moment;
   pauses: { start: Moment; end: Moment }[];
 };
 
-export type TimesProblem = 'required' | 'skippedTime' | 'emptyInterval' | 'outsideEntry' | 'overlap';
+export type TimesProblem = 'required' | 'skipped_time' | 'before_start' | 'outside_entry' | 'overlapping';
 
 export type ResolvedTimes = {
   /** Epoch milliseconds by the form path of each moment that could be resolved. */
@@ -40,8 +42,10 @@ export type ResolvedTimes = {
 type Interval = { path: string; startMs: number; endMs: number };
 
 export function createTimesValues(times: RecordedTimes, timeZone: string): TimesValues {
+  const date = getLocalDate(times.startedAt, timeZone);
   return {
-    date: getLocalDate(times.startedAt, timeZone),
+    date,
+    recordedDate: date,
     start: createRecordedMoment(times.startedAt, timeZone),
     end: createRecordedMoment(times.stoppedAt, timeZone),
     pauses: times.pauses.map(pause => ({
@@ -57,9 +61,9 @@ function findPauseProblems(pauses: Interval[], entryEndMs: number) {
     const overlapsAnother = pauses.some(
       other => other !== pause && other.startMs <= pause.startMs && pause.startMs < other.endMs,
     );
-    if (pause.startMs > entryEndMs) problems[`${pause.path}.start.time`] = 'outsideEntry';
-    else if (pause.endMs > entryEndMs) problems[`${pause.path}.end.time`] = 'outsideEntry';
-    else if (overlapsAnother) problems[`${pause.path}.start.time`] = 'overlap';
+    if (pause.startMs > entryEndMs) problems[`${pause.path}.start.time`] = 'outside_entry';
+    else if (pause.endMs > entryEndMs) problems[`${pause.path}.end.time`] = 'outside_entry';
+    else if (overlapsAnother) problems[`${pause.path}.start.time`] = 'overlapping';
   }
   return problems;
 }
@@ -70,11 +74,10 @@ function formatInstant(instantMs: number): string {
 
 /**
  * Turns the form's wall times into instants. A moment that was not edited keeps its stored instant
- * to the second, unless `values.date` differs from `recordedDate` and so moves it.
+ * to the second, unless a changed date moves it.
  */
 export function resolveTimes(
   values: TimesValues,
-  recordedDate: string,
   timeZone: string,
 ): ResolvedTimes {
   const instants: ResolvedTimes['instants'] = {};
@@ -92,9 +95,9 @@ export function resolveTimes(
     const keepsRecorded =
       recordedMs !== null &&
       recordedMs >= (earliestMs ?? 0) &&
-      (values.date === recordedDate || floorToMinute(recordedMs) === typedMs);
+      (values.date === values.recordedDate || floorToMinute(recordedMs) === typedMs);
     const instantMs = keepsRecorded ? recordedMs : typedMs;
-    if (instantMs === null) problems[`${path}.time`] = 'skippedTime';
+    if (instantMs === null) problems[`${path}.time`] = 'skipped_time';
     else instants[path] = instantMs;
     return instantMs;
   }
@@ -111,7 +114,7 @@ export function resolveTimes(
 
   const unresolved = { instants, problems, times: null, workedSeconds: 0 };
   if (startMs === null || endMs === null) return unresolved;
-  if (endMs === startMs) problems['end.time'] = 'emptyInterval';
+  if (endMs === startMs) problems['end.time'] = 'before_start';
   Object.assign(problems, findPauseProblems(pauses, endMs));
   if (Object.keys(problems).length > 0) return unresolved;
 

@@ -1,4 +1,4 @@
-import { addDays, dayjs, getLocalDate, getWallTime } from '../../lib/calendar';
+import { addDays, dayjs, getLocalDate, getWallTime } from '../../../lib/calendar';
 
 export const minuteMs = 60_000;
 

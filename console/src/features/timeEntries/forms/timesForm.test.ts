@@ -7,7 +7,7 @@ const timeZone = 'Europe/Berlin';
 
 function resolveEdit(startedAt: string, stoppedAt: string | null, edits: Partial<TimesValues>) {
   const values = createTimesValues({ startedAt, stoppedAt, pauses: [] }, timeZone);
-  return resolveTimes({ ...values, ...edits }, values.date, timeZone);
+  return resolveTimes({ ...values, ...edits }, timeZone);
 }
 
 function resolveTyped(date: string, start: string, end: string, pauses: string[][] = []) {
@@ -17,7 +17,7 @@ function resolveTyped(date: string, start: string, end: string, pauses: string[]
     end: createMoment(end),
     pauses: pauses.map(([from, to]) => ({ start: createMoment(from), end: createMoment(to) })),
   };
-  return resolveTimes(values, date, timeZone);
+  return resolveTimes(values, timeZone);
 }
 
 test.each([
@@ -90,19 +90,19 @@ test('a pause after midnight is subtracted from an overnight entry', () => {
 
 test('a time that DST skips is refused', () => {
   expect(resolveTyped('2027-03-28', '01:00', '02:30').problems).toEqual({
-    'end.time': 'skippedTime',
+    'end.time': 'skipped_time',
   });
 });
 
 test('an end equal to the start is refused', () => {
   expect(resolveTyped('2027-01-12', '08:00', '08:00').problems).toEqual({
-    'end.time': 'emptyInterval',
+    'end.time': 'before_start',
   });
 });
 
 test('a pause before the start is refused', () => {
   expect(resolveTyped('2027-01-12', '08:00', '10:00', [['07:30', '08:15']]).problems).toEqual({
-    'pauses.0.start.time': 'outsideEntry',
+    'pauses.0.start.time': 'outside_entry',
   });
 });
 
@@ -113,6 +113,6 @@ test('overlapping pauses are refused', () => {
   ];
 
   expect(resolveTyped('2027-01-12', '08:00', '10:00', pauses).problems).toEqual({
-    'pauses.1.start.time': 'overlap',
+    'pauses.1.start.time': 'overlapping',
   });
 });

@@ -1,0 +1,49 @@
+import { Select, type ComboboxItem, type OptionsFilter, type SelectProps } from '@mantine/core';
+import { useTranslation } from 'react-i18next';
+import { useEmployees, useSites } from '../api/lists';
+import { useErrorText } from '../api/useErrorText';
+import { matchesSearch } from '../lib/search';
+
+type NamedRecord = { id: string; name: string };
+
+type RecordSelectProps = Omit<SelectProps, 'data' | 'value' | 'onChange'> & {
+  /** A record's id, or '' for none. */
+  value?: string;
+  onChange: (id: string) => void;
+  /** Offered even if the list lacks it, such as a deleted record that is selected. */
+  extraRecord?: NamedRecord;
+};
+
+type ListQuery = { data: NamedRecord[] | undefined; error: unknown };
+
+const filterOptions: OptionsFilter = ({ options, search }) =>
+  (options as ComboboxItem[]).filter(option => matchesSearch(search, option.label));
+
+function RecordSelect(props: RecordSelectProps & { query: ListQuery }) {
+  const { query, value, onChange, extraRecord, error, ...selectProps } = props;
+  const { t } = useTranslation();
+  const { getErrorMessage } = useErrorText();
+  const records = [...(query.data ?? []), ...(extraRecord ? [extraRecord] : [])];
+  const namesById = new Map(records.map(({ id, name }) => [id, name]));
+  const loadError = !query.data && query.error ? getErrorMessage(query.error) : null;
+  return (
+    <Select
+      searchable
+      filter={filterOptions}
+      nothingFoundMessage={t(query.data ? 'states.noMatches' : 'states.loading')}
+      {...selectProps}
+      data={[...namesById].map(([id, name]) => ({ value: id, label: name }))}
+      value={value || null}
+      error={error ?? loadError}
+      onChange={id => onChange(id ?? '')}
+    />
+  );
+}
+
+export function EmployeeSelect(props: RecordSelectProps) {
+  return <RecordSelect query={useEmployees()} {...props} />;
+}
+
+export function SiteSelect(props: RecordSelectProps) {
+  return <RecordSelect query={useSites()} {...props} />;
+}

@@ -1,0 +1,117 @@
+import { formatDuration, type Schemas } from '@klarzeit/common';
+import { Group, Text } from '@mantine/core';
+import { MessageSquareText } from 'lucide-react';
+import { useTranslation } from 'react-i18next';
+import { DataTable, type Column } from '../../components/DataTable';
+import { PersonLabel } from '../../components/PersonLabel';
+import { useFormatter } from '../../hooks/useFormatter';
+import { EntryChips } from './EntryChips';
+import { formatWorkedTime, getPlanDeviation } from './workedTime';
+
+type Entry = Schemas['TimeEntrySummary'];
+
+type EntryTableProps = {
+  entries: Entry[];
+  totals?: Schemas['TimeEntryTotals'];
+  onOpenEntry: (id: string) => void;
+};
+
+export function EntryTable({ entries, totals, onOpenEntry }: EntryTableProps) {
+  const { t } = useTranslation(['timeEntries', 'common']);
+  const { formatDate, formatTimeRange, formatNumber, isolateLtr } = useFormatter();
+
+  const columns: Column<Entry>[] = [
+    {
+      key: 'employee',
+      header: t('common:inputs.employee'),
+      role: 'title',
+      render: entry => <PersonLabel name={entry.employeeName} detail={<bdi>{entry.siteName}</bdi>} />,
+    },
+    {
+      key: 'date',
+      header: t('fields.date'),
+      render: entry => <span className="kz-numeric">{formatDate(entry.date, 'short')}</span>,
+    },
+    {
+      key: 'planned',
+      header: t('fields.planned'),
+      render: ({ planned }) =>
+        planned && (
+          <Text span c="dimmed" className="kz-numeric">
+            {formatTimeRange(planned.startsAt, planned.endsAt)}
+          </Text>
+        ),
+    },
+    {
+      key: 'recorded',
+      header: t('fields.recorded'),
+      render: entry => (
+        <Text span className="kz-numeric" td={entry.voided ? 'line-through' : undefined}>
+          {formatTimeRange(entry.startedAt, entry.stoppedAt)}
+        </Text>
+      ),
+    },
+    {
+      key: 'pauses',
+      header: t('fields.pauses'),
+      numeric: true,
+      render: entry => entry.pauseSeconds > 0 && formatDuration(entry.pauseSeconds),
+    },
+    {
+      key: 'worked',
+      header: t('fields.worked'),
+      numeric: true,
+      render: entry => <b>{formatWorkedTime(entry)}</b>,
+    },
+    {
+      key: 'deviation',
+      header: t('fields.deviation'),
+      numeric: true,
+      hideOnPhone: true,
+      render: entry => (
+        <Text span c="dimmed">
+          {isolateLtr(getPlanDeviation(entry))}
+        </Text>
+      ),
+    },
+    {
+      key: 'status',
+      header: t('fields.status'),
+      role: 'badges',
+      width: '28%',
+      render: entry => (
+        <Group gap={6}>
+          <EntryChips entry={entry} showsFlags />
+          {entry.note && (
+            <MessageSquareText
+              role="img"
+              aria-label={t('detail.note')}
+              color="var(--kz-secondary-text)"
+            />
+          )}
+        </Group>
+      ),
+    },
+  ];
+
+  return (
+    <>
+      {totals && (
+        <Text c="dimmed" mb={6} px={{ sm: 12 }}>
+          {t('totals', {
+            entryCount: formatNumber(totals.entryCount),
+            duration: formatDuration(totals.workedSeconds),
+          })}
+        </Text>
+      )}
+      <DataTable
+        label={t('common:navigation.timeEntries')}
+        columns={columns}
+        rows={entries}
+        getRowKey={entry => entry.id}
+        getRowTone={entry => (entry.needsReview ? 'paused' : undefined)}
+        onRowClick={entry => onOpenEntry(entry.id)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,123 @@
+import type { Schemas } from '@klarzeit/common';
+import { Button, Group, SimpleGrid, Text } from '@mantine/core';
+import { queryOptions, useQuery } from '@tanstack/react-query';
+import { CalendarDays, Check } from 'lucide-react';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { api } from '../../../api/client';
+import { useApiMutation } from '../../../api/useApiMutation';
+import { FormModal } from '../../../components/FormModal';
+import { notifySuccess } from '../../../components/notifications';
+import { EmployeeSelect, SiteSelect } from '../../../components/RecordSelect';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { TimesFields } from './TimesFields';
+import { useEntryForm } from './useEntryForm';
+import { createMoment } from './wallClock';
+
+type Assignment = Schemas['Assignment'];
+
+export function createScheduleQuery(from: string, to: string) {
+  return queryOptions({
+    queryKey: ['timeEntries', 'schedule', from, to],
+    queryFn: () => api.get('/schedule', { query: { from, to } }),
+  });
+}
+
+function getPlannedValues({ employeeId, siteId, date, plannedStart, plannedEnd }: Assignment) {
+  return { employeeId, siteId, date, start: createMoment(plannedStart), end: createMoment(plannedEnd) };
+}
+
+type NewEntryFormProps = {
+  initialAssignment: Assignment | undefined;
+  initialDate: string;
+  onClose: () => void;
+};
+
+/** A forgotten entry. It fulfils the day's unrecorded assignment at the same site, if there is one. */
+export function NewEntryForm({ initialAssignment, initialDate, onClose }: NewEntryFormProps) {
+  const { t } = useTranslation(['timeEntries', 'common']);
+  const { formatWallTimeRange } = useFormatter();
+  const [chosenAssignment, setChosenAssignment] = useState(initialAssignment);
+  const entryForm = useEntryForm({
+    employeeId: '',
+    siteId: '',
+    date: initialDate,
+    start: createMoment(),
+    end: createMoment(),
+    pauses: [],
+    reason: '',
+    ...(initialAssignment && getPlannedValues(initialAssignment)),
+  });
+  const { form } = entryForm;
+  const { employeeId, siteId, date } = form.values;
+  const { data: schedule } = useQuery({ ...createScheduleQuery(date, date), enabled: date !== '' });
+  const findSite = (id: string) => schedule?.sites.find(site => site.id === id);
+
+  const unrecordedAssignments = (schedule?.assignments ?? []).filter(
+    assignment => assignment.employeeId === employeeId && !assignment.timeEntry,
+  );
+  const linkedAssignment = [chosenAssignment, ...unrecordedAssignments].find(
+    assignment =>
+      assignment?.employeeId === employeeId &&
+      assignment.siteId === siteId &&
+      assignment.date === date,
+  );
+
+  const creation = useApiMutation('time_entries_changed', async () => {
+    const assignmentId = linkedAssignment?.id;
+    const body = { ...entryForm.getCorrection(), employeeId, siteId, assignmentId };
+    await api.post('/time-entries', { body });
+    notifySuccess(t('create.done'));
+  });
+
+  function chooseAssignment(assignment: Assignment) {
+    setChosenAssignment(assignment);
+    form.setValues(getPlannedValues(assignment));
+  }
+
+  return (
+    <FormModal
+      {...entryForm.modalProps}
+      title={t('create.title')}
+      onSubmit={() => creation.mutateAsync()}
+      onClose={onClose}
+    >
+      <SimpleGrid cols={{ base: 1, xs: 2 }} spacing="sm">
+        <EmployeeSelect
+          label={t('common:inputs.employee')}
+          extraRecord={schedule?.employees.find(employee => employee.id === employeeId)}
+          {...form.getInputProps('employeeId')}
+        />
+        <SiteSelect
+          label={t('common:inputs.site')}
+          extraRecord={findSite(siteId)}
+          {...form.getInputProps('siteId')}
+        />
+      </SimpleGrid>
+      {unrecordedAssignments.length > 0 && (
+        <Group gap={6}>
+          <Text size="xs" c="dimmed" w="100%">
+            {t('create.plannedThatDay')}
+          </Text>
+          {unrecordedAssignments.map(assignment => {
+            const isLinked = assignment.id === linkedAssignment?.id;
+            return (
+              <Button
+                key={assignment.id}
+                size="xs"
+                variant={isLinked ? 'light' : 'default'}
+                aria-pressed={isLinked}
+                leftSection={isLinked ? <Check /> : <CalendarDays />}
+                onClick={() => chooseAssignment(assignment)}
+              >
+                {formatWallTimeRange(assignment.plannedStart, assignment.plannedEnd)}{' '}
+                {findSite(assignment.siteId)?.name}
+              </Button>
+            );
+          })}
+        </Group>
+      )}
+      <TimesFields entryForm={entryForm} autoFocus={initialAssignment && 'start'} />
+    </FormModal>
+  );
+}
