@@ -1,24 +1,26 @@
 import { useQuery } from '@tanstack/react-query';
 import { api } from './client';
 
-/** Every employee that is not deleted, inactive ones included. */
-export function useEmployees() {
+export type ListOptions = { includeDeleted?: boolean };
+
+/** Inactive employees are included. */
+export function useEmployees({ includeDeleted = false }: ListOptions = {}) {
   return useQuery({
-    queryKey: ['employees', 'list'],
-    queryFn: async () => (await api.get('/employees')).items,
+    queryKey: ['employees', 'list', includeDeleted],
+    queryFn: async () => (await api.get('/employees', { query: { includeDeleted } })).items,
   });
 }
 
-export function useSites() {
+export function useSites({ includeDeleted = false }: ListOptions = {}) {
   return useQuery({
-    queryKey: ['sites', 'list'],
-    queryFn: async () => (await api.get('/sites')).items,
+    queryKey: ['sites', 'list', includeDeleted],
+    queryFn: async () => (await api.get('/sites', { query: { includeDeleted } })).items,
   });
 }
 
-export function useClients() {
+export function useClients({ includeDeleted = false }: ListOptions = {}) {
   return useQuery({
-    queryKey: ['clients', 'list'],
-    queryFn: async () => (await api.get('/clients')).items,
+    queryKey: ['clients', 'list', includeDeleted],
+    queryFn: async () => (await api.get('/clients', { query: { includeDeleted } })).items,
   });
 }

@@ -1,6 +1,6 @@
 import { Select, type ComboboxItem, type OptionsFilter, type SelectProps } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
-import { useEmployees, useSites } from '../api/lists';
+import { useEmployees, useSites, type ListOptions } from '../api/lists';
 import { useErrorText } from '../api/useErrorText';
 import { matchesSearch } from '../lib/search';
 
@@ -40,10 +40,10 @@ function RecordSelect(props: RecordSelectProps & { query: ListQuery }) {
   );
 }
 
-export function EmployeeSelect(props: RecordSelectProps) {
-  return <RecordSelect query={useEmployees()} {...props} />;
+export function EmployeeSelect({ includeDeleted, ...props }: RecordSelectProps & ListOptions) {
+  return <RecordSelect query={useEmployees({ includeDeleted })} {...props} />;
 }
 
-export function SiteSelect(props: RecordSelectProps) {
-  return <RecordSelect query={useSites()} {...props} />;
+export function SiteSelect({ includeDeleted, ...props }: RecordSelectProps & ListOptions) {
+  return <RecordSelect query={useSites({ includeDeleted })} {...props} />;
 }

@@ -16,7 +16,7 @@ type EntryListProps = {
   onOpenEntry: (id: string) => void;
 };
 
-const filterProps = { clearable: true, flex: '1 1 160px', maw: { sm: 240 } };
+const filterProps = { includeDeleted: true, clearable: true, flex: '1 1 160px', maw: { sm: 240 } };
 
 export function EntryList({ weekStart, onOpenEntry }: EntryListProps) {
   const { t } = useTranslation(['timeEntries', 'common']);
@@ -38,7 +38,11 @@ export function EntryList({ weekStart, onOpenEntry }: EntryListProps) {
     }
     if (!weekStart) {
       return (
-        <EmptyState icon={CheckCheck} title={t('empty.review')} description={t('empty.reviewHint')} />
+        <EmptyState
+          icon={CheckCheck}
+          title={t('empty.review')}
+          description={t('empty.reviewHint')}
+        />
       );
     }
     const planButton = (

@@ -25,7 +25,9 @@ export function EntryTable({ entries, totals, onOpenEntry }: EntryTableProps) {
       key: 'employee',
       header: t('common:inputs.employee'),
       role: 'title',
-      render: entry => <PersonLabel name={entry.employeeName} detail={<bdi>{entry.siteName}</bdi>} />,
+      render: entry => (
+        <PersonLabel name={entry.employeeName} detail={<bdi>{entry.siteName}</bdi>} />
+      ),
     },
     {
       key: 'date',

@@ -13,7 +13,11 @@ export function RequestList({ onOpenEntry }: { onOpenEntry: (id: string) => void
       queryKey={['timeEntries', 'requests']}
       fetchPage={cursor => api.get('/correction-requests', { query: { cursor } })}
       emptyState={
-        <EmptyState icon={Inbox} title={t('empty.requests')} description={t('empty.requestsHint')} />
+        <EmptyState
+          icon={Inbox}
+          title={t('empty.requests')}
+          description={t('empty.requestsHint')}
+        />
       }
     >
       {requests => (

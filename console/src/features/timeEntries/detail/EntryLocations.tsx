@@ -100,7 +100,9 @@ export function EntryLocations({ entry }: { entry: Schemas['TimeEntry'] }) {
   const plotFixes = entry.gpsFixes.flatMap((fix, index) => {
     const position = getPosition(fix);
     const isFlagged = fix.flag !== 'ok' || fix.mocked;
-    return position ? { ...position, number: index + 1, accuracyM: fix.accuracyM ?? 0, isFlagged } : [];
+    return position
+      ? { ...position, number: index + 1, accuracyM: fix.accuracyM ?? 0, isFlagged }
+      : [];
   });
 
   return (

@@ -24,7 +24,13 @@ export function createScheduleQuery(from: string, to: string) {
 }
 
 function getPlannedValues({ employeeId, siteId, date, plannedStart, plannedEnd }: Assignment) {
-  return { employeeId, siteId, date, start: createMoment(plannedStart), end: createMoment(plannedEnd) };
+  return {
+    employeeId,
+    siteId,
+    date,
+    start: createMoment(plannedStart),
+    end: createMoment(plannedEnd),
+  };
 }
 
 type NewEntryFormProps = {

@@ -15,7 +15,12 @@ type ReasonModalProps = {
 };
 
 /** Asks for the mandatory reason of a decision that `children` describe. */
-export function ReasonModal({ initialReason = '', onSubmit, children, ...props }: ReasonModalProps) {
+export function ReasonModal({
+  initialReason = '',
+  onSubmit,
+  children,
+  ...props
+}: ReasonModalProps) {
   const { validateRequired } = useValidators();
   const form = useForm({
     initialValues: { reason: initialReason },

@@ -23,7 +23,8 @@ export type TimesValues = {
   pauses: { start: Moment; end: Moment }[];
 };
 
-export type TimesProblem = 'required' | 'skipped_time' | 'before_start' | 'outside_entry' | 'overlapping';
+export type TimesProblem =
+  'required' | 'skipped_time' | 'before_start' | 'outside_entry' | 'overlapping';
 
 export type ResolvedTimes = {
   /** Epoch milliseconds by the form path of each moment that could be resolved. */
@@ -76,10 +77,7 @@ function formatInstant(instantMs: number): string {
  * Turns the form's wall times into instants. A moment that was not edited keeps its stored instant
  * to the second, unless a changed date moves it.
  */
-export function resolveTimes(
-  values: TimesValues,
-  timeZone: string,
-): ResolvedTimes {
+export function resolveTimes(values: TimesValues, timeZone: string): ResolvedTimes {
   const instants: ResolvedTimes['instants'] = {};
   const problems: ResolvedTimes['problems'] = values.date ? {} : { date: 'required' };
 
