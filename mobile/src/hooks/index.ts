@@ -10,7 +10,6 @@ export { useCompanyTime } from './useCompanyTime';
 export { useCorrectionRequest } from './useCorrectionRequest';
 export { useHours } from './useHours';
 export { useLanguage } from './useLanguage';
-export { useNow } from './useNow';
 export { usePermission } from './usePermission';
 export { useDevice } from './useServices';
 export { useProfile, useSession } from './useSession';

@@ -11,7 +11,7 @@ import { useNow } from './useNow';
 import { useAppSelector, useDevice, useServices } from './useServices';
 
 /** Pause appears where Start was, so a second tap within this time is ignored. */
-export const doubleTapIntervalMs = 600;
+const doubleTapIntervalMs = 600;
 
 async function runTimerAction(
   { device, store, getSession }: Services,

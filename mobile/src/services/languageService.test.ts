@@ -26,3 +26,13 @@ test('German on an Arabic phone is left-to-right', async () => {
   await services.setLanguage('de');
   expect(device.controls.direction).toBe('ltr');
 });
+
+test("a start-up that cannot read the storage fails in the device's language", async () => {
+  const { device, launchServices } = await createTestEnvironment({ localeTags: ['de-DE'] });
+  device.storage.getItem = () => Promise.reject(new Error('unreadable'));
+
+  expect((await launchServices()).store.getState()).toMatchObject({
+    startup: { status: 'failed' },
+    language: { language: 'de' },
+  });
+});

@@ -9,10 +9,12 @@ function applyLanguage({ device, store }: AppContext, language: Language, isChos
 }
 
 export async function restoreLanguage(context: AppContext): Promise<void> {
+  const deviceLanguage = matchLanguage(context.device.getLocaleTags());
+  // If the storage fails, the error appears in the device's language.
+  context.store.dispatch(setLanguageState({ language: deviceLanguage, isChosen: false }));
   const storedValue = await context.device.storage.getItem(storageKeys.language);
   const chosenLanguage = languages.find(language => language === storedValue);
-  const language = chosenLanguage ?? matchLanguage(context.device.getLocaleTags());
-  applyLanguage(context, language, chosenLanguage !== undefined);
+  applyLanguage(context, chosenLanguage ?? deviceLanguage, chosenLanguage !== undefined);
 }
 
 /** The running app switches even if the choice cannot be stored. */
