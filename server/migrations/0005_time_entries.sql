@@ -33,6 +33,7 @@ CREATE TABLE time_entries (
 CREATE INDEX time_entries_company_date ON time_entries (company_id, date, started_at, id);
 CREATE INDEX time_entries_employee_date ON time_entries (employee_id, date);
 CREATE INDEX time_entries_employee_stop ON time_entries (employee_id, stopped_at);
+CREATE INDEX time_entries_corrected ON time_entries (employee_id, updated_at) WHERE corrected;
 CREATE INDEX time_entries_assignment ON time_entries (assignment_id);
 CREATE INDEX time_entries_open ON time_entries (company_id) WHERE stopped_at IS NULL;
 CREATE INDEX time_entries_unreviewed ON time_entries (company_id) WHERE flags <> '{}' AND reviewed_at IS NULL;
@@ -40,10 +41,13 @@ CREATE INDEX time_entries_unreviewed ON time_entries (company_id) WHERE flags <>
 CREATE INDEX time_entries_overlap_candidates ON time_entries (employee_id)
     WHERE voided_at IS NULL AND (stopped_at IS NULL OR flags && '{overlap,max_duration_exceeded}');
 
--- The plan and invoices update entries too. With the version in a trigger, the optimistic checks
--- of sync and corrections notice every writer.
+-- Every update increments version. An update that sets version itself states the value that it
+-- read, and fails with its whole statement if another writer came in between.
 CREATE FUNCTION increment_version() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
+    IF NEW.version <> OLD.version THEN
+        RAISE serialization_failure USING MESSAGE = 'the row was updated after it was read';
+    END IF;
     NEW.version = OLD.version + 1;
     RETURN NEW;
 END $$;
@@ -70,13 +74,16 @@ CREATE TABLE gps_fixes (
     distance_m    double precision,
     mocked        boolean NOT NULL,
     flag          text NOT NULL CHECK (flag IN ('ok', 'far', 'low_accuracy', 'no_location')),
+    -- By the server's clock, which the retention of coordinates relies on.
+    received_at   timestamptz NOT NULL,
     CHECK ((lat IS NULL) = (lng IS NULL))
 );
 CREATE INDEX gps_fixes_time_entry ON gps_fixes (time_entry_id);
+CREATE INDEX gps_fixes_with_coordinates ON gps_fixes (received_at) WHERE lat IS NOT NULL;
 
 CREATE TABLE history_events (
     id            uuid PRIMARY KEY,
-    position      bigint GENERATED ALWAYS AS IDENTITY,
+    sequence      bigint GENERATED ALWAYS AS IDENTITY,
     time_entry_id uuid NOT NULL REFERENCES time_entries,
     kind          text NOT NULL
         CHECK (kind IN ('created', 'corrected', 'voided', 'reviewed', 'device_conflict')),
@@ -91,7 +98,7 @@ CREATE TABLE history_events (
     CHECK ((kind = 'device_conflict') = (manager_id IS NULL)),
     CHECK ((kind IN ('created', 'corrected', 'voided')) = (reason IS NOT NULL))
 );
-CREATE INDEX history_events_time_entry ON history_events (time_entry_id, position);
+CREATE INDEX history_events_time_entry ON history_events (time_entry_id, sequence);
 
 CREATE FUNCTION refuse_history_change() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN

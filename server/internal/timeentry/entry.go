@@ -77,23 +77,59 @@ func ListIDs(entries []TimeEntry) database.UUIDArray {
 	return ids
 }
 
-// GetTimes returns the part of the entry that a correction sets. A pause that is still open on a
-// done entry ends at the stop.
-func (e *TimeEntry) GetTimes() api.TimeEntryTimes {
-	times := e.getRecordedTimes()
-	for index, pause := range times.Pauses {
-		if pause.EndedAt == nil {
-			times.Pauses[index].EndedAt = e.StoppedAt
-		}
-	}
-	return times
+// SetStart sets the start and the date that the entry belongs to.
+func (e *TimeEntry) SetStart(startedAt time.Time, zone *time.Location) {
+	e.StartedAt, e.Date = startedAt, calendar.GetLocalDate(startedAt, zone)
 }
 
-func (e *TimeEntry) getRecordedTimes() api.TimeEntryTimes {
+// Recalculate derives status, worked time and max_duration_exceeded from the times and pauses.
+func (e *TimeEntry) Recalculate(now time.Time) {
+	e.UpdatedAt, e.WorkedSeconds = now, 0
+	switch {
+	case e.StoppedAt != nil:
+		e.Status = api.TimeEntryStatusDone
+	case slices.ContainsFunc(e.Pauses, func(pause Pause) bool { return pause.EndedAt == nil }):
+		e.Status = api.TimeEntryStatusPaused
+	default:
+		e.Status = api.TimeEntryStatusRunning
+	}
+	if e.StoppedAt != nil && e.VoidedAt == nil {
+		e.WorkedSeconds = CalculateWorkedSeconds(e.StartedAt, *e.StoppedAt, e.Pauses)
+	}
+	e.setFlag(api.TimeEntryFlagMaxDurationExceeded, e.VoidedAt == nil && e.exceedsMaxDuration(now))
+}
+
+// getEnd returns the stop, or openEnd while the entry is open.
+func (e *TimeEntry) getEnd(openEnd time.Time) time.Time {
+	if e.StoppedAt == nil {
+		return openEnd
+	}
+	return *e.StoppedAt
+}
+
+// GetTimes returns the part of the entry that a correction sets, as it is stored.
+func (e *TimeEntry) GetTimes() api.TimeEntryTimes {
 	pauses := make([]api.Pause, len(e.Pauses))
 	for index, pause := range e.Pauses {
 		pauses[index] = api.Pause{ID: pause.ID, StartedAt: pause.StartedAt, EndedAt: pause.EndedAt}
 	}
 	slices.SortStableFunc(pauses, func(a, b api.Pause) int { return a.StartedAt.Compare(b.StartedAt) })
 	return api.TimeEntryTimes{StartedAt: e.StartedAt, StoppedAt: e.StoppedAt, WorkedSeconds: e.WorkedSeconds, Pauses: pauses}
+}
+
+// ListPauses returns the pauses as clients see them: one that is still open on a done entry ends
+// at the stop.
+func (e *TimeEntry) ListPauses() []api.Pause {
+	pauses := e.GetTimes().Pauses
+	for index, pause := range pauses {
+		if pause.EndedAt == nil && e.StoppedAt != nil {
+			pauses[index].EndedAt = new(getLater(pause.StartedAt, *e.StoppedAt))
+		}
+	}
+	return pauses
+}
+
+// NormalizeInstant returns instant as entries store it: whole seconds in UTC.
+func NormalizeInstant(instant time.Time) time.Time {
+	return instant.UTC().Truncate(time.Second)
 }

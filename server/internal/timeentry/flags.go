@@ -66,9 +66,13 @@ func (e *TimeEntry) setFlag(flag api.TimeEntryFlag, isSet bool) {
 // FlagOverdue adds max_duration_exceeded to an entry that has been open too long. That happens
 // without a write, so every reader of flags calls it.
 func (e *TimeEntry) FlagOverdue(now time.Time) {
-	if e.StoppedAt == nil && now.Sub(e.StartedAt) > maxDuration {
+	if e.StoppedAt == nil && e.exceedsMaxDuration(now) {
 		e.AddFlag(api.TimeEntryFlagMaxDurationExceeded)
 	}
+}
+
+func (e *TimeEntry) exceedsMaxDuration(now time.Time) bool {
+	return e.getEnd(now).Sub(e.StartedAt) > maxDuration
 }
 
 // NeedsReview reports whether the entry has a flag and no review mark.

@@ -15,6 +15,9 @@ const (
 	maxAccuracyM = 100
 )
 
+// GpsFixOrder sorts fixes by time, and those of one second as the timer produces them.
+const GpsFixOrder = "captured_at, array_position('{start,pause,resume,stop}', event), id"
+
 // GpsFix is a row of gps_fixes.
 type GpsFix struct {
 	ID          uuid.UUID      `json:"id"`
@@ -27,6 +30,7 @@ type GpsFix struct {
 	DistanceM   *float64       `json:"distance_m,omitempty"`
 	Mocked      bool           `json:"mocked"`
 	Flag        api.GpsFlag    `json:"flag"`
+	ReceivedAt  time.Time      `json:"received_at"`
 }
 
 // ToAPI returns the fix as the console sees it.

@@ -26,3 +26,6 @@ type CorrectionRequest struct {
 	DecidedAt     *time.Time                  `json:"decided_at"`
 	CreatedAt     time.Time                   `json:"created_at"`
 }
+
+// MaxCorrectedDuration bounds the times that a person enters, which catches a mistyped date.
+const MaxCorrectedDuration = 48 * time.Hour

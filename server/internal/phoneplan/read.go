@@ -1,0 +1,96 @@
+package phoneplan
+
+import (
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"klarzeit/server/internal/api"
+	"klarzeit/server/internal/calendar"
+	"klarzeit/server/internal/company"
+	"klarzeit/server/internal/database"
+	"klarzeit/server/internal/phonetoken"
+	"klarzeit/server/internal/plan"
+	"klarzeit/server/internal/timeentry"
+)
+
+// readPlan must run in a transaction with one snapshot, so that the version matches the records.
+func readPlan(tx *gorm.DB, phone phonetoken.Identity, from, to calendar.Date) (*api.Plan, error) {
+	employer, err := company.Get(tx, phone.CompanyID)
+	if err != nil {
+		return nil, err
+	}
+	pulled := &api.Plan{Company: employer.ToPhoneAPI(), Employee: api.PhoneEmployee{ID: phone.EmployeeID}}
+	err = tx.Raw("SELECT name, language, plan_version FROM employees WHERE id = ?", phone.EmployeeID).
+		Row().Scan(&pulled.Employee.Name, &pulled.Employee.Language, &pulled.Version)
+	if err != nil {
+		return nil, err
+	}
+	monthStartsAt := calendar.ToInstant(from.MonthStart(), "00:00", employer.Zone)
+	if pulled.Assignments, err = listAssignments(tx, phone.EmployeeID, from, to, employer.Zone); err != nil {
+		return nil, err
+	}
+	if pulled.TimeEntries, err = listEntries(tx, phone, from.MonthStart()); err != nil {
+		return nil, err
+	}
+	if pulled.CorrectionRequests, err = listRequests(tx, phone.EmployeeID, monthStartsAt); err != nil {
+		return nil, err
+	}
+	if pulled.Sites, err = listSites(tx, pulled); err != nil {
+		return nil, err
+	}
+	oldestInstant := monthStartsAt
+	if len(pulled.TimeEntries) > 0 && pulled.TimeEntries[0].StartedAt.Before(oldestInstant) {
+		oldestInstant = pulled.TimeEntries[0].StartedAt
+	}
+	pulled.UtcOffsets = listUTCOffsets(employer.Zone, oldestInstant, to.AddDays(1).ToUTCMidnight().AddDate(1, 0, 0))
+	return pulled, nil
+}
+
+func listAssignments(tx *gorm.DB, employeeID uuid.UUID, from, to calendar.Date, zone *time.Location) ([]api.PlanAssignment, error) {
+	var rows []plan.Assignment
+	err := tx.Select("id", "site_id", "date", "planned_start", "planned_end", "notes").Order("date, planned_start, id").
+		Find(&rows, "employee_id = ? AND date BETWEEN ? AND ? AND deleted_at IS NULL", employeeID, from, to).Error
+	assignments := make([]api.PlanAssignment, len(rows))
+	for index, row := range rows {
+		startsAt, endsAt := row.GetInterval(zone)
+		assignments[index] = api.PlanAssignment{
+			ID:           row.ID,
+			SiteID:       row.SiteID,
+			Date:         row.Date,
+			PlannedStart: row.PlannedStart,
+			PlannedEnd:   row.PlannedEnd,
+			StartsAt:     startsAt,
+			EndsAt:       endsAt,
+			Notes:        row.Notes,
+		}
+	}
+	return assignments, err
+}
+
+// listRequests also returns an older request while it is pending, or if it was decided since.
+func listRequests(tx *gorm.DB, employeeID uuid.UUID, since time.Time) ([]api.PlanCorrectionRequest, error) {
+	requests := []api.PlanCorrectionRequest{}
+	err := tx.Model(&timeentry.CorrectionRequest{}).Order("created_at, id").
+		Find(&requests, "employee_id = ? AND (started_at >= ? OR decided_at IS NULL OR decided_at >= ?)", employeeID, since, since).Error
+	return requests, err
+}
+
+// listSites includes deleted sites. It selects the columns of api.PlanSite only, so never a rate.
+func listSites(tx *gorm.DB, pulled *api.Plan) ([]api.PlanSite, error) {
+	var siteIDs database.UUIDArray
+	for _, assignment := range pulled.Assignments {
+		siteIDs = append(siteIDs, assignment.SiteID)
+	}
+	for _, entry := range pulled.TimeEntries {
+		siteIDs = append(siteIDs, entry.SiteID)
+	}
+	for _, request := range pulled.CorrectionRequests {
+		siteIDs = append(siteIDs, request.SiteID)
+	}
+	sites := []api.PlanSite{}
+	err := tx.Table("sites").Select("id", "name", "address", "lat", "lng", "radius_m", "notes").
+		Order("id").Find(&sites, "id = ANY(?)", siteIDs).Error
+	return sites, err
+}
