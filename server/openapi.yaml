@@ -1103,8 +1103,9 @@ paths:
     get:
       operationId: getPlan
       description: The employee's assignments from `from` to `to` (at most 200 days), and their entries
-        and correction requests from the first day of the month of `from`. An open entry is included
-        whatever its date. Refuses with 403 revoked.
+        and correction requests from the first day of the month of `from`. An open entry and a
+        pending request are included whatever their date, and so are those corrected or decided
+        since that day. Refuses with 403 revoked.
       security:
         - phoneToken: []
       parameters:
@@ -1129,6 +1130,11 @@ paths:
                 $ref: "#/components/schemas/Plan"
         "304":
           description: The plan has not changed.
+          headers:
+            ETag:
+              required: true
+              schema:
+                type: string
         default:
           $ref: "#/components/responses/Error"
   /auth/code:

@@ -33,22 +33,6 @@ type GpsFix struct {
 	ReceivedAt  time.Time      `json:"received_at"`
 }
 
-// ToAPI returns the fix as the console sees it.
-func (f GpsFix) ToAPI() api.GpsFix {
-	return api.GpsFix{
-		ID:          f.ID,
-		TimeEntryID: f.TimeEntryID,
-		Event:       f.Event,
-		CapturedAt:  f.CapturedAt,
-		Lat:         f.Lat,
-		Lng:         f.Lng,
-		AccuracyM:   f.AccuracyM,
-		DistanceM:   f.DistanceM,
-		Mocked:      f.Mocked,
-		Flag:        f.Flag,
-	}
-}
-
 // CalculateDistanceM returns the great-circle distance between two positions in degrees.
 func CalculateDistanceM(fromLat, fromLng, toLat, toLng float64) float64 {
 	const radiansPerDegree = math.Pi / 180

@@ -27,5 +27,15 @@ type CorrectionRequest struct {
 	CreatedAt     time.Time                   `json:"created_at"`
 }
 
-// MaxCorrectedDuration bounds the times that a person enters, which catches a mistyped date.
-const MaxCorrectedDuration = 48 * time.Hour
+// proposeTimes returns what accepting the request sets. The entry's pauses stay, cut to the new
+// start and stop.
+func (r CorrectionRequest) proposeTimes(recordedPauses []api.Pause) enteredTimes {
+	pauses := make([]Pause, len(recordedPauses))
+	for index, pause := range recordedPauses {
+		pauses[index] = Pause{StartedAt: pause.StartedAt, EndedAt: pause.EndedAt}
+	}
+	return enteredTimes{
+		span:   Interval{Start: r.StartedAt, End: r.StoppedAt},
+		pauses: ListPauseIntervals(r.StartedAt, r.StoppedAt, pauses),
+	}
+}

@@ -1,0 +1,69 @@
+package timeentry
+
+import (
+	"strconv"
+	"strings"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"klarzeit/server/internal/apperror"
+	"klarzeit/server/internal/calendar"
+)
+
+const defaultPageSize = 100
+
+// cursor is the sort key of the last row of a page. Only time entries sort by date first.
+type cursor struct {
+	date    calendar.Date
+	instant time.Time
+	id      uuid.UUID
+}
+
+func newCursor(instant time.Time, id uuid.UUID) cursor {
+	return cursor{date: calendar.GetLocalDate(instant, time.UTC), instant: instant, id: id}
+}
+
+func (c cursor) format() string {
+	return string(c.date) + "_" + strconv.FormatInt(c.instant.UnixMicro(), 10) + "_" + c.id.String()
+}
+
+func parseCursor(text string) (cursor, error) {
+	dateText, remainder, _ := strings.Cut(text, "_")
+	microsecondsText, idText, _ := strings.Cut(remainder, "_")
+	date, dateErr := time.Parse(time.DateOnly, dateText)
+	microseconds, microsecondsErr := strconv.ParseUint(microsecondsText, 10, 55)
+	id, idErr := uuid.Parse(idText)
+	if dateErr != nil || date.Year() < 1 || microsecondsErr != nil || idErr != nil {
+		return cursor{}, apperror.Invalid("cursor", "invalid", "cursor must be the nextCursor of a previous page")
+	}
+	return cursor{date: calendar.Date(dateText), instant: time.UnixMicro(int64(microseconds)), id: id}, nil
+}
+
+func getPageSize(limit *int) int {
+	if limit == nil {
+		return defaultPageSize
+	}
+	return *limit
+}
+
+// findNewestFirst reads the rows after cursorText for cutPage, ordered by two columns.
+func findNewestFirst(query *gorm.DB, instantColumn, idColumn string, cursorText *string, pageSize int, rows any) error {
+	if cursorText != nil {
+		last, err := parseCursor(*cursorText)
+		if err != nil {
+			return err
+		}
+		query = query.Where("("+instantColumn+", "+idColumn+") < (?, ?)", last.instant, last.id)
+	}
+	return query.Order(instantColumn + " DESC, " + idColumn + " DESC").Limit(pageSize + 1).Find(rows).Error
+}
+
+// cutPage takes rows that were read with a limit of pageSize + 1.
+func cutPage[T any](rows []T, pageSize int, getCursor func(T) cursor) (page []T, nextCursor *string) {
+	if len(rows) <= pageSize {
+		return rows, nil
+	}
+	return rows[:pageSize], new(getCursor(rows[pageSize-1]).format())
+}
