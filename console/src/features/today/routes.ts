@@ -4,7 +4,10 @@ export const todayRoutes: FeatureRoutes = {
   pages: [
     {
       index: true,
-      lazy: lazyPage(['today'], async () => (await import('./TodayPage')).TodayPage),
+      lazy: lazyPage(
+        ['today', 'plan', 'onboarding'],
+        async () => (await import('./TodayPage')).TodayPage,
+      ),
     },
   ],
 };

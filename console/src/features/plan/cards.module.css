@@ -1,0 +1,97 @@
+.card {
+  position: relative;
+  display: flex;
+  flex: none;
+  flex-direction: column;
+  justify-content: center;
+  width: 100%;
+  min-width: 0;
+  height: var(--card-height, 45px);
+  padding: 0 8px;
+  border: 1px solid transparent;
+  border-radius: 8px;
+  background: var(--card-fill, transparent);
+  color: var(--card-text, var(--kz-secondary-text));
+  font: inherit;
+  font-size: var(--card-font-size, 13px);
+  line-height: 1.35;
+  text-align: start;
+  cursor: pointer;
+  user-select: none;
+  touch-action: manipulation;
+}
+
+.card:hover {
+  border-color: color-mix(in srgb, currentcolor 35%, transparent);
+}
+
+.card:focus-visible {
+  outline: 2px solid var(--kz-primary);
+  outline-offset: 1px;
+}
+
+.card[data-overlapping] {
+  border-color: var(--kz-paused-text);
+}
+
+.card[data-moving] {
+  opacity: 0.4;
+}
+
+.firstLine {
+  display: flex;
+  align-items: center;
+  gap: 3px;
+}
+
+.time,
+.site {
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+
+.time {
+  flex: 1;
+  font-size: 0.94em;
+  font-weight: 500;
+}
+
+.secondLine {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: 3px;
+}
+
+.site {
+  font-weight: 600;
+}
+
+.absence {
+  composes: card;
+  flex-direction: row;
+  align-items: center;
+  gap: 6px;
+  border-color: var(--kz-border);
+  background: repeating-linear-gradient(
+    -45deg,
+    var(--kz-surface) 0 6px,
+    color-mix(in srgb, var(--kz-planned-fill) 85%, var(--kz-surface)) 6px 12px
+  );
+  font-weight: 600;
+}
+
+.preview {
+  composes: card;
+  border: 1.5px dashed var(--kz-primary);
+  background: var(--kz-surface);
+  color: var(--kz-primary);
+  pointer-events: none;
+}
+
+.lifted {
+  composes: card;
+  box-shadow: var(--mantine-shadow-lg);
+  cursor: grabbing;
+}
