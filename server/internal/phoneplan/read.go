@@ -10,8 +10,10 @@ import (
 	"klarzeit/server/internal/calendar"
 	"klarzeit/server/internal/company"
 	"klarzeit/server/internal/database"
+	"klarzeit/server/internal/employee"
 	"klarzeit/server/internal/phonetoken"
 	"klarzeit/server/internal/plan"
+	"klarzeit/server/internal/site"
 	"klarzeit/server/internal/timeentry"
 )
 
@@ -21,12 +23,11 @@ func readPlan(tx *gorm.DB, phone phonetoken.Identity, from, to calendar.Date) (*
 	if err != nil {
 		return nil, err
 	}
-	pulled := &api.Plan{Company: employer.ToPhoneAPI(), Employee: api.PhoneEmployee{ID: phone.EmployeeID}}
-	err = tx.Raw("SELECT name, language, plan_version FROM employees WHERE id = ?", phone.EmployeeID).
-		Row().Scan(&pulled.Employee.Name, &pulled.Employee.Language, &pulled.Version)
+	owner, err := employee.Find(tx, phone.CompanyID, phone.EmployeeID)
 	if err != nil {
 		return nil, err
 	}
+	pulled := &api.Plan{Version: owner.PlanVersion, Company: employer.ToPhoneAPI(), Employee: owner.ToPhoneAPI()}
 	monthStartsAt := calendar.ToInstant(from.MonthStart(), "00:00", employer.Zone)
 	if pulled.Assignments, err = listAssignments(tx, phone.EmployeeID, from, to, employer.Zone); err != nil {
 		return nil, err
@@ -77,7 +78,7 @@ func listRequests(tx *gorm.DB, employeeID uuid.UUID, since time.Time) ([]api.Pla
 	return requests, err
 }
 
-// listSites includes deleted sites. It selects the columns of api.PlanSite only, so never a rate.
+// listSites includes deleted sites.
 func listSites(tx *gorm.DB, pulled *api.Plan) ([]api.PlanSite, error) {
 	var siteIDs database.UUIDArray
 	for _, assignment := range pulled.Assignments {
@@ -89,8 +90,11 @@ func listSites(tx *gorm.DB, pulled *api.Plan) ([]api.PlanSite, error) {
 	for _, request := range pulled.CorrectionRequests {
 		siteIDs = append(siteIDs, request.SiteID)
 	}
-	sites := []api.PlanSite{}
-	err := tx.Table("sites").Select("id", "name", "address", "lat", "lng", "radius_m", "notes").
-		Order("id").Find(&sites, "id = ANY(?)", siteIDs).Error
+	var rows []site.Site
+	err := tx.Order("id").Find(&rows, "id = ANY(?)", siteIDs).Error
+	sites := make([]api.PlanSite, len(rows))
+	for index, row := range rows {
+		sites[index] = row.ToPhoneAPI()
+	}
 	return sites, err
 }
