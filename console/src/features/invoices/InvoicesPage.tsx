@@ -1,7 +1,110 @@
+import type { Schemas } from '@klarzeit/common';
+import { Button, Center, Group, Tabs } from '@mantine/core';
+import { Plus, ReceiptEuro, SearchX } from 'lucide-react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
 import { PageHeader } from '../../components/PageHeader';
+import { QueryState } from '../../components/QueryState';
+import { SearchInput } from '../../components/SearchInput';
+import { useUrlState } from '../../hooks/useUrlState';
+import { InvoiceTable } from './InvoiceTable';
+import { InvoiceTotals } from './InvoiceTotals';
+import { NewDraftsModal } from './NewDraftsModal';
+import { useInvoiceList } from './queries';
+
+const filters = ['draft', 'open', 'overdue', 'paid', 'cancelled'] as const;
+const maxSearchLength = 120;
 
 export function InvoicesPage() {
-  const { t } = useTranslation();
-  return <PageHeader title={t('navigation.invoices')} />;
+  const { t } = useTranslation(['invoices', 'common']);
+  const [urlState, updateUrlState] = useUrlState({ filter: 'all', q: '' });
+  const filter = filters.find(name => name === urlState.filter);
+  const query = useInvoiceList(filter, urlState.q);
+  const [isCreating, setIsCreating] = useState(false);
+  const isFiltered = filter !== undefined || urlState.q !== '';
+
+  const createButton = (
+    <Button leftSection={<Plus />} onClick={() => setIsCreating(true)}>
+      {t('create.open')}
+    </Button>
+  );
+  const noMatches = (
+    <EmptyState
+      icon={SearchX}
+      tone="planned"
+      title={t('common:states.noMatches')}
+      action={
+        <Button variant="default" onClick={() => updateUrlState({ filter: null, q: null })}>
+          {t('common:actions.resetFilters')}
+        </Button>
+      }
+    />
+  );
+
+  function renderList(pages: Schemas['InvoiceList'][]) {
+    const invoices = pages.flatMap(page => page.items);
+    if (invoices.length === 0 && !isFiltered && !query.isPlaceholderData) {
+      return (
+        <EmptyState
+          icon={ReceiptEuro}
+          title={t('list.emptyTitle')}
+          description={t('list.emptyMessage')}
+          action={createButton}
+        />
+      );
+    }
+    return (
+      <>
+        <InvoiceTotals totals={pages[0].totals} onSelect={filter => updateUrlState({ filter })} />
+        <Tabs
+          variant="pills"
+          value={filter ?? 'all'}
+          onChange={filter => updateUrlState({ filter })}
+        >
+          <Group justify="space-between" gap="sm" mb="sm">
+            <Tabs.List aria-label={t('fields.status')}>
+              <Tabs.Tab value="all">{t('list.all')}</Tabs.Tab>
+              {filters.map(name => (
+                <Tabs.Tab key={name} value={name}>
+                  {t(`status.${name}`)}
+                </Tabs.Tab>
+              ))}
+            </Tabs.List>
+            <SearchInput
+              w={{ base: '100%', sm: 240 }}
+              maxLength={maxSearchLength}
+              placeholder={t('list.search')}
+              value={urlState.q}
+              onChange={q => updateUrlState({ q })}
+            />
+          </Group>
+          <Tabs.Panel value={filter ?? 'all'}>
+            {invoices.length === 0 ? noMatches : <InvoiceTable invoices={invoices} />}
+          </Tabs.Panel>
+        </Tabs>
+        {query.hasNextPage && (
+          <Center mt="md">
+            <Button
+              variant="default"
+              loading={query.isFetchingNextPage}
+              onClick={() => query.fetchNextPage()}
+            >
+              {t('common:actions.loadMore')}
+            </Button>
+          </Center>
+        )}
+      </>
+    );
+  }
+
+  return (
+    <>
+      <PageHeader title={t('common:navigation.invoices')} actions={createButton} />
+      <QueryState query={query} namespace="invoices">
+        {({ pages }) => renderList(pages)}
+      </QueryState>
+      {isCreating && <NewDraftsModal onClose={() => setIsCreating(false)} />}
+    </>
+  );
 }

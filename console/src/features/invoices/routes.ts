@@ -6,5 +6,9 @@ export const invoicesRoutes: FeatureRoutes = {
       path: 'invoices',
       lazy: lazyPage(['invoices'], async () => (await import('./InvoicesPage')).InvoicesPage),
     },
+    {
+      path: 'invoices/:id',
+      lazy: lazyPage(['invoices'], async () => (await import('./InvoicePage')).InvoicePage),
+    },
   ],
 };

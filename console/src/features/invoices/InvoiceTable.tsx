@@ -1,0 +1,88 @@
+import { Group, Text } from '@mantine/core';
+import { TriangleAlert } from 'lucide-react';
+import { useTranslation } from 'react-i18next';
+import { useNavigate } from 'react-router';
+import { DataTable, type Column } from '../../components/DataTable';
+import { StatusChip } from '../../components/StatusChip';
+import { useFormatter } from '../../hooks/useFormatter';
+import { InvoiceStatusChip } from './InvoiceStatusChip';
+import { getInvoicePath } from './links';
+import { MailStatus } from './MailStatus';
+import type { Invoice } from './queries';
+
+export function InvoiceTable({ invoices }: { invoices: Invoice[] }) {
+  const { t } = useTranslation(['invoices', 'common']);
+  const { formatDate, formatDateRange, formatMoney } = useFormatter();
+  const navigate = useNavigate();
+
+  const columns: Column<Invoice>[] = [
+    {
+      key: 'client',
+      header: t('fields.client'),
+      role: 'title',
+      render: invoice => <bdi>{invoice.clientName}</bdi>,
+    },
+    {
+      key: 'status',
+      header: t('fields.status'),
+      role: 'badges',
+      render: invoice => (
+        <Group gap={6}>
+          <InvoiceStatusChip invoice={invoice} />
+          {invoice.hasChangedEntries && (
+            <StatusChip tone="paused" icon={TriangleAlert}>
+              {t('list.timesChanged')}
+            </StatusChip>
+          )}
+        </Group>
+      ),
+    },
+    {
+      key: 'number',
+      header: t('fields.number'),
+      render: ({ number }) => number && <bdi className="kz-numeric">{number}</bdi>,
+    },
+    {
+      key: 'period',
+      header: t('fields.period'),
+      render: invoice => formatDateRange(invoice.periodFrom, invoice.periodTo),
+    },
+    {
+      key: 'dueDate',
+      header: t('fields.dueDate'),
+      render: ({ status, dueDate, overdue }) =>
+        status === 'issued' &&
+        dueDate && (
+          <Text span c={overdue ? 'red' : undefined} className="kz-numeric">
+            {formatDate(dueDate)}
+          </Text>
+        ),
+    },
+    {
+      key: 'mail',
+      header: t('mail.title'),
+      render: invoice =>
+        (invoice.mail || invoice.status === 'issued') && <MailStatus mail={invoice.mail} />,
+    },
+    {
+      key: 'total',
+      header: t('fields.gross'),
+      numeric: true,
+      render: ({ status, grossCents }) => (
+        <Text span fw={600} td={status === 'cancelled' ? 'line-through' : undefined}>
+          {formatMoney(grossCents)}
+        </Text>
+      ),
+    },
+  ];
+
+  return (
+    <DataTable
+      label={t('common:navigation.invoices')}
+      columns={columns}
+      rows={invoices}
+      getRowKey={invoice => invoice.id}
+      onRowClick={invoice => navigate(getInvoicePath(invoice.id))}
+    />
+  );
+}
