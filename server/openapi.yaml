@@ -2929,7 +2929,7 @@ components:
           type: boolean
         hasChangedEntries:
           type: boolean
-          description: An entry changed after the issue, and has not been reviewed since.
+          description: An entry was corrected or voided after the issue.
         cancels:
           $ref: "#/components/schemas/InvoiceReference"
         cancelledBy:

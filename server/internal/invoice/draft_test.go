@@ -20,7 +20,7 @@ func TestDraftHoldsOnlyTheClientsDoneEntriesOfThePeriod(t *testing.T) {
 	first, last := f.recordEntry("2027-01-01 00:00", time.Hour), f.recordEntry("2027-01-31 23:30", time.Hour)
 	f.recordEntry("2026-12-31 22:00", time.Hour)
 	f.recordEntry("2027-02-01 00:45", time.Hour)
-	f.decideOnEntry(f.recordEntry("2027-01-10 08:00", time.Hour), "void")
+	f.VoidTimeEntry(f.recordEntry("2027-01-10 08:00", time.Hour))
 	f.syncEntry(f.CreateSite("Hotel", apitest.Object{"clientName": "Domblick"}), "2027-01-11 08:00", time.Hour)
 	f.recordEntry("2027-01-12 08:00", 0)
 

@@ -72,7 +72,7 @@ func TestIssuingAChangedDraftFailsOnceWithTheNewTotal(t *testing.T) {
 	}{
 		"corrected entry": {func(f *fixture, id uuid.UUID) { f.correctEntry(id, "2027-01-05 08:00", 3*time.Hour) }, 10000},
 		"moved entry":     {func(f *fixture, id uuid.UUID) { f.correctEntry(id, "2027-02-01 08:00", time.Hour) }, 2500},
-		"voided entry":    {func(f *fixture, id uuid.UUID) { f.decideOnEntry(id, "void") }, 2500},
+		"voided entry":    {func(f *fixture, id uuid.UUID) { f.VoidTimeEntry(id) }, 2500},
 		"late entry":      {func(f *fixture, _ uuid.UUID) { f.recordEntry("2027-01-07 08:00", time.Hour) }, 7500},
 		"new rate": {func(f *fixture, _ uuid.UUID) {
 			f.updateSite(apitest.Object{"hourlyRateCents": 3000, "rateValidFrom": "2027-01-01"})
@@ -125,7 +125,7 @@ func TestIssuingRefusesADraftThatLostAllEntries(t *testing.T) {
 	f := createFixture(t)
 	entryID := f.recordEntry("2027-01-05 08:00", time.Hour)
 	draft := f.createJanuaryDraft()
-	f.decideOnEntry(entryID, "void")
+	f.VoidTimeEntry(entryID)
 	f.postIssue(draft).RequireError(http.StatusConflict, "draft_changed")
 
 	f.postIssue(draft).RequireError(http.StatusConflict, "nothing_to_bill")
@@ -140,7 +140,7 @@ func TestIssuingWaitsUntilOverlapsAreReviewed(t *testing.T) {
 	f.postIssue(draft).RequireError(http.StatusConflict, "unreviewed_overlap")
 
 	for _, id := range entryIDs {
-		f.decideOnEntry(id, "review")
+		f.ReviewTimeEntry(id)
 	}
 	assert.Equal(t, "1", *f.issueDraft(draft).Number)
 }

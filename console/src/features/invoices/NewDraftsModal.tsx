@@ -78,7 +78,6 @@ export function NewDraftsModal({ onClose }: { onClose: () => void }) {
       form={{ ...form, isDirty: () => false }}
       namespace="invoices"
       submitLabel={t(form.values.clientId === allClients ? 'create.submitAll' : 'create.submit')}
-      submitDisabled={hasPeriod && !unbilled.data?.length}
       onSubmit={createDrafts}
       onClose={onClose}
     >
