@@ -47,10 +47,6 @@
     white-space: nowrap;
   }
 
-  & [data-numeric] + [data-role='badges'] {
-    padding-inline-start: 28px;
-  }
-
   & td[data-role='title'] {
     font-weight: 600;
   }
@@ -67,6 +63,12 @@
   border-radius: var(--mantine-radius-sm);
   font: inherit;
   text-align: start;
+}
+
+@media (min-width: 48em) {
+  .table [data-numeric] + :not([data-numeric], [data-role='actions']) {
+    padding-inline-start: 28px;
+  }
 }
 
 @media (max-width: 47.99em) {

@@ -64,6 +64,11 @@
   border-radius: 0;
 }
 
+.root[data-layout='panel'] .footer {
+  padding-block: 12px;
+  border-top: 1px solid var(--kz-border);
+}
+
 @keyframes appear {
   from {
     translate: 0 8px;

@@ -12,6 +12,7 @@ type FormModalProps<Values> = FormSubmitOptions<Values> & {
   /** Called after a successful submit, and when the user cancels. */
   onClose: () => void;
   submitLabel?: string;
+  submitDisabled?: boolean;
   destructive?: boolean;
   size?: number;
   /** Shown at the start of the footer, such as a Delete button. */
@@ -56,7 +57,12 @@ export function FormModal<Values>(props: FormModalProps<Values>) {
           <Button variant="default" onClick={requestClose}>
             {t('actions.cancel')}
           </Button>
-          <Button type="submit" color={destructive ? 'red' : undefined} loading={isSubmitting}>
+          <Button
+            type="submit"
+            color={destructive ? 'red' : undefined}
+            loading={isSubmitting}
+            disabled={props.submitDisabled}
+          >
             {submitLabel ?? t('actions.save')}
           </Button>
         </DialogFooter>

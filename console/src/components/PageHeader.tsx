@@ -3,6 +3,7 @@ import { ArrowLeft } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
+import classes from './PageHeader.module.css';
 
 type PageHeaderProps = {
   title: string;
@@ -18,32 +19,31 @@ type PageHeaderProps = {
 export function PageHeader({ title, subtitle, backTo, controls, actions }: PageHeaderProps) {
   const { t } = useTranslation();
   return (
-    <Group justify="space-between" gap="sm" mih={36} mb="md">
+    <div className={classes.header}>
       <title>{`${title} · Klarzeit`}</title>
-      <Group gap="sm" miw={0}>
-        <Group gap="sm" wrap="nowrap" miw={0} me="sm">
-          {backTo && (
-            <ActionIcon
-              component={Link}
-              to={backTo}
-              variant="default"
-              aria-label={t('actions.back')}
-            >
-              <ArrowLeft />
-            </ActionIcon>
+      <Group gap="sm" wrap="nowrap" miw={0}>
+        {backTo && (
+          <ActionIcon
+            component={Link}
+            to={backTo}
+            variant="default"
+            size="input-sm"
+            aria-label={t('actions.back')}
+          >
+            <ArrowLeft />
+          </ActionIcon>
+        )}
+        <div style={{ minWidth: 0 }}>
+          <Title order={1}>{title}</Title>
+          {subtitle && (
+            <Text component="div" c="dimmed">
+              {subtitle}
+            </Text>
           )}
-          <div style={{ minWidth: 0 }}>
-            <Title order={1}>{title}</Title>
-            {subtitle && (
-              <Text component="div" c="dimmed">
-                {subtitle}
-              </Text>
-            )}
-          </div>
-        </Group>
-        {controls}
+        </div>
       </Group>
-      {actions && <Group gap={8}>{actions}</Group>}
-    </Group>
+      {controls && <div className={classes.controls}>{controls}</div>}
+      {actions && <div className={classes.actions}>{actions}</div>}
+    </div>
   );
 }

@@ -22,7 +22,7 @@ function PeriodStepper(props: PeriodStepperProps) {
   const today = useToday();
   return (
     <Group gap={8}>
-      <Group gap={8} wrap="nowrap">
+      <Group gap={8} wrap="nowrap" flex="auto">
         <ActionIcon
           variant="default"
           size="input-sm"
@@ -36,7 +36,12 @@ function PeriodStepper(props: PeriodStepperProps) {
           value={firstDate}
           onChange={onPickDate}
           renderTarget={togglePopover => (
-            <Button variant="default" miw={unit === 'week' ? 190 : 150} onClick={togglePopover}>
+            <Button
+              variant="default"
+              flex="auto"
+              miw={unit === 'week' ? 190 : 150}
+              onClick={togglePopover}
+            >
               {label}
             </Button>
           )}

@@ -10,6 +10,7 @@ export function TimeInput(props: ValueInputProps<string>) {
       inputMode="numeric"
       placeholder="--:--"
       {...props}
+      onFocus={event => event.currentTarget.select()}
       emptyValue=""
       parseText={parseWallTime}
       formatValue={time => time}

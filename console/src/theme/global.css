@@ -8,6 +8,10 @@ body {
   overflow-wrap: break-word;
 }
 
+b {
+  font-weight: 700;
+}
+
 h1 {
   letter-spacing: -0.02em;
 }
@@ -94,14 +98,26 @@ h1 {
   }
 }
 
+@media (max-width: 47.99em) {
+  .mantine-Tabs-list[data-variant='pills'] {
+    gap: 2px;
+  }
+
+  .mantine-Tabs-tab[data-variant='pills'] {
+    padding-inline: 10px;
+  }
+}
+
 @media (pointer: coarse) {
   /* iOS zooms in on a focused input whose text is below 16 px. */
   .mantine-Input-wrapper {
     --input-fz: 1rem !important;
   }
 
+  .mantine-ActionIcon-root,
   .mantine-Input-wrapper,
   .mantine-Button-root {
+    --ai-size-input-sm: 2.75rem;
     --input-height-sm: 2.75rem;
     --button-height-sm: 2.75rem;
   }

@@ -5,6 +5,7 @@ import { Link } from 'react-router';
 import { api } from '../../api/client';
 import { EmptyState } from '../../components/EmptyState';
 import { EmployeeSelect, SiteSelect } from '../../components/RecordSelect';
+import { useIsPhone } from '../../hooks/useIsPhone';
 import { useUrlState } from '../../hooks/useUrlState';
 import { addDays } from '../../lib/calendar';
 import { EntryTable } from './EntryTable';
@@ -20,6 +21,7 @@ const filterProps = { includeDeleted: true, clearable: true, flex: '1 1 160px', 
 
 export function EntryList({ weekStart, onOpenEntry }: EntryListProps) {
   const { t } = useTranslation(['timeEntries', 'common']);
+  const isPhone = useIsPhone();
   const [{ employeeId, siteId }, updateFilters] = useUrlState({ employeeId: '', siteId: '' });
   const query = {
     ...(weekStart ? { from: weekStart, to: addDays(weekStart, 6) } : { needsReview: true }),
@@ -67,7 +69,7 @@ export function EntryList({ weekStart, onOpenEntry }: EntryListProps) {
           {...filterProps}
           aria-label={t('filters.employee')}
           placeholder={t('filters.allEmployees')}
-          leftSection={<User />}
+          leftSection={!isPhone && <User />}
           value={employeeId}
           onChange={id => updateFilters({ employeeId: id })}
         />
@@ -75,7 +77,7 @@ export function EntryList({ weekStart, onOpenEntry }: EntryListProps) {
           {...filterProps}
           aria-label={t('filters.site')}
           placeholder={t('filters.allSites')}
-          leftSection={<Building2 />}
+          leftSection={!isPhone && <Building2 />}
           value={siteId}
           onChange={id => updateFilters({ siteId: id })}
         />

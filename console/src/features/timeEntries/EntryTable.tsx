@@ -1,10 +1,11 @@
 import { formatDuration, type Schemas } from '@klarzeit/common';
-import { Group, Text } from '@mantine/core';
+import { Box, Group, Text } from '@mantine/core';
 import { MessageSquareText } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { DataTable, type Column } from '../../components/DataTable';
 import { PersonLabel } from '../../components/PersonLabel';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useIsPhone } from '../../hooks/useIsPhone';
 import { EntryChips } from './EntryChips';
 import { formatWorkedTime, getPlanDeviation } from './workedTime';
 
@@ -19,81 +20,96 @@ type EntryTableProps = {
 export function EntryTable({ entries, totals, onOpenEntry }: EntryTableProps) {
   const { t } = useTranslation(['timeEntries', 'common']);
   const { formatDate, formatTimeRange, formatNumber, isolateLtr } = useFormatter();
+  const isPhone = useIsPhone();
 
-  const columns: Column<Entry>[] = [
-    {
-      key: 'employee',
-      header: t('common:inputs.employee'),
-      role: 'title',
-      render: entry => (
-        <PersonLabel name={entry.employeeName} detail={<bdi>{entry.siteName}</bdi>} />
-      ),
-    },
-    {
-      key: 'date',
-      header: t('fields.date'),
-      render: entry => <span className="kz-numeric">{formatDate(entry.date, 'short')}</span>,
-    },
-    {
-      key: 'planned',
-      header: t('fields.planned'),
-      render: ({ planned }) =>
-        planned && (
-          <Text span c="dimmed" className="kz-numeric">
-            {formatTimeRange(planned.startsAt, planned.endsAt)}
-          </Text>
-        ),
-    },
+  const renderDate = (entry: Entry) => (
+    <span className="kz-numeric">{formatDate(entry.date, 'short')}</span>
+  );
+  const renderPlanned = ({ planned }: Entry) =>
+    planned && (
+      <Text span c="dimmed" className="kz-numeric">
+        {isPhone && `${t('fields.planned')} `}
+        {formatTimeRange(planned.startsAt, planned.endsAt)}
+      </Text>
+    );
+  const renderRecorded = (entry: Entry) => (
+    <Text span className="kz-numeric" td={entry.voided ? 'line-through' : undefined}>
+      {formatTimeRange(entry.startedAt, entry.stoppedAt)}
+    </Text>
+  );
+
+  const employeeColumn: Column<Entry> = {
+    key: 'employee',
+    header: t('common:inputs.employee'),
+    role: 'title',
+    render: entry => <PersonLabel name={entry.employeeName} detail={<bdi>{entry.siteName}</bdi>} />,
+  };
+  const workedColumn: Column<Entry> = {
+    key: 'worked',
+    header: t('fields.worked'),
+    numeric: true,
+    render: entry => <b>{formatWorkedTime(entry)}</b>,
+  };
+  const statusColumn: Column<Entry> = {
+    key: 'status',
+    header: t('fields.status'),
+    role: 'badges',
+    width: '28%',
+    render: entry => (
+      <Group gap={6}>
+        <EntryChips entry={entry} showsFlags />
+        {entry.note && (
+          <MessageSquareText
+            role="img"
+            aria-label={t('detail.note')}
+            color="var(--kz-secondary-text)"
+          />
+        )}
+        {isPhone && <Box ms="auto">{renderPlanned(entry)}</Box>}
+      </Group>
+    ),
+  };
+
+  const phoneColumns: Column<Entry>[] = [
+    employeeColumn,
+    { ...workedColumn, role: 'actions' },
     {
       key: 'recorded',
       header: t('fields.recorded'),
+      role: 'badges',
       render: entry => (
-        <Text span className="kz-numeric" td={entry.voided ? 'line-through' : undefined}>
-          {formatTimeRange(entry.startedAt, entry.stoppedAt)}
-        </Text>
+        <Group justify="space-between">
+          {renderDate(entry)}
+          {renderRecorded(entry)}
+        </Group>
       ),
     },
+    statusColumn,
+  ];
+
+  const desktopColumns: Column<Entry>[] = [
+    employeeColumn,
+    { key: 'date', header: t('fields.date'), render: renderDate },
+    { key: 'planned', header: t('fields.planned'), render: renderPlanned },
+    { key: 'recorded', header: t('fields.recorded'), render: renderRecorded },
     {
       key: 'pauses',
       header: t('fields.pauses'),
       numeric: true,
       render: entry => entry.pauseSeconds > 0 && formatDuration(entry.pauseSeconds),
     },
-    {
-      key: 'worked',
-      header: t('fields.worked'),
-      numeric: true,
-      render: entry => <b>{formatWorkedTime(entry)}</b>,
-    },
+    workedColumn,
     {
       key: 'deviation',
       header: t('fields.deviation'),
       numeric: true,
-      hideOnPhone: true,
       render: entry => (
         <Text span c="dimmed">
           {isolateLtr(getPlanDeviation(entry))}
         </Text>
       ),
     },
-    {
-      key: 'status',
-      header: t('fields.status'),
-      role: 'badges',
-      width: '28%',
-      render: entry => (
-        <Group gap={6}>
-          <EntryChips entry={entry} showsFlags />
-          {entry.note && (
-            <MessageSquareText
-              role="img"
-              aria-label={t('detail.note')}
-              color="var(--kz-secondary-text)"
-            />
-          )}
-        </Group>
-      ),
-    },
+    statusColumn,
   ];
 
   return (
@@ -108,7 +124,7 @@ export function EntryTable({ entries, totals, onOpenEntry }: EntryTableProps) {
       )}
       <DataTable
         label={t('common:navigation.timeEntries')}
-        columns={columns}
+        columns={isPhone ? phoneColumns : desktopColumns}
         rows={entries}
         getRowKey={entry => entry.id}
         getRowTone={entry => (entry.needsReview ? 'paused' : undefined)}

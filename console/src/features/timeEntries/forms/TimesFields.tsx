@@ -52,7 +52,11 @@ export function TimesFields({ entryForm, autoFocus }: TimesFieldsProps) {
   return (
     <>
       <Group gap="sm" align="flex-start">
-        <DateInput label={t('fields.date')} flex="1 1 160px" {...form.getInputProps('date')} />
+        <DateInput
+          label={t('fields.date')}
+          flex={{ base: '1 1 100%', sm: '1 1 160px' }}
+          {...form.getInputProps('date')}
+        />
         {(['start', 'end'] as const).map(name => (
           <MomentInput
             key={name}
