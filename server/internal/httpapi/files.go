@@ -8,6 +8,7 @@ import (
 	"net/http"
 
 	"klarzeit/server/internal/apperror"
+	"klarzeit/server/internal/download"
 )
 
 const uploadFieldName = "file"
@@ -28,4 +29,11 @@ func readUpload(form *multipart.Reader, maxBytes int64) ([]byte, error) {
 // formatAttachment returns the Content-Disposition of a download. fileName may hold any text.
 func formatAttachment(fileName string) string {
 	return mime.FormatMediaType("attachment", map[string]string{"filename": fileName})
+}
+
+// sendDownload streams file, so its handler returns no response object.
+func sendDownload(writer http.ResponseWriter, file download.File) error {
+	writer.Header().Set("Content-Type", file.ContentType)
+	writer.Header().Set("Content-Disposition", formatAttachment(file.Name))
+	return file.Write(writer)
 }

@@ -6,7 +6,7 @@ import (
 	"klarzeit/server/internal/platform"
 )
 
-// Service implements the package's operations.
+// Service implements the privacy operations.
 type Service struct {
 	platform.Dependencies
 }
@@ -16,7 +16,7 @@ func NewService(dependencies platform.Dependencies) *Service {
 	return &Service{Dependencies: dependencies}
 }
 
-// ListJobs returns the background jobs.
+// ListJobs returns the job that erases coordinates.
 func (s *Service) ListJobs() []jobs.Job {
-	return nil
+	return []jobs.Job{{Name: "erase_coordinates", Schedule: "41 * * * *", Run: s.eraseCoordinates}}
 }
