@@ -3,18 +3,16 @@ package timesheet
 import (
 	"context"
 	"database/sql"
-	"slices"
 	"time"
 
 	"github.com/google/uuid"
-	"golang.org/x/text/collate"
-	"golang.org/x/text/language"
 	"gorm.io/gorm"
 
 	"klarzeit/server/internal/api"
 	"klarzeit/server/internal/calendar"
 	"klarzeit/server/internal/company"
 	"klarzeit/server/internal/plan"
+	"klarzeit/server/internal/textkey"
 	"klarzeit/server/internal/timeentry"
 )
 
@@ -116,8 +114,7 @@ func listEmployees(tx *gorm.DB, companyID uuid.UUID, employeeID *uuid.UUID) ([]a
 	}
 	var employees []api.TimesheetEmployee
 	err := query.Scan(&employees).Error
-	collator := collate.New(language.German)
-	slices.SortStableFunc(employees, func(a, b api.TimesheetEmployee) int { return collator.CompareString(a.Name, b.Name) })
+	textkey.SortByName(employees, func(employee api.TimesheetEmployee) string { return employee.Name })
 	return employees, err
 }
 

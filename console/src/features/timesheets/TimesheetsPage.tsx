@@ -1,7 +1,86 @@
+import type { Schemas } from '@klarzeit/common';
+import { Button, Stack } from '@mantine/core';
+import { useQuery } from '@tanstack/react-query';
+import { Search, Sheet } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
+import { Link, useNavigate } from 'react-router';
+import { api } from '../../api/client';
+import { EmptyState } from '../../components/EmptyState';
 import { PageHeader } from '../../components/PageHeader';
+import { MonthPicker } from '../../components/PeriodPicker';
+import { QueryState } from '../../components/QueryState';
+import { SearchInput } from '../../components/SearchInput';
+import { useMonthParam, useUrlState } from '../../hooks/useUrlState';
+import { matchesSearch } from '../../lib/search';
+import { ExportMenu } from './ExportMenu';
+import { SummaryTable } from './SummaryTable';
+import { TotalsOverview } from './TotalsOverview';
+import { UnfinishedNotice } from './UnfinishedNotice';
 
 export function TimesheetsPage() {
-  const { t } = useTranslation();
-  return <PageHeader title={t('navigation.timesheets')} />;
+  const { t } = useTranslation(['timesheets', 'common']);
+  const navigate = useNavigate();
+  const [month, setMonth] = useMonthParam();
+  const [{ q: search }, updateUrlState] = useUrlState({ q: '' });
+  const query = useQuery({
+    queryKey: ['timesheets', month],
+    queryFn: () => api.get('/timesheets', { query: { month } }),
+  });
+  const hasStaff = Boolean(query.data?.items.length);
+
+  function renderSummaries(summaries: Schemas['TimesheetSummary'][]) {
+    if (summaries.length === 0) {
+      return (
+        <EmptyState
+          icon={Sheet}
+          title={t('empty.title')}
+          description={t('empty.description')}
+          action={
+            <Button component={Link} to="/staff?new=1">
+              {t('empty.action')}
+            </Button>
+          }
+        />
+      );
+    }
+    const matches = summaries.filter(({ employee }) =>
+      matchesSearch(search, employee.name, employee.personnelNumber),
+    );
+    return (
+      <Stack>
+        <UnfinishedNotice summaries={summaries} />
+        <TotalsOverview summaries={summaries} />
+        {matches.length === 0 ? (
+          <EmptyState icon={Search} tone="planned" title={t('common:states.noMatches')} />
+        ) : (
+          <SummaryTable
+            summaries={matches}
+            onOpen={({ employee }) => navigate(`/timesheets/${employee.id}?month=${month}`)}
+          />
+        )}
+      </Stack>
+    );
+  }
+
+  return (
+    <>
+      <PageHeader
+        title={t('common:navigation.timesheets')}
+        controls={<MonthPicker value={month} onChange={setMonth} />}
+        actions={
+          hasStaff && (
+            <>
+              <SearchInput
+                placeholder={t('search')}
+                value={search}
+                onChange={q => updateUrlState({ q })}
+              />
+              <ExportMenu month={month} />
+            </>
+          )
+        }
+      />
+      <QueryState query={query}>{({ items }) => renderSummaries(items)}</QueryState>
+    </>
+  );
 }

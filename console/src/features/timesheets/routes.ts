@@ -6,5 +6,9 @@ export const timesheetsRoutes: FeatureRoutes = {
       path: 'timesheets',
       lazy: lazyPage(['timesheets'], async () => (await import('./TimesheetsPage')).TimesheetsPage),
     },
+    {
+      path: 'timesheets/:employeeId',
+      lazy: lazyPage(['timesheets'], async () => (await import('./TimesheetPage')).TimesheetPage),
+    },
   ],
 };

@@ -1,0 +1,67 @@
+import { formatDuration, type Schemas } from '@klarzeit/common';
+import { Group, Text } from '@mantine/core';
+import { Scale, Thermometer, TreePalm } from 'lucide-react';
+import { useTranslation } from 'react-i18next';
+import { StatusChip } from '../../components/StatusChip';
+import { useFormatter } from '../../hooks/useFormatter';
+import classes from './DayList.module.css';
+import { extraDurationKinds } from './durationKinds';
+import { EntryRow } from './EntryRow';
+
+type Day = Schemas['TimesheetDay'];
+
+const absenceIcons = { sick: Thermometer, holiday: TreePalm };
+
+function DayChips({ day }: { day: Day }) {
+  const { t } = useTranslation('timesheets');
+  return (
+    <Group gap={6} className={classes.chips}>
+      {day.absence && (
+        <StatusChip tone="planned" icon={absenceIcons[day.absence]}>
+          {t(`absences.${day.absence}`)}
+        </StatusChip>
+      )}
+      {day.warnings.map(warning => (
+        <StatusChip key={warning} tone="paused" icon={Scale}>
+          {t(`warnings.${warning}`)}
+        </StatusChip>
+      ))}
+      {extraDurationKinds
+        .filter(({ getSeconds }) => getSeconds(day) > 0)
+        .map(({ name, icon, getSeconds }) => (
+          <StatusChip key={name} tone="planned" icon={icon}>
+            {t(`durations.${name}`)} {formatDuration(getSeconds(day))}
+          </StatusChip>
+        ))}
+    </Group>
+  );
+}
+
+export function DayList({ days }: { days: Day[] }) {
+  const { formatDate } = useFormatter();
+  return (
+    <ol className={classes.days}>
+      {days.map(day => (
+        <li key={day.date} className={classes.day}>
+          <div className={classes.date}>
+            <Text fw={700}>{formatDate(day.date, 'short')}</Text>
+            {day.publicHoliday && (
+              <Text size="xs" c="dimmed">
+                <bdi>{day.publicHoliday}</bdi>
+              </Text>
+            )}
+          </div>
+          <div className={classes.content}>
+            {day.entries.map(entry => (
+              <EntryRow key={entry.id} entry={entry} />
+            ))}
+            <DayChips day={day} />
+          </div>
+          <div className={`${classes.total} kz-numeric`}>
+            {day.entries.length > 0 && formatDuration(day.totals.workedSeconds)}
+          </div>
+        </li>
+      ))}
+    </ol>
+  );
+}
