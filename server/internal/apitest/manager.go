@@ -37,3 +37,19 @@ func (m *Manager) SignIn() {
 	m.Server.T.Helper()
 	m.Post("/auth/login", api.ManagerCredentials{Email: m.Email, Password: m.Password}).RequireSuccess()
 }
+
+// SetBillingDetails gives the company and the client everything that an invoice needs.
+func (m *Manager) SetBillingDetails(clientID uuid.UUID) {
+	m.Server.T.Helper()
+	m.Patch("/company", Object{
+		"billingAddress": api.PostalAddress{Street: "Rheinufer 5", PostalCode: "50678", City: "Köln", CountryCode: "DE"},
+		"taxNumber":      "214/5678/9012",
+		"iban":           "DE02120300000000202051",
+		"email":          "buero@rheinglanz.example",
+		"phone":          "0221 123456",
+	}).RequireSuccess()
+	m.Patch("/clients/"+clientID.String(), Object{
+		"billingAddress": api.PostalAddress{Street: "Hohe Straße 41", PostalCode: "50667", City: "Köln", CountryCode: "DE"},
+		"email":          "rechnung@weber.example",
+	}).RequireSuccess()
+}

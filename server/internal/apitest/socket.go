@@ -19,17 +19,22 @@ type Socket struct {
 	connection *websocket.Conn
 }
 
-// OpenSocket connects to /live or /plan/live with the client's credential. Events of earlier
-// requests may still arrive on it.
+// OpenSocket starts the server's live broker and calls ConnectSocket. Events of earlier requests
+// may still arrive on the socket.
 func (c *Client) OpenSocket(path string) *Socket {
+	c.Server.T.Helper()
+	c.Server.StartEvents()
+	return c.ConnectSocket(path)
+}
+
+// ConnectSocket connects to /live or /plan/live with the client's credential.
+func (c *Client) ConnectSocket(path string) *Socket {
 	t := c.Server.T
 	t.Helper()
-	c.Server.StartEvents()
 	socketURL := "ws" + strings.TrimPrefix(c.Server.URL, "http") + "/api" + path
 	connection, response, err := websocket.DefaultDialer.Dial(socketURL, c.Header)
 	require.NoError(t, err)
 	require.NoError(t, response.Body.Close())
-	require.NoError(t, connection.SetReadDeadline(time.Now().Add(WaitTimeout)))
 	t.Cleanup(func() { _ = connection.Close() })
 	return &Socket{t: t, connection: connection}
 }
@@ -37,6 +42,7 @@ func (c *Client) OpenSocket(path string) *Socket {
 // WaitForEvent reads until an event of expectedType arrives, and returns the types before it.
 func (s *Socket) WaitForEvent(expectedType api.LiveEventType) (earlierTypes []api.LiveEventType) {
 	s.t.Helper()
+	require.NoError(s.t, s.connection.SetReadDeadline(time.Now().Add(WaitTimeout)))
 	for {
 		var event api.LiveEvent
 		require.NoError(s.t, s.connection.ReadJSON(&event), "no %s event arrived", expectedType)
@@ -47,14 +53,17 @@ func (s *Socket) WaitForEvent(expectedType api.LiveEventType) (earlierTypes []ap
 	}
 }
 
-// WaitForClose reads until the server closes the socket.
-func (s *Socket) WaitForClose() {
+// WaitForClose reads until the server closes the socket, and returns the event types before it.
+func (s *Socket) WaitForClose() (earlierTypes []api.LiveEventType) {
 	s.t.Helper()
+	require.NoError(s.t, s.connection.SetReadDeadline(time.Now().Add(WaitTimeout)))
 	for {
-		if _, _, err := s.connection.ReadMessage(); err != nil {
+		var event api.LiveEvent
+		if err := s.connection.ReadJSON(&event); err != nil {
 			timeout, isNetworkError := errors.AsType[net.Error](err)
 			require.False(s.t, isNetworkError && timeout.Timeout(), "the socket stayed open")
-			return
+			return earlierTypes
 		}
+		earlierTypes = append(earlierTypes, event.Type)
 	}
 }

@@ -50,3 +50,18 @@ func TestRequestWithoutAHandshakeIsRefused(t *testing.T) {
 
 	apitest.NewServer(t).RegisterCompany().Get("/live").RequireError(http.StatusBadRequest, "invalid_request")
 }
+
+func TestPhoneReceivesOnlyItsOwnPlanChanges(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	manager := server.RegisterCompany()
+	employee, colleague := manager.CreateEmployee("Ayşe Demir"), manager.CreateEmployee("Marek Nowak")
+	socket := manager.SignInPhone(employee.ID).OpenSocket("/plan/live")
+	colleagueSocket := manager.SignInPhone(colleague.ID).OpenSocket("/plan/live")
+
+	manager.CreateAssignment(colleague.ID, manager.CreateSite("Praxis am Park").ID)
+
+	assert.Empty(t, colleagueSocket.WaitForEvent(api.LiveEventTypePlanChanged))
+	manager.Delete("/employees/" + employee.ID.String() + "/code").RequireSuccess()
+	assert.Empty(t, socket.WaitForClose())
+}

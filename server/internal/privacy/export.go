@@ -33,7 +33,7 @@ var exportQueries = []struct{ tableName, query string }{
 	{"time_entries", `SELECT to_jsonb(r) FROM time_entries AS r WHERE employee_id = @id ORDER BY started_at`},
 	{"pauses", `SELECT to_jsonb(r) FROM pauses AS r WHERE ` + ofOwnEntries + ` ORDER BY started_at`},
 	{"gps_fixes", `SELECT to_jsonb(r) FROM gps_fixes AS r WHERE ` + ofOwnEntries + ` ORDER BY captured_at`},
-	{"history_events", `SELECT to_jsonb(r) FROM history_events AS r WHERE ` + ofOwnEntries + ` ORDER BY position`},
+	{"history_events", `SELECT to_jsonb(r) FROM history_events AS r WHERE ` + ofOwnEntries + ` ORDER BY sequence`},
 	{"correction_requests", `SELECT to_jsonb(r) FROM correction_requests AS r WHERE employee_id = @id ORDER BY created_at`},
 	{"rejected_ops", `SELECT to_jsonb(r) FROM rejected_ops AS r WHERE employee_id = @id ORDER BY received_at`},
 	{"sites", `SELECT jsonb_build_object('id', id, 'name', name, 'address', address) FROM sites
