@@ -2448,6 +2448,10 @@ components:
           type: integer
           minimum: 0
           maximum: 120
+        invoiceFooter:
+          type: string
+          description: Register court, register number and managing directors (GmbHG §35a).
+          maxLength: 200
         invoiceNumberPrefix:
           type: string
           pattern: ^[A-Za-z0-9/_.-]*$
@@ -2486,6 +2490,7 @@ components:
         - phone
         - smallBusiness
         - paymentTermDays
+        - invoiceFooter
         - invoiceNumberPrefix
         - invoiceNumberStart
         - federalState
@@ -2530,6 +2535,10 @@ components:
           type: integer
           minimum: 0
           maximum: 120
+        invoiceFooter:
+          type: string
+          description: Register court, register number and managing directors (GmbHG §35a).
+          maxLength: 200
         invoiceNumberPrefix:
           type: string
           pattern: ^[A-Za-z0-9/_.-]*$

@@ -14,6 +14,7 @@ CREATE TABLE companies (
     phone                     text NOT NULL,
     small_business            boolean NOT NULL,
     payment_term_days         integer NOT NULL CHECK (payment_term_days >= 0),
+    invoice_footer            text NOT NULL,
     invoice_number_prefix     text NOT NULL,
     invoice_number_start      integer NOT NULL CHECK (invoice_number_start >= 1),
     -- NULL until the first invoice is issued.

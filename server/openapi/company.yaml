@@ -99,6 +99,10 @@ components:
         phone: { type: string, maxLength: 40 }
         smallBusiness: { type: boolean, description: Invoices carry no VAT (UStG §19). }
         paymentTermDays: { type: integer, minimum: 0, maximum: 120 }
+        invoiceFooter:
+          type: string
+          description: Register court, register number and managing directors (GmbHG §35a).
+          maxLength: 200
         invoiceNumberPrefix: { type: string, pattern: '^[A-Za-z0-9/_.-]*$', maxLength: 12 }
         invoiceNumberStart: { type: integer, minimum: 1, maximum: 999999999 }
         federalState: { $ref: '#/components/schemas/FederalState' }
@@ -122,6 +126,7 @@ components:
         - phone
         - smallBusiness
         - paymentTermDays
+        - invoiceFooter
         - invoiceNumberPrefix
         - invoiceNumberStart
         - federalState
@@ -144,6 +149,10 @@ components:
         phone: { type: string, maxLength: 40 }
         smallBusiness: { type: boolean, description: Invoices carry no VAT (UStG §19). }
         paymentTermDays: { type: integer, minimum: 0, maximum: 120 }
+        invoiceFooter:
+          type: string
+          description: Register court, register number and managing directors (GmbHG §35a).
+          maxLength: 200
         invoiceNumberPrefix: { type: string, pattern: '^[A-Za-z0-9/_.-]*$', maxLength: 12 }
         invoiceNumberStart: { type: integer, minimum: 1, maximum: 999999999 }
         federalState: { $ref: '#/components/schemas/FederalState' }

@@ -27,6 +27,7 @@ type Company struct {
 	Phone                   string
 	SmallBusiness           bool
 	PaymentTermDays         int
+	InvoiceFooter           string
 	InvoiceNumberPrefix     string
 	InvoiceNumberStart      int
 	LastInvoiceNumber       *int
@@ -81,6 +82,7 @@ func (c Company) ToAPI() api.Company {
 		Phone:                   c.Phone,
 		SmallBusiness:           c.SmallBusiness,
 		PaymentTermDays:         c.PaymentTermDays,
+		InvoiceFooter:           c.InvoiceFooter,
 		InvoiceNumberPrefix:     c.InvoiceNumberPrefix,
 		InvoiceNumberStart:      c.InvoiceNumberStart,
 		NumberingStarted:        c.LastInvoiceNumber != nil,

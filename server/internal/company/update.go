@@ -55,6 +55,7 @@ func (c *Company) applyUpdate(input api.CompanyUpdate) (err error) {
 	patch.SetText(&c.Phone, input.Phone)
 	patch.SetValue(&c.SmallBusiness, input.SmallBusiness)
 	patch.SetValue(&c.PaymentTermDays, input.PaymentTermDays)
+	patch.SetText(&c.InvoiceFooter, input.InvoiceFooter)
 	patch.SetValue(&c.InvoiceNumberPrefix, input.InvoiceNumberPrefix)
 	patch.SetValue(&c.InvoiceNumberStart, input.InvoiceNumberStart)
 	patch.SetValue(&c.FederalState, input.FederalState)
