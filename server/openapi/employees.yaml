@@ -61,7 +61,7 @@ paths:
     delete:
       operationId: deleteEmployee
       description: >-
-        Revokes the code and deletes the upcoming assignments. Time entries stay.
+        Revokes the code. Time entries stay, and upcoming assignments stay and need cover.
       parameters:
         - $ref: '#/components/parameters/Id'
       responses:
@@ -74,7 +74,7 @@ paths:
         - $ref: '#/components/parameters/Id'
       responses:
         '200':
-          description: What a deletion would remove.
+          description: What would need cover after a deletion or deactivation.
           content:
             application/json:
               schema: { $ref: '#/components/schemas/DeletionPreview' }

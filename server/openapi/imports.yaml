@@ -4,8 +4,8 @@ paths:
       operationId: previewImport
       description: >-
         Reads an XLSX or CSV file of at most 5 MiB and 5,000 rows, and writes nothing. Refuses with
-        body_too_large, too_many_rows, unpacked_too_large, unsupported_file, malformed_csv
-        (details.rowNumber), no_rows, missing_column or duplicate_column (details.column) or
+        body_too_large, too_many_rows, too_many_columns, unpacked_too_large, unsupported_file,
+        malformed_csv (details.rowNumber), no_rows, missing_column or duplicate_column (details.column) or
         several_sheets (details.sheets).
       x-max-body-bytes: 5246976
       x-timeout-seconds: 60
@@ -81,6 +81,7 @@ components:
           language,
           personnelNumber,
           phone,
+          mobile,
           clientName,
           address,
           street,
@@ -98,6 +99,7 @@ components:
       required: [rows, ignoredHeaders]
       properties:
         rows: { type: array, items: { $ref: '#/components/schemas/ImportRow' } }
+        sheetName: { type: string, description: 'The sheet that was read, if there are several.' }
         ignoredHeaders:
           type: array
           description: The headers of the file that name no known column.
@@ -120,7 +122,7 @@ components:
       properties:
         column: { $ref: '#/components/schemas/ImportColumn' }
         cause: { $ref: '#/components/schemas/ImportFaultCause' }
-        value: { type: string, description: The start of the cell's text. }
+        value: { type: string, description: "The start of the cell, the earlier row's number or the other address." }
     ImportFaultCause:
       type: string
       enum:
@@ -133,6 +135,7 @@ components:
           scientific_notation,
           unreadable_text,
           taken,
+          other_address,
           conflicting_row,
           extra_cells,
         ]

@@ -11,7 +11,7 @@ import (
 	"klarzeit/server/internal/upcoming"
 )
 
-// PreviewDeletion counts the assignments that DeleteEmployee would delete.
+// PreviewDeletion counts the assignments that would need cover without the employee.
 func (s *Service) PreviewDeletion(ctx context.Context, companyID, id uuid.UUID) (api.DeletionPreview, error) {
 	db := s.DB.WithContext(ctx)
 	owner, err := company.Get(db, companyID)
@@ -24,30 +24,21 @@ func (s *Service) PreviewDeletion(ctx context.Context, companyID, id uuid.UUID) 
 	return upcoming.SelectByEmployee(db, owner, id, s.Now()).PreviewDeletion()
 }
 
-// DeleteEmployee soft-deletes the employee and their upcoming assignments, and revokes their code.
+// DeleteEmployee soft-deletes the employee and revokes their code. Their assignments stay in the
+// plan as needing cover, because the sites must still be cleaned.
 func (s *Service) DeleteEmployee(ctx context.Context, companyID, id uuid.UUID) error {
-	now := s.Now()
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		owner, err := company.Lock(tx, companyID)
-		if err != nil {
-			return err
-		}
 		deleted, err := Get(lockRows(tx), companyID, id)
 		if err != nil {
 			return err
 		}
-		if err := revokeCodes(tx, now, id); err != nil {
+		if err := revokeCodes(tx, s.Now(), id); err != nil {
 			return err
 		}
-		if err := upcoming.SelectByEmployee(tx, owner, id, now).Delete(); err != nil {
-			return err
-		}
-		return tx.Model(&deleted).Updates(map[string]any{"active": false, "deleted_at": now}).Error
+		return tx.Model(&deleted).Updates(map[string]any{"active": false, "deleted_at": s.Now()}).Error
 	})
-	if err != nil {
-		return err
+	if err == nil {
+		s.notifyRevoked(companyID, id)
 	}
-	s.notifyRevoked(companyID, id)
-	s.Events.NotifyManagers(companyID, api.LiveEventTypePlanChanged)
-	return nil
+	return err
 }

@@ -143,3 +143,17 @@ func TestAnotherCompanysSiteIsNotFound(t *testing.T) {
 
 	assert.Equal(t, expected, getSite(owner, id))
 }
+
+func TestAnEditReachesThePhonesThatShowTheSite(t *testing.T) {
+	t.Parallel()
+	const planPath = "/plan?from=2027-01-11&to=2027-01-17"
+	manager := apitest.NewServer(t).RegisterCompany()
+	siteID, employeeID := manager.CreateSite("Büro").ID, manager.CreateEmployee("Anna").ID
+	manager.CreateAssignment(employeeID, siteID)
+	phone := manager.SignInPhone(employeeID)
+	cachingPhone := phone.WithHeader("If-None-Match", phone.Get(planPath).RequireSuccess().Header.Get("ETag"))
+
+	updateSite(manager, siteID, apitest.Object{"notes": "Neuer Türcode"})
+
+	assert.Equal(t, "Neuer Türcode", apitest.Decode[api.Plan](cachingPhone.Get(planPath)).Sites[0].Notes)
+}

@@ -1,6 +1,6 @@
-// Package upcoming selects the assignments that are deleted together with their employee or site:
-// those without a time entry whose planned start lies ahead. It uses SQL because the package plan
-// imports employee and site.
+// Package upcoming selects the assignments that the deletion of an employee or site affects: those
+// without a time entry whose planned start lies ahead. It uses SQL because the package plan imports
+// employee and site.
 package upcoming
 
 import (
