@@ -122,7 +122,11 @@ components:
       properties:
         column: { $ref: '#/components/schemas/ImportColumn' }
         cause: { $ref: '#/components/schemas/ImportFaultCause' }
-        value: { type: string, description: "The start of the cell, the earlier row's number or the other address." }
+        value:
+          {
+            type: string,
+            description: "The start of the cell, the earlier row's number or the other address.",
+          }
     ImportFaultCause:
       type: string
       enum:

@@ -31,7 +31,7 @@ func readCSV(content []byte, format layout) (sheet, error) {
 	for _, delimiter := range ";,\t|" {
 		parsed, err := parseCSV(text, delimiter)
 		columnCount := len(findHeader(parsed, format).indexes)
-		if columnCount > bestColumnCount || (columnCount == bestColumnCount && bestErr != nil && len(best.rows) == 0) {
+		if columnCount > bestColumnCount || (columnCount == bestColumnCount && errors.Is(err, errTooManyColumns)) {
 			best, bestErr, bestColumnCount = parsed, err, columnCount
 		}
 	}

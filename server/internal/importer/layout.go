@@ -52,7 +52,7 @@ var layouts = map[api.ImportKind]layout{
 var (
 	umlautReplacer = strings.NewReplacer("ä", "ae", "ö", "oe", "ü", "ue")
 	// annotationPattern matches what follows a header, such as "(optional)", "in EUR" or "m".
-	annotationPattern      = regexp.MustCompile(`\(.*\)|\[.*\]|[ _](in )?(eur|euro|€|m|meter|metern)(/h|/std\.?)?$`)
+	annotationPattern      = regexp.MustCompile(`\(.*?\)|\[.*?\]|[ _](in )?(eur|euro|€|m|meter|metern)(/h|/std\.?)?$`)
 	nonAlphanumericPattern = regexp.MustCompile(`[^\pL\pN]+`)
 )
 

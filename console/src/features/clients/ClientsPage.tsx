@@ -1,7 +1,75 @@
+import { Button } from '@mantine/core';
+import { BriefcaseBusiness, Plus } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
+import { useClients } from '../../api/lists';
+import { EmptyState } from '../../components/EmptyState';
 import { PageHeader } from '../../components/PageHeader';
+import { QueryState } from '../../components/QueryState';
+import { SearchInput } from '../../components/SearchInput';
+import { useUrlState } from '../../hooks/useUrlState';
+import { matchesSearch } from '../../lib/search';
+import { ClientFormModal } from './ClientFormModal';
+import { ClientTable } from './ClientTable';
 
 export function ClientsPage() {
-  const { t } = useTranslation();
-  return <PageHeader title={t('navigation.clients')} />;
+  const { t } = useTranslation(['clients', 'common']);
+  const [params, updateParams] = useUrlState({ q: '', new: '', edit: '', field: '' });
+  // An invoice can link to the billing details of a deleted client.
+  const query = useClients({ includeDeleted: true });
+  const edited = query.data?.find(({ id }) => id === params.edit);
+  const clients = query.data?.filter(({ deleted }) => !deleted) ?? [];
+  const matches = clients.filter(({ name, email, billingAddress }) =>
+    matchesSearch(params.q, name, email, billingAddress.street, billingAddress.city),
+  );
+
+  const addButton = (
+    <Button leftSection={<Plus />} onClick={() => updateParams({ new: '1' })}>
+      {t('new')}
+    </Button>
+  );
+  const actions = (
+    <>
+      <SearchInput
+        placeholder={t('search')}
+        value={params.q}
+        onChange={q => updateParams({ q })}
+        w={{ base: '100%', sm: 240 }}
+      />
+      {addButton}
+    </>
+  );
+
+  return (
+    <>
+      <PageHeader
+        title={t('common:navigation.clients')}
+        actions={(!query.isSuccess || clients.length > 0) && actions}
+      />
+      <QueryState query={query}>
+        {() =>
+          clients.length === 0 ? (
+            <EmptyState
+              icon={BriefcaseBusiness}
+              title={t('empty.title')}
+              description={t('empty.description')}
+              action={addButton}
+            />
+          ) : (
+            <ClientTable
+              clients={matches}
+              onEdit={({ id }) => updateParams({ edit: id })}
+              onResetFilters={() => updateParams({ q: null })}
+            />
+          )
+        }
+      </QueryState>
+      {(params.new || edited) && (
+        <ClientFormModal
+          client={edited}
+          focusedField={params.field}
+          onClose={() => updateParams({ new: null, edit: null, field: null })}
+        />
+      )}
+    </>
+  );
 }

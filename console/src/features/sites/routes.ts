@@ -6,5 +6,12 @@ export const sitesRoutes: FeatureRoutes = {
       path: 'sites',
       lazy: lazyPage(['sites'], async () => (await import('./SitesPage')).SitesPage),
     },
+    {
+      path: 'sites/import',
+      lazy: lazyPage(
+        ['import', 'sites'],
+        async () => (await import('../import/ImportPage')).SitesImportPage,
+      ),
+    },
   ],
 };

@@ -6,5 +6,12 @@ export const staffRoutes: FeatureRoutes = {
       path: 'staff',
       lazy: lazyPage(['staff'], async () => (await import('./StaffPage')).StaffPage),
     },
+    {
+      path: 'staff/import',
+      lazy: lazyPage(
+        ['import'],
+        async () => (await import('../import/ImportPage')).StaffImportPage,
+      ),
+    },
   ],
 };

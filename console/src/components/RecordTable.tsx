@@ -1,0 +1,45 @@
+import { Button, Center } from '@mantine/core';
+import { SearchX } from 'lucide-react';
+import { useState, type ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DataTable } from './DataTable';
+import { EmptyState } from './EmptyState';
+
+const pageSize = 100;
+
+type RecordTableProps<Row> = ComponentProps<typeof DataTable<Row>> & {
+  onResetFilters: () => void;
+};
+
+/** A DataTable for a list that is filtered in the browser. It renders a page of rows at a time. */
+export function RecordTable<Row>({ rows, onResetFilters, ...tableProps }: RecordTableProps<Row>) {
+  const { t } = useTranslation();
+  const [visibleCount, setVisibleCount] = useState(pageSize);
+  if (rows.length === 0) {
+    const resetButton = (
+      <Button variant="default" onClick={onResetFilters}>
+        {t('actions.resetFilters')}
+      </Button>
+    );
+    return (
+      <EmptyState
+        icon={SearchX}
+        tone="planned"
+        title={t('states.noMatches')}
+        action={resetButton}
+      />
+    );
+  }
+  return (
+    <>
+      <DataTable rows={rows.slice(0, visibleCount)} {...tableProps} />
+      {rows.length > visibleCount && (
+        <Center mt="md">
+          <Button variant="default" onClick={() => setVisibleCount(visibleCount + pageSize)}>
+            {t('actions.loadMore')}
+          </Button>
+        </Center>
+      )}
+    </>
+  );
+}
