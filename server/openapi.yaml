@@ -656,7 +656,7 @@ paths:
           $ref: "#/components/responses/Error"
     delete:
       operationId: deleteEmployee
-      description: Revokes the code and deletes the upcoming assignments. Time entries stay.
+      description: Revokes the code. Time entries stay, and upcoming assignments stay and need cover.
       parameters:
         - $ref: "#/components/parameters/Id"
       responses:
@@ -671,7 +671,7 @@ paths:
         - $ref: "#/components/parameters/Id"
       responses:
         "200":
-          description: What a deletion would remove.
+          description: What would need cover after a deletion or deactivation.
           content:
             application/json:
               schema:
@@ -726,9 +726,9 @@ paths:
     post:
       operationId: previewImport
       description: Reads an XLSX or CSV file of at most 5 MiB and 5,000 rows, and writes nothing. Refuses
-        with body_too_large, too_many_rows, unpacked_too_large, unsupported_file, malformed_csv
-        (details.rowNumber), no_rows, missing_column or duplicate_column (details.column) or
-        several_sheets (details.sheets).
+        with body_too_large, too_many_rows, too_many_columns, unpacked_too_large, unsupported_file,
+        malformed_csv (details.rowNumber), no_rows, missing_column or duplicate_column
+        (details.column) or several_sheets (details.sheets).
       x-max-body-bytes: 5246976
       x-timeout-seconds: 60
       parameters:
@@ -2719,6 +2719,7 @@ components:
         - language
         - personnelNumber
         - phone
+        - mobile
         - clientName
         - address
         - street
@@ -2740,6 +2741,9 @@ components:
           type: array
           items:
             $ref: "#/components/schemas/ImportRow"
+        sheetName:
+          type: string
+          description: The sheet that was read, if there are several.
         ignoredHeaders:
           type: array
           description: The headers of the file that name no known column.
@@ -2788,7 +2792,7 @@ components:
           $ref: "#/components/schemas/ImportFaultCause"
         value:
           type: string
-          description: The start of the cell's text.
+          description: The start of the cell, the earlier row's number or the other address.
     ImportFaultCause:
       type: string
       enum:
@@ -2800,6 +2804,7 @@ components:
         - scientific_notation
         - unreadable_text
         - taken
+        - other_address
         - conflicting_row
         - extra_cells
     InvoiceStatus:
