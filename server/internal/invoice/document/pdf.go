@@ -96,7 +96,7 @@ func (d Document) writeTotals(file *pdf.Document) {
 }
 
 func (d Document) writeTerms(file *pdf.Document) {
-	file.Y += 2 * paragraphGap
+	file.Y += paragraphGap
 	if note, hasNote := vatNotes[d.VATMode]; hasNote {
 		file.WriteParagraph(note, boldStyle)
 		file.Y += paragraphGap
@@ -107,4 +107,8 @@ func (d Document) writeTerms(file *pdf.Document) {
 	}
 	file.EnsureSpace(file.MeasureHeight(terms, file.ContentWidth(), bodyStyle))
 	file.WriteParagraph(terms, bodyStyle)
+	if d.Cancels == nil && d.Buyer.VATID == "" {
+		file.Y += paragraphGap / 2
+		file.WriteParagraph(retentionNote, labelStyle)
+	}
 }

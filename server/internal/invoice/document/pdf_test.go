@@ -29,7 +29,7 @@ func TestPDFHoldsTheMandatoryDetails(t *testing.T) {
 		"Rheinglanz GmbH Rheinufer 5 50678 Köln", "Şükrü Yıldız Ring 7 01067 Dresden", "Steuernummer 214/5678/9012",
 		"Rechnungsnummer RE-7", "Rechnungsdatum 01.02.2027", "Leistungszeitraum 01.01.2027 – 31.01.2027",
 		"Gebäudereinigung: Büro Nord", "3,50 25,00 € 87,50 €",
-		"Nettobetrag 87,50 € Umsatzsteuer 19 % 16,63 € Gesamtbetrag 104,13 €",
+		"Nettobetrag 87,50 € Umsatzsteuer 19 % 16,63 € Gesamtbetrag 104,13 €", "zwei Jahre aufbewahren",
 	} {
 		assert.Contains(t, text, expected)
 	}

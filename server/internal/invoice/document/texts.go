@@ -12,6 +12,8 @@ import (
 const (
 	serviceName   = "Gebäudereinigung"
 	ibanGroupSize = 4
+	// retentionNote is required by UStG §14(4) no. 9 for work on a private client's property.
+	retentionNote = "Privatpersonen müssen diese Rechnung zwei Jahre aufbewahren (§ 14b Abs. 1 UStG)."
 )
 
 // vatNotes holds the statements of UStG §14a(5) and UStDV §34a.
@@ -50,7 +52,7 @@ func (d Document) getIntroduction() string {
 
 func (d Document) getPaymentTerms() string {
 	if d.Cancels != nil {
-		return "Die stornierte Rechnung ist nicht zu zahlen. Einen bereits gezahlten Betrag erstatten oder verrechnen wir."
+		return "Die stornierte Rechnung ist nicht zu zahlen. Bereits Gezahltes erstatten oder verrechnen wir."
 	}
 	return fmt.Sprintf("Bitte zahlen Sie %s ohne Abzug bis zum %s.",
 		german.FormatMoney(d.GetGrossCents()), german.FormatDate(*d.DueDate))
