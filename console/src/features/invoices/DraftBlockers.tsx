@@ -47,7 +47,7 @@ export function DraftBlockers({ detail }: { detail: InvoiceDetail }) {
     <>
       {renderMissingDetails('company')}
       {renderMissingDetails('client')}
-      {overlaps.length > 0 && (
+      {overlaps[0] && (
         <Notice
           tone="missed"
           action={

@@ -63,12 +63,12 @@ export function DraftWarnings({ invoice, entries, check }: DraftWarningsProps) {
           {t('warnings.outdated', { total: formatMoney(currentGrossCents) })}
         </Notice>
       )}
-      {openEntryIds.length > 0 && (
+      {openEntryIds[0] && (
         <Notice tone="paused" action={renderEntryLink(openEntryIds[0])}>
           {t('warnings.open', { number: openEntryIds.length })}
         </Notice>
       )}
-      {flagged.length > 0 && (
+      {flagged[0] && (
         <Notice tone="paused" action={renderEntryLink(flagged[0].id)}>
           {t('warnings.flagged', { number: flagged.length })}
         </Notice>

@@ -56,7 +56,9 @@ export function InvoicesPage() {
     }
     return (
       <>
-        <InvoiceTotals totals={pages[0].totals} onSelect={filter => updateUrlState({ filter })} />
+        {pages[0] && (
+          <InvoiceTotals totals={pages[0].totals} onSelect={filter => updateUrlState({ filter })} />
+        )}
         <Tabs
           variant="pills"
           value={filter ?? 'all'}

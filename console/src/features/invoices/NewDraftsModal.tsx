@@ -58,7 +58,8 @@ export function NewDraftsModal({ onClose }: { onClose: () => void }) {
   async function createDrafts(values: typeof form.values) {
     const drafts = await creation.mutateAsync(values);
     notifySuccess(t('create.created', { number: drafts.length }));
-    navigate(drafts.length === 1 ? getInvoicePath(drafts[0].id) : '/invoices?filter=draft');
+    const onlyDraft = drafts.length === 1 && drafts[0];
+    navigate(onlyDraft ? getInvoicePath(onlyDraft.id) : '/invoices?filter=draft');
   }
 
   function selectMonth(nextMonth: string) {
@@ -78,6 +79,7 @@ export function NewDraftsModal({ onClose }: { onClose: () => void }) {
       form={{ ...form, isDirty: () => false }}
       namespace="invoices"
       submitLabel={t(form.values.clientId === allClients ? 'create.submitAll' : 'create.submit')}
+      submitDisabled={hasPeriod && !unbilled.data?.length}
       onSubmit={createDrafts}
       onClose={onClose}
     >
