@@ -1,11 +1,12 @@
 import { getApiError } from '@klarzeit/common';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { lazy, Suspense, useEffect, useState } from 'react';
+import { lazy, useEffect, useState } from 'react';
 import { Navigate, Outlet, ScrollRestoration, useLocation } from 'react-router';
 import { http } from '../api/client';
 import { SessionContext, sessionQuery } from '../api/session';
 import { useLiveUpdates } from '../api/useLiveUpdates';
 import { ErrorState } from '../components/ErrorState';
+import { LazyBoundary } from '../components/LazyBoundary';
 import { SplashScreen } from './fallbackPages';
 
 const SessionExpiredDialog = lazy(() => import('../features/auth/SessionExpiredDialog'));
@@ -46,7 +47,9 @@ export function RequireSession() {
       <ScrollRestoration />
       {/* Another tab can sign in to another company: its pages start from fresh state. */}
       <Outlet key={session.company.id} />
-      <Suspense>{isExpired && <SessionExpiredDialog onSignedIn={resumeSession} />}</Suspense>
+      <LazyBoundary>
+        {isExpired && <SessionExpiredDialog onSignedIn={resumeSession} />}
+      </LazyBoundary>
     </SessionContext>
   );
 }

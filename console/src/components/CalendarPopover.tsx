@@ -1,7 +1,8 @@
 import { Popover, Skeleton } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
-import { lazy, Suspense, type ReactElement } from 'react';
+import { lazy, type ReactElement } from 'react';
 import type { CalendarProps } from './Calendar';
+import { LazyBoundary } from './LazyBoundary';
 
 const Calendar = lazy(() => import('./Calendar'));
 
@@ -25,9 +26,9 @@ export function CalendarPopover({ renderTarget, onChange, ...props }: CalendarPo
         // Keeps Escape from closing an enclosing dialog as well.
         onFocus={event => event.target.setAttribute('data-mantine-stop-propagation', 'true')}
       >
-        <Suspense fallback={<Skeleton w={260} h={260} />}>
+        <LazyBoundary fallback={<Skeleton w={260} h={260} />}>
           <Calendar {...props} onChange={handleChange} />
-        </Suspense>
+        </LazyBoundary>
       </Popover.Dropdown>
     </Popover>
   );

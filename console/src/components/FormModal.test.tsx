@@ -1,6 +1,6 @@
 import { TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
-import { screen, waitFor } from '@testing-library/react';
+import { act, screen, waitFor } from '@testing-library/react';
 import { expect, test, vi } from 'vitest';
 import { http } from '../api/client';
 import { renderWithProviders } from '../testing/renderWithProviders';
@@ -26,11 +26,11 @@ function SiteModal({ onClose }: { onClose: () => void }) {
 async function fillModal(replies: Record<string, unknown>, rate = '25,50 €') {
   const requests = stubApi(replies);
   const onClose = vi.fn();
-  const { user } = renderWithProviders(<SiteModal onClose={onClose} />);
+  const { user, router } = renderWithProviders(<SiteModal onClose={onClose} />);
   await user.type(screen.getByLabelText('Name'), 'Kita');
   await user.type(screen.getByLabelText('Rate'), rate);
   const clickButton = (name: string) => user.click(screen.getByRole('button', { name }));
-  return { requests, onClose, user, clickButton };
+  return { requests, onClose, user, router, clickButton };
 }
 
 test('submits the parsed values and closes', async () => {
@@ -89,6 +89,16 @@ test('asks before discarding typed input', async () => {
   await clickButton('Discard');
 
   expect(onClose).toHaveBeenCalledOnce();
+});
+
+test("asks before the browser's Back discards typed input", async () => {
+  const { router } = await fillModal({});
+  await act(() => router.navigate('/sites'));
+
+  await act(() => router.navigate(-1));
+
+  expect(screen.getByText('Discard your changes?')).toBeTruthy();
+  expect(router.state.location.pathname).toBe('/sites');
 });
 
 test('Escape closes only the question', async () => {

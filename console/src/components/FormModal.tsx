@@ -1,10 +1,11 @@
 import { Box, Button, Stack } from '@mantine/core';
-import { useWindowEvent } from '@mantine/hooks';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { BlockerFunction } from 'react-router';
 import { useFormSubmit, type FormSubmitOptions } from '../hooks/useFormSubmit';
 import { Dialog, DialogFooter } from './Dialog';
 import { DiscardDialog } from './DiscardDialog';
+import { LeaveGuard } from './LeaveGuard';
 import { Notice } from './Notice';
 
 type FormModalProps<Values> = FormSubmitOptions<Values> & {
@@ -20,6 +21,9 @@ type FormModalProps<Values> = FormSubmitOptions<Values> & {
   children: ReactNode;
 };
 
+/** The browser's Back and Forward. Other navigations are the form's own, such as after a save. */
+const isHistoryNavigation: BlockerFunction = ({ historyAction }) => historyAction === 'POP';
+
 /** A form in a Dialog. Mount it to open it, so that each opening starts from `initialValues`. */
 export function FormModal<Values>(props: FormModalProps<Values>) {
   const { form, title, onSubmit, onClose, submitLabel, destructive, secondaryAction } = props;
@@ -32,8 +36,6 @@ export function FormModal<Values>(props: FormModalProps<Values>) {
       onClose();
     },
   });
-
-  useWindowEvent('beforeunload', event => form.isDirty() && event.preventDefault());
 
   function requestClose() {
     if (isSubmitting) return;
@@ -67,6 +69,7 @@ export function FormModal<Values>(props: FormModalProps<Values>) {
           </Button>
         </DialogFooter>
       </form>
+      {form.isDirty() && <LeaveGuard shouldBlock={isHistoryNavigation} />}
       {isConfirmingDiscard && (
         <DiscardDialog onDiscard={onClose} onClose={() => setIsConfirmingDiscard(false)} />
       )}

@@ -1,9 +1,10 @@
 import { Menu, type MenuProps, useMantineColorScheme } from '@mantine/core';
 import { Check, KeyRound, Languages, LogOut, Monitor, Moon, Sun } from 'lucide-react';
 import { nativeLanguageNames } from '@klarzeit/common';
-import { lazy, Suspense, useState, type ReactElement } from 'react';
+import { lazy, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../api/session';
+import { LazyBoundary } from '../components/LazyBoundary';
 import { useSignOut } from '../features/auth/useSignOut';
 import { useLanguage } from '../i18n/i18n';
 
@@ -62,10 +63,10 @@ export default function AccountDropdown({ target, position }: AccountDropdownPro
           </Menu.Item>
         </Menu.Dropdown>
       </Menu>
-      <Suspense>
+      <LazyBoundary>
         {openDialog === 'language' && <LanguageDialog onClose={closeDialog} />}
         {openDialog === 'password' && <ChangePasswordModal onClose={closeDialog} />}
-      </Suspense>
+      </LazyBoundary>
     </>
   );
 }

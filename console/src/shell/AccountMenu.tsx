@@ -1,8 +1,9 @@
 import { ActionIcon, Button } from '@mantine/core';
 import { ChevronsUpDown } from 'lucide-react';
-import { lazy, Suspense, useState } from 'react';
+import { lazy, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../api/session';
+import { LazyBoundary } from '../components/LazyBoundary';
 import { PersonAvatar } from '../components/PersonAvatar';
 
 // Loaded at the first click: Mantine's Menu would add 25 KB to the first page.
@@ -40,8 +41,8 @@ export function AccountMenu({ compact = false }: { compact?: boolean }) {
 
   if (!wasOpened) return button;
   return (
-    <Suspense fallback={button}>
+    <LazyBoundary fallback={button}>
       <AccountDropdown target={button} position={compact ? 'bottom-end' : 'top-start'} />
-    </Suspense>
+    </LazyBoundary>
   );
 }

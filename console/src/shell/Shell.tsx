@@ -5,6 +5,7 @@ import { lazy, Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Outlet, useNavigation } from 'react-router';
 import { useCompany } from '../api/session';
+import { LazyBoundary } from '../components/LazyBoundary';
 import { LoadingSkeleton } from '../components/LoadingSkeleton';
 import { Logo } from '../components/Logo';
 import { Notice } from '../components/Notice';
@@ -53,7 +54,7 @@ export function Shell() {
         <Brand />
         <AccountMenu compact />
       </header>
-      <Suspense>{isDrawerOpen && <NavigationDrawer onClose={drawer.close} />}</Suspense>
+      <LazyBoundary>{isDrawerOpen && <NavigationDrawer onClose={drawer.close} />}</LazyBoundary>
       <main id="main" className={classes.main}>
         {!online && (
           <Notice tone="paused" icon={CloudOff} mb="md">

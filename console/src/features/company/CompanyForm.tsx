@@ -1,14 +1,13 @@
 import type { Schemas } from '@klarzeit/common';
 import { Button, Text } from '@mantine/core';
 import { useForm, type UseFormReturnType } from '@mantine/form';
-import { useDidUpdate, useWindowEvent } from '@mantine/hooks';
+import { useDidUpdate } from '@mantine/hooks';
 import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBlocker } from 'react-router';
 import { api } from '../../api/client';
 import { useCompany } from '../../api/session';
 import { useApiMutation } from '../../api/useApiMutation';
-import { DiscardDialog } from '../../components/DiscardDialog';
+import { LeaveGuard } from '../../components/LeaveGuard';
 import { Notice } from '../../components/Notice';
 import { notifySuccess } from '../../components/notifications';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
@@ -70,8 +69,6 @@ export function CompanyForm({ Fields }: { Fields: ComponentType<CompanyFieldsPro
   useDidUpdate(() => {
     if (!hasChanges) resetForm(company);
   }, [company]);
-  const blocker = useBlocker(hasChanges);
-  useWindowEvent('beforeunload', event => hasChanges && event.preventDefault());
 
   return (
     <form {...formProps}>
@@ -87,9 +84,7 @@ export function CompanyForm({ Fields }: { Fields: ComponentType<CompanyFieldsPro
           {t('common:actions.save')}
         </Button>
       </div>
-      {blocker.state === 'blocked' && (
-        <DiscardDialog onDiscard={blocker.proceed} onClose={blocker.reset} />
-      )}
+      {hasChanges && <LeaveGuard />}
     </form>
   );
 }

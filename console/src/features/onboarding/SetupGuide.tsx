@@ -1,9 +1,10 @@
 import { useLocalStorage } from '@mantine/hooks';
 import { useQuery } from '@tanstack/react-query';
-import { lazy, Suspense, useEffect } from 'react';
+import { lazy, useEffect } from 'react';
 import { api } from '../../api/client';
 import { useEmployees, useSites } from '../../api/lists';
 import { useCompany } from '../../api/session';
+import { LazyBoundary } from '../../components/LazyBoundary';
 import { useToday } from '../../hooks/useNow';
 import { addDays } from '../../lib/calendar';
 
@@ -38,9 +39,9 @@ function ActiveGuide({ onHide }: { onHide: () => void }) {
   }, [isComplete, onHide]);
   if (!progress || isComplete) return null;
   return (
-    <Suspense>
+    <LazyBoundary>
       <SetupSteps progress={progress} onHide={onHide} />
-    </Suspense>
+    </LazyBoundary>
   );
 }
 
