@@ -26,6 +26,7 @@ export const companyDetails: Schemas['CompanyUpdate'] = {
   invoiceNumberPrefix: 'RG-',
   invoiceNumberStart: 1041,
   federalState: 'NW',
+  invoiceFooter: 'Amtsgericht Köln HRB 000000 · Geschäftsführerin: Sabine Krüger',
 };
 
 /** The phone numbers are from the block that the Bundesnetzagentur reserves for fiction. */
