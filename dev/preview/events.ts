@@ -3,8 +3,11 @@ import type { FakeDevice } from '../fake-device/createFakeDevice';
 
 export type DeviceControls = FakeDevice['controls'];
 
+export type Display = { isDark: boolean; hasLargeText: boolean };
+export type RunningPhone = { controls: DeviceControls; setDisplay(display: Display): void };
+
 /** What the app's frame tells the page around it. */
-type PhoneEvents = { 'phone-started': DeviceControls; 'site-shown': SiteMapProps };
+type PhoneEvents = { 'phone-started': RunningPhone; 'site-shown': SiteMapProps };
 
 export function dispatchToShell<Name extends keyof PhoneEvents>(
   name: Name,

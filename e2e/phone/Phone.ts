@@ -21,7 +21,7 @@ export class Phone {
   static async install(page: Page): Promise<Phone> {
     await page.addInitScript(() =>
       addEventListener('phone-started', event =>
-        Object.assign(window, { controls: (event as CustomEvent).detail }),
+        Object.assign(window, { controls: (event as CustomEvent).detail.controls }),
       ),
     );
     await page.goto(`${previewUrl}/phone.html`);

@@ -1,12 +1,12 @@
 import type { TextDirection } from '@klarzeit/common';
 import { useState } from 'react';
 import { createRoot } from 'react-dom/client';
-import { View } from 'react-native';
+import { Appearance, View } from 'react-native';
 import initSqlJs from 'sql.js';
 import sqlWasmUrl from 'sql.js/dist/sql-wasm.wasm?url';
 import { App } from '../../../mobile/src/App';
 import { createFakeDevice } from '../../fake-device/createFakeDevice';
-import { dispatchToShell } from '../events';
+import { dispatchToShell, type Display } from '../events';
 import { DrawnCamera, DrawnSiteMap } from './drawings';
 import './phone.css';
 
@@ -31,5 +31,10 @@ function Phone() {
   );
 }
 
+function setDisplay({ isDark, hasLargeText }: Display) {
+  Appearance.setColorScheme(isDark ? 'dark' : 'light');
+  document.body.classList.toggle('large-text', hasLargeText);
+}
+
 createRoot(document.getElementById('root') as HTMLElement).render(<Phone />);
-dispatchToShell('phone-started', fakeDevice.controls);
+dispatchToShell('phone-started', { controls: fakeDevice.controls, setDisplay });

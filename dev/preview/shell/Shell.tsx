@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { subscribeToPhone, type DeviceControls } from '../events';
+import { subscribeToPhone, type RunningPhone } from '../events';
 import { DeviceFields } from './DeviceFields';
 import { Toggle } from './fields';
 
@@ -9,20 +9,18 @@ import { Toggle } from './fields';
  */
 export function Shell() {
   const frameRef = useRef<HTMLIFrameElement>(null);
-  const [controls, setControls] = useState<DeviceControls | null>(null);
+  const [phone, setPhone] = useState<RunningPhone | null>(null);
   const [isDark, setIsDark] = useState(matchMedia('(prefers-color-scheme: dark)').matches);
   const [hasLargeText, setHasLargeText] = useState(false);
   const [isSmall, setIsSmall] = useState(false);
   const [isPanelOpen, setIsPanelOpen] = useState(false);
 
-  useEffect(() => subscribeToPhone('phone-started', setControls), []);
+  useEffect(() => subscribeToPhone('phone-started', setPhone), []);
 
-  useEffect(() => {
-    frameRef.current?.contentDocument?.body?.classList.toggle('large-text', hasLargeText);
-  }, [controls, hasLargeText]);
+  useEffect(() => phone?.setDisplay({ isDark, hasLargeText }), [phone, isDark, hasLargeText]);
 
   function restartApp() {
-    setControls(null);
+    setPhone(null);
     frameRef.current?.contentWindow?.location.reload();
   }
 
@@ -38,7 +36,6 @@ export function Shell() {
         title="Phone"
         src="phone.html"
         className={isSmall ? 'phone small' : 'phone'}
-        style={{ colorScheme: isDark ? 'dark' : 'light' }}
       />
       <button
         className="panel-handle"
@@ -48,7 +45,7 @@ export function Shell() {
       />
       <aside className={isPanelOpen ? 'panel open' : 'panel'}>
         <h1>Phone preview</h1>
-        {controls && <DeviceFields controls={controls} />}
+        {phone && <DeviceFields controls={phone.controls} />}
         <fieldset>
           <legend>Display</legend>
           <Toggle label="Dark mode" isOn={isDark} onChange={setIsDark} />

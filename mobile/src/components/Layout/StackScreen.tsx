@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { maxContentWidth, spacing } from '../../theme';
+import { FormScrollView } from './FormScrollView';
 
 type Props = { header?: ReactNode; footer?: ReactNode; children: ReactNode };
 
@@ -13,15 +14,14 @@ export function StackScreen({ header, footer, children }: Props) {
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={frame.y} style={styles.screen}>
       <View style={[styles.column, { paddingTop: insets.top }]}>
         {header && <View style={styles.header}>{header}</View>}
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <FormScrollView
           contentContainerStyle={[
             styles.content,
             !footer && { paddingBottom: insets.bottom + spacing.gutter },
           ]}
         >
           {children}
-        </ScrollView>
+        </FormScrollView>
         {footer && (
           <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.lg }]}>
             {footer}

@@ -39,6 +39,7 @@ const styles = StyleSheet.create({
     gap: spacing.gutter,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xxl * 2,
+    marginVertical: 'auto',
   },
   texts: { gap: spacing.xs, alignSelf: 'stretch' },
   action: { paddingHorizontal: spacing.xl, maxWidth: '100%' },

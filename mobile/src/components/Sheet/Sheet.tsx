@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   getHeadingVariant,
@@ -14,6 +14,7 @@ import {
 } from '../../theme';
 import { IconButton } from '../Button/IconButton';
 import { X } from '../Icon/icons';
+import { FormScrollView } from '../Layout/FormScrollView';
 import { Text } from '../Text/Text';
 
 type Props = { title: string; onClose: () => void; children: ReactNode };
@@ -41,8 +42,7 @@ export function Sheet({ title, onClose, children }: Props) {
           style={[styles.dismissArea, { minHeight: insets.top + spacing.md }]}
         />
         <View style={styles.sheet}>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
+          <FormScrollView
             contentContainerStyle={[
               styles.content,
               { paddingBottom: insets.bottom + spacing.gutter },
@@ -55,7 +55,7 @@ export function Sheet({ title, onClose, children }: Props) {
               <IconButton icon={X} label={t('common.close')} isOnSurface onPress={onClose} />
             </View>
             {children}
-          </ScrollView>
+          </FormScrollView>
         </View>
       </KeyboardAvoidingView>
     </Modal>

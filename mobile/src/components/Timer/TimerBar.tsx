@@ -50,5 +50,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     boxShadow: shadows.card,
   },
-  siteName: { flex: 1 },
+  // Its own direction makes a long Latin name lose its end, not its start, in Arabic too.
+  siteName: { marginEnd: 'auto', writingDirection: 'auto' },
 });
