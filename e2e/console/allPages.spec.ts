@@ -29,9 +29,13 @@ const signedInPaths = [
   '/time-entries?entry={entryId}',
   '/time-entries?new=1',
   '/invoices',
+  '/invoices/{invoiceId}',
   '/timesheets?month={month}',
+  '/timesheets/{employeeId}?month={month}',
   '/staff',
+  '/staff/import',
   '/sites',
+  '/sites/import',
   '/clients',
   '/company',
   '/company?section=billing',
@@ -52,7 +56,16 @@ async function createRecords(company: TestCompany): Promise<Record<string, strin
   const position = getPositionNorthOf(sitePosition, 500);
   const entry = await company.createTimeEntry({ employee, site, position, note: 'Key returned' });
   await company.createAssignment({ employeeId: employee.id, siteId: site.id });
-  return { date: yesterday, month: yesterday.slice(0, 7), entryId: entry.id };
+  const invoice = await company.api.post('/invoices', {
+    body: { clientId: site.clientId, periodFrom: yesterday, periodTo: yesterday },
+  });
+  return {
+    employeeId: employee.id,
+    invoiceId: invoice.id,
+    date: yesterday,
+    month: yesterday.slice(0, 7),
+    entryId: entry.id,
+  };
 }
 
 /** Returns the growing list of requests to other hosts, CSP violations and uncaught errors. */

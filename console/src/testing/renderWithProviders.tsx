@@ -24,6 +24,7 @@ export const testSession: Schemas['Session'] = {
     paymentTermDays: 14,
     invoiceNumberPrefix: '',
     invoiceNumberStart: 1,
+    invoiceFooter: '',
     federalState: 'NW',
     nightStart: '22:00',
     nightEnd: '05:00',

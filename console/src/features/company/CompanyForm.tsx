@@ -12,21 +12,12 @@ import { Notice } from '../../components/Notice';
 import { notifySuccess } from '../../components/notifications';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useValidators } from '../../hooks/useValidators';
+import { pickChangedFields } from '../../lib/changedFields';
 import classes from './CompanyPage.module.css';
 
 type Company = Schemas['Company'];
 
 export type CompanyFieldsProps = { form: UseFormReturnType<Company> };
-
-/** Only changed fields are sent, so a save keeps another manager's changes to the others. */
-function getChangedFields(values: Company, initialValues: Company): Schemas['CompanyUpdate'] {
-  return Object.fromEntries(
-    Object.entries(values).filter(
-      ([name, value]) =>
-        JSON.stringify(value) !== JSON.stringify(initialValues[name as keyof Company]),
-    ),
-  );
-}
 
 export function CompanyForm({ Fields }: { Fields: ComponentType<CompanyFieldsProps> }) {
   const { t } = useTranslation(['company', 'common']);
@@ -46,7 +37,7 @@ export function CompanyForm({ Fields }: { Fields: ComponentType<CompanyFieldsPro
       coordinateRetentionDays: validateRequired,
     },
   });
-  const getChanges = () => getChangedFields(form.getValues(), form.getInitialValues());
+  const getChanges = () => pickChangedFields(form.getInitialValues(), form.getValues());
   const hasChanges = Object.keys(getChanges()).length > 0;
 
   function resetForm(values: Company) {

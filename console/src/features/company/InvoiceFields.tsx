@@ -1,4 +1,4 @@
-import { SimpleGrid, Switch, TextInput } from '@mantine/core';
+import { SimpleGrid, Switch, Textarea, TextInput } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { useCompany } from '../../api/session';
 import { IntegerInput } from '../../components/IntegerInput';
@@ -41,6 +41,15 @@ export function InvoiceFields({ form }: CompanyFieldsProps) {
           label={t('terms.smallBusiness')}
           description={t('terms.smallBusinessHint')}
           {...form.getInputProps('smallBusiness', { type: 'checkbox' })}
+        />
+      </SettingsGroup>
+      <SettingsGroup title={t('footer.title')} description={t('footer.description')}>
+        <Textarea
+          label={t('footer.label')}
+          dir="auto"
+          rows={3}
+          maxLength={200}
+          {...form.getInputProps('invoiceFooter')}
         />
       </SettingsGroup>
     </>

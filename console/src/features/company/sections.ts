@@ -6,7 +6,13 @@ export type CompanyField = keyof Schemas['CompanyUpdate'];
 export const sectionFields = {
   general: ['name', 'timeZone', 'defaultHourlyRateCents'],
   billing: ['billingAddress', 'email', 'phone', 'taxNumber', 'vatId', 'iban', 'logo'],
-  invoices: ['invoiceNumberPrefix', 'invoiceNumberStart', 'paymentTermDays', 'smallBusiness'],
+  invoices: [
+    'invoiceNumberPrefix',
+    'invoiceNumberStart',
+    'paymentTermDays',
+    'smallBusiness',
+    'invoiceFooter',
+  ],
   workingTime: ['federalState', 'nightStart', 'nightEnd', 'customHolidays'],
   privacy: ['coordinateRetentionDays'],
   managers: [],
