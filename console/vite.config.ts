@@ -8,8 +8,12 @@ export default defineConfig({
       '/api': { target: process.env.API_PROXY_TARGET ?? 'http://127.0.0.1:8080', ws: true },
     },
   },
-  // The server's Content-Security-Policy refuses fonts in data: URLs.
-  build: { assetsInlineLimit: 0 },
+  build: {
+    // The server's Content-Security-Policy refuses fonts in data: URLs.
+    assetsInlineLimit: 0,
+    // In minified kB. A browser test enforces the first page's gzipped budget.
+    chunkSizeWarningLimit: 700,
+  },
   test: {
     environment: 'jsdom',
     setupFiles: 'src/testing/setup.ts',

@@ -22,7 +22,11 @@ export function EmptyState(props: EmptyStateProps) {
       <Text size="lg" fw={700} lh={1.3}>
         {title}
       </Text>
-      {description && <Text c="dimmed">{description}</Text>}
+      {description && (
+        <Text c="dimmed" style={{ textWrap: 'balance' }}>
+          {description}
+        </Text>
+      )}
       {action && (
         <Group justify="center" gap={8} mt="sm">
           {action}

@@ -42,6 +42,7 @@ export type Formatter = ReturnType<typeof createFormatter>;
 
 export function createFormatter(language: Language, timeZone: string) {
   const locale = getLocale(language);
+  const comma = language === 'ar' ? '،' : ',';
   const dateFormats = new Map<DateStyle, Intl.DateTimeFormat>();
   const moneyFormat = new Intl.NumberFormat(locale, { style: 'currency', currency: 'EUR' });
   const relativeFormat = new Intl.RelativeTimeFormat(locale, { numeric: 'auto' });
@@ -93,7 +94,7 @@ export function createFormatter(language: Language, timeZone: string) {
     formatDateRange: (from: string, to: string, style: DateStyle = 'medium') =>
       getDateFormat(style).formatRange(new Date(from), new Date(to)),
     formatDateTime: (instant: string, style: DateStyle = 'medium') =>
-      `${formatDate(getDate(instant), style)}, ${formatTime(instant)}`,
+      `${formatDate(getDate(instant), style)}${comma} ${formatTime(instant)}`,
     /** "22:00–02:00 +1" from two instants; an open end is "…". */
     formatTimeRange: (start: string, end?: string | null) =>
       end

@@ -39,7 +39,7 @@ type NewEntryFormProps = {
   onClose: () => void;
 };
 
-/** A forgotten entry. It fulfils the day's unrecorded assignment at the same site, if there is one. */
+/** A forgotten entry. It is linked to the day's unrecorded assignment at the same site, if any. */
 export function NewEntryForm({ initialAssignment, initialDate, onClose }: NewEntryFormProps) {
   const { t } = useTranslation(['timeEntries', 'common']);
   const { formatWallTimeRange } = useFormatter();

@@ -8,7 +8,7 @@ export type EntryValues = TimesValues & { employeeId: string; siteId: string; re
 
 export type EntryForm = ReturnType<typeof useEntryForm>;
 
-/** Maps the API's `stoppedAt` or `pauses.0.startedAt` to the form's `end.time` or `pauses.0.start.time`. */
+/** Maps `stoppedAt` to `end.time`, and `pauses.0.startedAt` to `pauses.0.start.time`. */
 function mapFieldPath(apiPath: string): string {
   return apiPath.replace('startedAt', 'start.time').replace(/stoppedAt|endedAt/, 'end.time');
 }

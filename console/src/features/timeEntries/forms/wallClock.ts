@@ -19,7 +19,7 @@ export function floorToMinute(instantMs: number): number {
   return instantMs - (instantMs % minuteMs);
 }
 
-/** Returns the instants at which clocks show `time` on `date`: none if DST skips it, two if it repeats. */
+/** Returns the instants of `time` on `date`: none if DST skips it, two if DST repeats it. */
 export function findInstants(date: string, time: string, timeZone: string): number[] {
   const wallMs = Date.parse(`${date}T${time}:00Z`);
   const offsets = [-1, 2].map(dayCount =>
