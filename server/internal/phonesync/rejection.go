@@ -59,7 +59,7 @@ func splitCoordinates(content json.RawMessage) (remainder string, coordinates *s
 	return formatJSON(members), new(formatJSON(position))
 }
 
-// formatJSON takes only values that were decoded from JSON, so encoding them can't fail.
+// formatJSON takes only ids and values that were decoded from JSON, so encoding them can't fail.
 func formatJSON(value any) string {
 	encoded, _ := json.Marshal(value)
 	return string(encoded)

@@ -4,6 +4,7 @@ import (
 	"database/sql"
 	"encoding/json"
 	"errors"
+	"fmt"
 	"time"
 
 	"github.com/google/uuid"
@@ -53,31 +54,33 @@ type site struct {
 	RadiusM  int       `json:"radius_m"`
 }
 
-// snapshotSQL is one statement, so its parts are consistent without a lock. Materializing input
-// hides the parameters from the planner, which then reuses one plan instead of planning each call.
-const snapshotSQL = `
-	WITH input (code_id, employee_id, assignment_ids, entry_ids, pause_ids, fix_ids, request_ids, span_start, span_end)
-		AS MATERIALIZED (VALUES (?::uuid, ?::uuid, ?::uuid[], ?::uuid[], ?::uuid[], ?::uuid[], ?::uuid[], ?::timestamptz, ?::timestamptz)),
+// snapshotSQL is one statement, so its parts are consistent without a lock. Its only parameter is
+// snapshotKeys as JSON, which the planner can't look into and so has no reason to plan again for.
+var snapshotSQL = `
+	WITH input AS (
+		SELECT * FROM json_to_record(?) AS keys (code_id uuid, employee_id uuid, span_start timestamptz, span_end timestamptz,
+			assignment_ids uuid[], entry_ids uuid[], pause_ids uuid[], fix_ids uuid[], request_ids uuid[])),
 	assignment AS (
-		SELECT id, site_id, previous_site_ids,
-			assignments.employee_id <> input.employee_id AS is_reassigned, deleted_at IS NOT NULL AS is_deleted
-		FROM input JOIN assignments ON id = ANY(assignment_ids)
-		WHERE input.employee_id = ANY(previous_employee_ids || assignments.employee_id)),
+		SELECT id, site_id, previous_site_ids, found.employee_id <> input.employee_id AS is_reassigned, deleted_at IS NOT NULL AS is_deleted
+		FROM input, ` + buildLookup("assignments", "id", "assignment_ids") + `
+		WHERE input.employee_id = ANY(previous_employee_ids || found.employee_id)),
 	entry AS (
-		SELECT time_entries.* FROM input JOIN time_entries ON id = ANY(entry_ids)
+		SELECT found.* FROM input, ` + buildLookup("time_entries", "id", "entry_ids") + `
 		UNION ALL ` + timeentry.OverlapCandidatesSQL + `),
 	site AS (
-		SELECT id, client_id, lat, lng, radius_m FROM sites WHERE id = ANY(ARRAY(
-			SELECT unnest(previous_site_ids || site_id) FROM assignment UNION ALL SELECT site_id FROM entry)))
+		SELECT id, client_id, lat, lng, radius_m FROM ` + buildLookup("sites", "id",
+	"ARRAY(SELECT unnest(previous_site_ids || site_id) FROM assignment UNION SELECT site_id FROM entry)") + `)
 	SELECT row_to_json(snapshot) FROM (
 		SELECT plan_version, least(revoked_at, employees.deleted_at) AS revoked_at, last_contact_at, time_zone,
 			(SELECT json_agg(assignment) FROM assignment) AS assignments,
 			(SELECT json_agg(site) FROM site) AS sites,
 			(SELECT json_agg(entry) FROM entry) AS entries,
-			(SELECT json_agg(pauses) FROM pauses WHERE id = ANY(pause_ids) OR time_entry_id = ANY(entry_ids)) AS pauses,
-			(SELECT json_agg(gps_fixes) FROM gps_fixes WHERE id = ANY(fix_ids)) AS gps_fixes,
-			(SELECT json_agg(history_events ORDER BY sequence) FROM history_events WHERE time_entry_id = ANY(entry_ids)) AS history,
-			(SELECT json_agg(correction_requests) FROM correction_requests WHERE id = ANY(request_ids)) AS requests,
+			(SELECT json_agg(found) FROM (
+				SELECT found.* FROM ` + buildLookup("pauses", "id", "pause_ids") + ` UNION ALL
+				SELECT found.* FROM ` + buildLookup("pauses", "time_entry_id", "entry_ids") + `) found) AS pauses,
+			(SELECT json_agg(found) FROM ` + buildLookup("gps_fixes", "id", "fix_ids") + `) AS gps_fixes,
+			(SELECT json_agg(found ORDER BY sequence) FROM ` + buildLookup("history_events", "time_entry_id", "entry_ids") + `) AS history,
+			(SELECT json_agg(found) FROM ` + buildLookup("correction_requests", "id", "request_ids") + `) AS requests,
 			(SELECT json_agg(record_id) FROM rejected_ops
 				WHERE employee_id = input.employee_id AND record_id = ANY(entry_ids) AND sync_table = 'time_entries') AS rejected_entry_ids
 		FROM input
@@ -85,12 +88,16 @@ const snapshotSQL = `
 		JOIN employees ON employees.id = input.employee_id
 		JOIN companies ON companies.id = employees.company_id) snapshot`
 
+// buildLookup returns FROM items that name "found" the rows of table whose column is in the SQL
+// array keys. OFFSET 0 keeps it one index lookup per key. With `= ANY(keys)`, a plan that was cached
+// while the table was small scans all of it until the next ANALYZE.
+func buildLookup(table, column, keys string) string {
+	return fmt.Sprintf("unnest(%s) key, LATERAL (SELECT * FROM %s WHERE %s = key OFFSET 0) found", keys, table, column)
+}
+
 func readSnapshot(db *gorm.DB, phone phonetoken.Identity, ops []op) (*snapshot, error) {
-	references := collectReferences(ops)
-	span := findEntrySpan(ops)
 	var encoded []byte
-	err := db.Raw(snapshotSQL, phone.CodeID, phone.EmployeeID, references.assignmentIDs, references.entryIDs,
-		references.pauseIDs, references.fixIDs, references.requestIDs, span.Start, span.End).Row().Scan(&encoded)
+	err := db.Raw(snapshotSQL, formatJSON(collectKeys(phone, ops))).Row().Scan(&encoded)
 	if errors.Is(err, sql.ErrNoRows) {
 		return nil, apperror.Unauthenticated()
 	}

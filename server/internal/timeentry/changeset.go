@@ -38,22 +38,23 @@ type ChangeSet struct {
 	RejectedOps []RejectedOp
 }
 
-// Each write runs only if the guard matched, and reads its rows from one JSON parameter.
+// Each write runs only if the guard matched, and reads its rows from one JSON parameter. Stored rows
+// are updated through ON CONFLICT, which always uses the primary key and keeps the rows' order,
+// whereas a join with the parameter may be planned as a table scan. New rows get a plain INSERT, so
+// that an id which another employee has just taken fails the statement.
 const (
 	guardSQL = `WITH guard AS (
 		UPDATE employees SET plan_version = plan_version + ?, last_contact_at = coalesce(?, last_contact_at)
 		WHERE id = ? AND plan_version = ? RETURNING id)`
 	insertEntriesSQL = `INSERT INTO time_entries
 		SELECT input.* FROM guard, json_populate_recordset(NULL::time_entries, ?) input`
-	updateEntriesSQL = `UPDATE time_entries SET
-			version = input.version, date = input.date, status = input.status, started_at = input.started_at,
-			stopped_at = input.stopped_at, worked_seconds = input.worked_seconds, note = input.note,
-			corrected = input.corrected, correction_reason = input.correction_reason, voided_at = input.voided_at,
-			flags = input.flags, reviewed_at = input.reviewed_at, updated_at = input.updated_at
-		FROM guard, json_populate_recordset(NULL::time_entries, ?) input WHERE time_entries.id = input.id`
-	insertPausesSQL = `INSERT INTO pauses SELECT input.* FROM guard, json_populate_recordset(NULL::pauses, ?) input`
-	endPausesSQL    = `UPDATE pauses SET ended_at = input.ended_at
-		FROM guard, json_populate_recordset(NULL::pauses, ?) input WHERE pauses.id = input.id`
+	updateEntriesSQL = insertEntriesSQL + ` ON CONFLICT (id) DO UPDATE SET
+		version = excluded.version, date = excluded.date, status = excluded.status, started_at = excluded.started_at,
+		stopped_at = excluded.stopped_at, worked_seconds = excluded.worked_seconds, note = excluded.note,
+		corrected = excluded.corrected, correction_reason = excluded.correction_reason, voided_at = excluded.voided_at,
+		flags = excluded.flags, reviewed_at = excluded.reviewed_at, updated_at = excluded.updated_at`
+	insertPausesSQL   = `INSERT INTO pauses SELECT input.* FROM guard, json_populate_recordset(NULL::pauses, ?) input`
+	endPausesSQL      = insertPausesSQL + ` ON CONFLICT (id) DO UPDATE SET ended_at = excluded.ended_at`
 	insertGpsFixesSQL = `INSERT INTO gps_fixes SELECT input.* FROM guard, json_populate_recordset(NULL::gps_fixes, ?) input`
 	insertHistorySQL  = `INSERT INTO history_events
 			(id, time_entry_id, kind, manager_id, reason, times_before, times_after, device_record, coordinates, created_at)
