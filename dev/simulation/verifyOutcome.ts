@@ -39,8 +39,8 @@ function verifyFixes(model: Model, entry: Entry, entryStart: number): void {
   }
 }
 
-/** Each Stop, pause and note is either applied or in the history as a conflict, never both. */
-function verifyTimerEvents(model: Model, entry: Entry, entryStart: number): void {
+/** Each Stop is either applied or in the history as a conflict, and so is its note. */
+function verifyStops(model: Model, entry: Entry, entryStart: number): void {
   const taps = listEntryTaps(model, entryStart);
   const stops = taps.filter(tap => tap.event === 'stop');
   const applied = getDeviceTimes(entry);
@@ -54,23 +54,36 @@ function verifyTimerEvents(model: Model, entry: Entry, entryStart: number): void
   expect(new Set(storedNotes.filter(Boolean)), 'notes').toEqual(
     new Set(stops.map(tap => tap.note).filter(Boolean)),
   );
+}
 
-  const storedPauses = [...applied.pauses, ...listConflicts(entry, 'pauses')];
-  expect(new Set(storedPauses.map(pause => Date.parse(pause.startedAt))), 'pauses').toEqual(
+/** Each pause and pause end is either applied or in the history as a conflict. */
+function verifyPauses(model: Model, entry: Entry, entryStart: number): void {
+  const taps = listEntryTaps(model, entryStart);
+  const applied = getDeviceTimes(entry);
+  const storedPauses = [...applied.pauses, ...listConflicts(entry, 'pauses')].map(pause => ({
+    start: Date.parse(pause.startedAt),
+    end: parseOptional(pause.endedAt),
+  }));
+  expect(new Set(storedPauses.map(pause => pause.start)), 'pauses').toEqual(
     new Set(taps.filter(tap => tap.event === 'pause').map(tap => tap.at)),
   );
-  const storedPauseEnds = storedPauses
-    .filter(pause => pause.endedAt)
-    .map(pause => `${Date.parse(pause.startedAt)}/${parseOptional(pause.endedAt)}`);
-  const expectedPauseEnds = taps.flatMap(tap => tap.endedPauses.map(start => `${start}/${tap.at}`));
-  expect(storedPauseEnds.sort(), 'pause ends').toEqual(expectedPauseEnds.sort());
+
+  const expectedEnds = taps.flatMap(tap => tap.endedPauses.map(start => `${start}/${tap.at}`));
+  // A pause that no tap ended is shown as ending with its entry, but not before its own start.
+  const stop = parseOptional(applied.stoppedAt) ?? NaN;
+  const derivedEnds = storedPauses.map(({ start }) => `${start}/${Math.max(start, stop)}`);
+  const storedEnds = storedPauses
+    .flatMap(({ start, end }) => (end === null ? [] : `${start}/${end}`))
+    .filter(key => expectedEnds.includes(key) || !derivedEnds.includes(key));
+  expect(storedEnds.sort(), 'pause ends').toEqual(expectedEnds.sort());
 }
 
 function verifyEntry(model: Model, entry: Entry): void {
   const entryStart = getEntryStart(entry);
   if (entryStart !== null) {
     verifyFixes(model, entry, entryStart);
-    verifyTimerEvents(model, entry, entryStart);
+    verifyStops(model, entry, entryStart);
+    verifyPauses(model, entry, entryStart);
   }
   const expectedTimes = model.managerTimes.has(entry.id)
     ? model.managerTimes.get(entry.id)
