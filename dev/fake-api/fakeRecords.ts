@@ -12,7 +12,7 @@ type Result = Omit<Schemas['SyncResult'], 'id'>;
 type Entry = Schemas['PlanTimeEntry'];
 
 const accepted: Result = { status: 'accepted' };
-const missingParent: Result = { status: 'retry', code: 'time_entry_missing' };
+const missingParent: Result = { status: 'retry' };
 const unknownAssignment: Result = { status: 'rejected', code: 'unknown_assignment' };
 
 function parseOptionalInstant(text: string | null): number | null {
@@ -125,7 +125,7 @@ export function applySyncOps(
   function applyOp(op: Schemas['SyncOp']): Result {
     const { payload } = op;
     if ('timeEntryId' in payload && rejectedEntryIds.has(payload.timeEntryId ?? '')) {
-      return { status: 'rejected', code: 'time_entry_rejected' };
+      return { status: 'rejected', code: 'entry_rejected' };
     }
     if (op.table === 'correction_requests') return applyCorrectionRequest(records, op);
     if (op.table !== 'time_entries') return applyEntryChild(records, op);
