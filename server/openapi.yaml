@@ -3140,6 +3140,7 @@ components:
         - missingDetails
         - hasIban
         - openEntryIds
+        - pendingRequestCount
         - olderEntryCount
       properties:
         currentGrossCents:
@@ -3157,6 +3158,9 @@ components:
           items:
             type: string
             format: uuid
+        pendingRequestCount:
+          type: integer
+          description: Undecided correction requests for the client's sites in the period.
         olderEntryCount:
           type: integer
           description: Unbilled Done entries before the period.

@@ -55,7 +55,7 @@ test('acceptance check 11: 3.5 hours at 25.00 give a line of 87.50', async ({
   await expect(page.getByText('No invoices yet')).toBeVisible();
   await expectAccessible(page);
 
-  await page.getByRole('button', { name: 'New invoices' }).first().click();
+  await page.getByRole('button', { name: 'New invoices' }).click();
   await page.getByText('Other period').click();
   await page.getByLabel('From', { exact: true }).fill(yesterday);
   await page.getByLabel('To', { exact: true }).fill(yesterday);

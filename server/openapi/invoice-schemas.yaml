@@ -176,7 +176,7 @@ components:
           description: Present if the entry's times have changed since; 0 if it was voided.
     InvoiceDraftCheck:
       type: object
-      required: [missingDetails, hasIban, openEntryIds, olderEntryCount]
+      required: [missingDetails, hasIban, openEntryIds, pendingRequestCount, olderEntryCount]
       properties:
         currentGrossCents:
           type: integer
@@ -189,6 +189,9 @@ components:
           type: array
           description: The client's running and paused entries in the period.
           items: { type: string, format: uuid }
+        pendingRequestCount:
+          type: integer
+          description: Undecided correction requests for the client's sites in the period.
         olderEntryCount: { type: integer, description: Unbilled Done entries before the period. }
         oldestEntryDate: { $ref: '#/components/schemas/Date' }
     InvoiceRequiredDetail:

@@ -136,6 +136,16 @@ func TestDraftWarnsOfFlaggedEntries(t *testing.T) {
 	assert.Equal(t, []bool{false, true}, []bool{entries[0].NeedsReview, entries[1].NeedsReview})
 }
 
+func TestDraftWarnsOfACorrectionRequestInItsPeriod(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t)
+	entryID := f.recordEntry("2027-01-12 08:00", time.Hour)
+	f.phone.PushAccepted(apitest.NewRequestOp(apitest.Object{"timeEntryId": entryID}, "08:00", "10:00"))
+
+	assert.Zero(t, f.getReview(f.createDraftOfDay(13)).DraftCheck.PendingRequestCount)
+	assert.Equal(t, 1, f.getReview(f.createJanuaryDraft()).DraftCheck.PendingRequestCount)
+}
+
 func TestDraftWarnsOfOlderUnbilledEntries(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)

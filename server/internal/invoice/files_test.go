@@ -22,10 +22,22 @@ func TestPDFHoldsTheFrozenDetailsAndNoStaffName(t *testing.T) {
 
 	text := pdftest.ReadText(t, f.downloadFile(f.issueInvoiceOfDay(5), "/pdf"))
 
-	for _, expected := range []string{"Rheinglanz GmbH", "Kanzlei Weber Ring 7 01067 Dresden", "214/5678/9012", "05.01.2027 08:00 10:00"} {
+	for _, expected := range []string{"Rheinglanz GmbH", "Kanzlei Weber Hohe Straße 41 50667 Köln", "214/5678/9012", "05.01.2027 08:00 10:00"} {
 		assert.Contains(t, text, expected)
 	}
 	assert.NotContains(t, text, "Demir")
+}
+
+func TestBothFilesCarryTheLegalNotice(t *testing.T) {
+	t.Parallel()
+	const notice = "Amtsgericht Köln, HRB 12345"
+	f := createFixture(t)
+	f.updateCompany(apitest.Object{"invoiceFooter": notice})
+
+	issued := f.issueInvoiceOfDay(5)
+
+	assert.Contains(t, pdftest.ReadText(t, f.downloadFile(issued, "/pdf")), notice)
+	assert.Contains(t, string(f.downloadFile(issued, "/xrechnung")), notice)
 }
 
 func TestPDFEmbedsTheLogo(t *testing.T) {

@@ -11,10 +11,7 @@ import (
 	"klarzeit/server/internal/calendar"
 )
 
-var (
-	january       = api.InvoicePeriod{PeriodFrom: "2027-01-01", PeriodTo: "2027-01-31"}
-	clientAddress = api.PostalAddress{Street: "Ring 7", PostalCode: "01067", City: "Dresden", CountryCode: "DE"}
-)
+var january = api.InvoicePeriod{PeriodFrom: "2027-01-01", PeriodTo: "2027-01-31"}
 
 // fixture is a company on 2027-03-01 with one employee and one site at 25.00 an hour.
 type fixture struct {
@@ -35,12 +32,7 @@ func createFixtureWithoutDetails(t *testing.T) *fixture {
 // createFixture adds the billing details of the company and of the site's client.
 func createFixture(t *testing.T) *fixture {
 	f := createFixtureWithoutDetails(t)
-	f.updateCompany(apitest.Object{
-		"billingAddress": api.PostalAddress{Street: "Rheinufer 5", PostalCode: "50678", City: "Köln", CountryCode: "DE"},
-		"taxNumber":      "214/5678/9012", "iban": "DE02120300000000202051",
-		"email": "buero@rheinglanz.example", "phone": "0221 123456",
-	})
-	f.updateClient(apitest.Object{"billingAddress": clientAddress, "email": "rechnung@weber.example"})
+	f.SetBillingDetails(f.site.ClientID)
 	return f
 }
 

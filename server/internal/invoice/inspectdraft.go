@@ -38,6 +38,9 @@ func inspectDraft(db *gorm.DB, draft *Invoice) (*api.InvoiceDraftCheck, error) {
 	if err != nil {
 		return nil, err
 	}
+	if check.PendingRequestCount, err = countPendingRequests(db, seller, draft); err != nil {
+		return nil, err
+	}
 	var older struct {
 		EntryCount int
 		OldestDate *calendar.Date
@@ -46,6 +49,16 @@ func inspectDraft(db *gorm.DB, draft *Invoice) (*api.InvoiceDraftCheck, error) {
 		Select("count(*) AS entry_count, min(date) AS oldest_date").Scan(&older).Error
 	check.OlderEntryCount, check.OldestEntryDate = older.EntryCount, older.OldestDate
 	return check, err
+}
+
+func countPendingRequests(db *gorm.DB, seller company.Company, draft *Invoice) (int, error) {
+	periodStart := calendar.ToInstant(draft.PeriodFrom, "00:00", seller.Zone)
+	periodEnd := calendar.ToInstant(draft.PeriodTo.AddDays(1), "00:00", seller.Zone)
+	var requestCount int64
+	err := db.Table("correction_requests r").Joins("JOIN sites s ON s.id = r.site_id").
+		Where("r.company_id = ? AND r.status = 'pending' AND s.client_id = ?", draft.CompanyID, draft.ClientID).
+		Where("r.started_at >= ? AND r.started_at < ?", periodStart, periodEnd).Count(&requestCount).Error
+	return int(requestCount), err
 }
 
 func queryUnbilledEntries(db *gorm.DB, draft *Invoice) *gorm.DB {

@@ -25,7 +25,7 @@ func getParties(seller company.Company, client site.Client) *document.Parties {
 	return &document.Parties{
 		Seller: document.Seller{
 			Party:     document.Party{Name: seller.Name, Address: seller.BillingAddress, VATID: seller.VATID, Email: seller.Email},
-			TaxNumber: seller.TaxNumber, IBAN: seller.IBAN, Phone: seller.Phone,
+			TaxNumber: seller.TaxNumber, IBAN: seller.IBAN, Phone: seller.Phone, LegalNotice: seller.InvoiceFooter,
 		},
 		Buyer:          document.Party{Name: client.Name, Address: client.BillingAddress, VATID: client.VATID, Email: client.Email},
 		BuyerReference: client.BuyerReference,

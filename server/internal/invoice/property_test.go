@@ -113,7 +113,7 @@ func TestEachDoneEntryIsBilledExactlyOnce(t *testing.T) {
 			t.Parallel()
 			f := createFixture(t)
 			hotel := f.CreateSite("Hotel", apitest.Object{"clientName": "Domblick"})
-			f.Patch("/clients/"+hotel.ClientID.String(), apitest.Object{"billingAddress": clientAddress, "email": "hotel@example.org"}).RequireSuccess()
+			f.SetBillingDetails(hotel.ClientID)
 			simulation := &billingSimulation{fixture: f, random: rand.New(rand.NewPCG(seed, 0)), sites: []api.Site{f.site, hotel}}
 			for range propertyDayCount {
 				simulation.addEntry()

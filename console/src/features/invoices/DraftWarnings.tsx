@@ -73,6 +73,14 @@ export function DraftWarnings({ invoice, entries, check }: DraftWarningsProps) {
           {t('warnings.flagged', { number: flagged.length })}
         </Notice>
       )}
+      {check.pendingRequestCount > 0 && (
+        <Notice
+          tone="paused"
+          action={<NoticeLink to="/time-entries?view=review">{t('warnings.review')}</NoticeLink>}
+        >
+          {t('warnings.requests', { number: check.pendingRequestCount })}
+        </Notice>
+      )}
       {oldestEntryDate && (
         <Notice
           tone="paused"
@@ -85,7 +93,7 @@ export function DraftWarnings({ invoice, entries, check }: DraftWarningsProps) {
         <Notice
           key={line.siteId}
           tone="paused"
-          action={renderEditLink(`/sites?site=${line.siteId}`)}
+          action={renderEditLink(`/sites?edit=${line.siteId}`)}
         >
           {t('warnings.noRate', { site: line.siteName })}
         </Notice>

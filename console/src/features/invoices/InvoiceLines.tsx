@@ -1,8 +1,9 @@
-import { Card, Text, Title } from '@mantine/core';
+import { Card, Group, Text, Title } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
 import { InvoiceLine } from './InvoiceLine';
 import classes from './InvoiceLines.module.css';
+import { InvoiceStatusChip } from './InvoiceStatusChip';
 import type { Invoice, InvoiceEntry } from './queries';
 
 type InvoiceLinesProps = { invoice: Invoice; entries: InvoiceEntry[] };
@@ -13,9 +14,12 @@ export function InvoiceLines({ invoice, entries }: InvoiceLinesProps) {
   return (
     <Card p={0}>
       <div className={classes.client}>
-        <Text c="dimmed" size="xs" fw={600}>
-          {t('fields.client')}
-        </Text>
+        <Group justify="space-between">
+          <Text c="dimmed" size="xs" fw={600}>
+            {t('fields.client')}
+          </Text>
+          <InvoiceStatusChip invoice={invoice} />
+        </Group>
         <Title order={2}>
           <bdi>{invoice.clientName}</bdi>
         </Title>

@@ -11,7 +11,6 @@ import { InvoiceFiles } from './InvoiceFiles';
 import { InvoiceLines } from './InvoiceLines';
 import { InvoiceMail } from './InvoiceMail';
 import classes from './InvoicePage.module.css';
-import { InvoiceStatusChip } from './InvoiceStatusChip';
 import { IssuedActions } from './IssuedActions';
 import { IssuedNotices } from './IssuedNotices';
 import { useInvoiceDetail, type InvoiceDetail } from './queries';
@@ -26,7 +25,6 @@ function InvoiceView({ detail }: { detail: InvoiceDetail }) {
       <PageHeader
         title={getTitle(invoice)}
         backTo="/invoices"
-        controls={<InvoiceStatusChip invoice={invoice} />}
         actions={isDraft ? <DraftActions detail={detail} /> : <IssuedActions invoice={invoice} />}
       />
       <div className={classes.columns}>

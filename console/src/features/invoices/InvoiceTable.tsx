@@ -27,7 +27,7 @@ export function InvoiceTable({ invoices }: { invoices: Invoice[] }) {
       header: t('fields.status'),
       role: 'badges',
       render: invoice => (
-        <Group gap={6}>
+        <Group gap={6} wrap="nowrap">
           <InvoiceStatusChip invoice={invoice} />
           {invoice.hasChangedEntries && (
             <StatusChip tone="paused" icon={TriangleAlert}>
@@ -45,7 +45,9 @@ export function InvoiceTable({ invoices }: { invoices: Invoice[] }) {
     {
       key: 'period',
       header: t('fields.period'),
-      render: invoice => formatDateRange(invoice.periodFrom, invoice.periodTo),
+      render: ({ periodFrom, periodTo }) => (
+        <span className="kz-numeric">{formatDateRange(periodFrom, periodTo)}</span>
+      ),
     },
     {
       key: 'dueDate',

@@ -23,6 +23,8 @@ export function InvoicesPage() {
   const query = useInvoiceList(filter, urlState.q);
   const [isCreating, setIsCreating] = useState(false);
   const isFiltered = filter !== undefined || urlState.q !== '';
+  const hasNoInvoices =
+    !isFiltered && !query.isPlaceholderData && query.data?.pages[0]?.items.length === 0;
 
   const createButton = (
     <Button leftSection={<Plus />} onClick={() => setIsCreating(true)}>
@@ -44,7 +46,7 @@ export function InvoicesPage() {
 
   function renderList(pages: Schemas['InvoiceList'][]) {
     const invoices = pages.flatMap(page => page.items);
-    if (invoices.length === 0 && !isFiltered && !query.isPlaceholderData) {
+    if (hasNoInvoices) {
       return (
         <EmptyState
           icon={ReceiptEuro}
@@ -102,7 +104,10 @@ export function InvoicesPage() {
 
   return (
     <>
-      <PageHeader title={t('common:navigation.invoices')} actions={createButton} />
+      <PageHeader
+        title={t('common:navigation.invoices')}
+        actions={!hasNoInvoices && createButton}
+      />
       <QueryState query={query} namespace="invoices">
         {({ pages }) => renderList(pages)}
       </QueryState>

@@ -1,4 +1,4 @@
-import { Button, Card, Checkbox, Stack, Text } from '@mantine/core';
+import { Button, Checkbox, Stack, Text } from '@mantine/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../api/client';
@@ -7,17 +7,16 @@ import { useErrorText } from '../../api/useErrorText';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Dialog, DialogFooter } from '../../components/Dialog';
 import { notifyError, notifySuccess } from '../../components/notifications';
-import { useFormatter } from '../../hooks/useFormatter';
+import { AmountCard } from './AmountCard';
 import { DraftBlockers, findBlockers } from './DraftBlockers';
 import { useClientEmail, type InvoiceDetail } from './queries';
 import { useInvoiceText } from './useInvoiceText';
 
 export function IssueDialog({ detail, onClose }: { detail: InvoiceDetail; onClose: () => void }) {
   const { t } = useTranslation(['invoices', 'common']);
-  const { formatMoney } = useFormatter();
   const { getTitle } = useInvoiceText();
   const { getErrorMessage } = useErrorText('invoices');
-  const { id, version, clientId, clientName, grossCents } = detail.invoice;
+  const { id, version, clientId } = detail.invoice;
   const clientEmail = useClientEmail(clientId);
   const [shouldSend, setShouldSend] = useState(false);
 
@@ -54,15 +53,8 @@ export function IssueDialog({ detail, onClose }: { detail: InvoiceDetail; onClos
       onConfirm={issuing.mutateAsync}
       onClose={onClose}
     >
-      <Card py="sm" mb="sm" bg="var(--kz-background)">
-        <Text c="dimmed">
-          <bdi>{clientName}</bdi>
-        </Text>
-        <Text fz={22} fw={800} lh={1.3} className="kz-numeric" aria-live="polite">
-          {formatMoney(grossCents)}
-        </Text>
-      </Card>
-      {t('issue.message')}
+      <AmountCard invoice={detail.invoice} />
+      <Text mt="sm">{t('issue.message')}</Text>
       <Checkbox
         mt="md"
         label={t('issue.sendNow')}

@@ -21,6 +21,7 @@ function NextDraftButton({ currentId }: { currentId: string }) {
       component={Link}
       to={getInvoicePath(draft.id)}
       variant="subtle"
+      visibleFrom="sm"
       rightSection={<ArrowRight />}
     >
       {t('draft.next')}

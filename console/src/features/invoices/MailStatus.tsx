@@ -21,7 +21,7 @@ export function MailStatus({ mail }: { mail?: Schemas['InvoiceMail'] }) {
   const state = getMailState(mail);
   const { icon: Icon, color } = looks[state];
   return (
-    <Group gap={6} wrap="nowrap" c={color}>
+    <Group gap={6} wrap="nowrap" c={color} style={{ whiteSpace: 'nowrap' }}>
       <Icon />
       {t(`mail.state.${state}`)}
     </Group>

@@ -7,6 +7,7 @@ import { FormModal } from '../../components/FormModal';
 import { notifySuccess } from '../../components/notifications';
 import { useToday } from '../../hooks/useNow';
 import { useValidators } from '../../hooks/useValidators';
+import { AmountCard } from './AmountCard';
 import type { Invoice } from './queries';
 
 export function PaymentModal({ invoice, onClose }: { invoice: Invoice; onClose: () => void }) {
@@ -30,6 +31,7 @@ export function PaymentModal({ invoice, onClose }: { invoice: Invoice; onClose: 
       onSubmit={payment.mutateAsync}
       onClose={onClose}
     >
+      <AmountCard invoice={invoice} />
       <DateInput label={t('fields.paidOn')} data-autofocus {...form.getInputProps('paidOn')} />
     </FormModal>
   );

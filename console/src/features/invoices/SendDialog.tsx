@@ -23,19 +23,17 @@ export function SendDialog({ invoice, onClose }: { invoice: Invoice; onClose: ()
     >
       {t('mail.description.unsent')}
       <Card mt="sm" py="sm" bg="var(--kz-background)">
-        <Group justify="space-between" wrap="nowrap">
-          <div style={{ minWidth: 0 }}>
-            <Text fw={600}>
-              <bdi>{invoice.clientName}</bdi>
-            </Text>
-            <Text c="dimmed" mih="1lh">
-              <bdi>{clientEmail}</bdi>
-            </Text>
-          </div>
+        <Group justify="space-between" align="baseline" wrap="nowrap">
+          <Text fw={600} miw={0}>
+            <bdi>{invoice.clientName}</bdi>
+          </Text>
           <Anchor component={Link} flex="none" to={getDetailPath('client.email', invoice.clientId)}>
             {t('common:actions.edit')}
           </Anchor>
         </Group>
+        <Text c="dimmed" mih="1lh">
+          <bdi>{clientEmail}</bdi>
+        </Text>
       </Card>
     </ConfirmDialog>
   );

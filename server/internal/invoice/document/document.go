@@ -86,6 +86,8 @@ type Seller struct {
 	TaxNumber string `json:"taxNumber"`
 	IBAN      string `json:"iban"`
 	Phone     string `json:"phone"`
+	// LegalNotice is free text, such as the register entry and the managing directors.
+	LegalNotice string `json:"legalNotice"`
 }
 
 // GetGrossCents returns the amount to pay.

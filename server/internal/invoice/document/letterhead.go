@@ -39,6 +39,8 @@ const (
 	letterMarginBottom = 36.0
 )
 
+var footerStyle = pdf.Style{Size: 7.5, Color: pdf.ColorSecondary}
+
 // drawLetterhead fills the top of the first page, and leaves file.Y at the subject line.
 func (d Document) drawLetterhead(file *pdf.Document, logo []byte) {
 	nameStyle := pdf.Style{Size: 15, Bold: true}
@@ -117,12 +119,19 @@ func (d Document) decoratePage(file *pdf.Document) {
 		joinLines(addLabel("IBAN ", formatIBAN(seller.IBAN)),
 			addLabel("Steuernummer ", seller.TaxNumber), addLabel("USt-IdNr. ", seller.VATID)),
 	}
-	file.DrawRule(pdf.MarginLeft, footerTop-2, file.ContentWidth(), pdf.ColorBorder)
+	top := footerTop - d.measureLegalNotice(file)
+	file.DrawRule(pdf.MarginLeft, top-2, file.ContentWidth(), pdf.ColorBorder)
 	columnStep := (file.ContentWidth() + footerColumnGap) / float64(len(columns))
 	for index, text := range columns {
 		x := pdf.MarginLeft + float64(index)*columnStep
-		drawFitted(file, text, x, footerTop, columnStep-footerColumnGap, footerHeight, pdf.Style{Size: 7.5, Color: pdf.ColorSecondary})
+		drawFitted(file, text, x, top, columnStep-footerColumnGap, footerHeight, footerStyle)
 	}
+	file.DrawText(toSingleLine(seller.LegalNotice), pdf.MarginLeft, top+footerHeight, file.ContentWidth(), footerStyle)
+}
+
+// measureLegalNotice returns the height by which the notice enlarges the footer.
+func (d Document) measureLegalNotice(file *pdf.Document) float64 {
+	return file.MeasureHeight(toSingleLine(d.Seller.LegalNotice), file.ContentWidth(), footerStyle)
 }
 
 func drawFitted(file *pdf.Document, text string, x, y, width, height float64, style pdf.Style) {

@@ -38,7 +38,7 @@ func (d Document) RenderPDF(options PDFOptions) ([]byte, error) {
 	if err != nil {
 		return nil, err
 	}
-	file.MarginBottom = letterMarginBottom
+	file.MarginBottom = letterMarginBottom + d.measureLegalNotice(file)
 	d.drawLetterhead(file, options.Logo)
 	file.WriteParagraph(d.getTitle(), titleStyle)
 	file.Y += paragraphGap / 2

@@ -51,6 +51,7 @@ type ublParty struct {
 	CountryCode    string         `xml:"cac:PostalAddress>cac:Country>cbc:IdentificationCode"`
 	TaxSchemes     []ublTaxScheme `xml:"cac:PartyTaxScheme"`
 	Name           string         `xml:"cac:PartyLegalEntity>cbc:RegistrationName"`
+	LegalNotice    string         `xml:"cac:PartyLegalEntity>cbc:CompanyLegalForm,omitempty"`
 	Contact        *ublContact    `xml:"cac:Contact"`
 }
 

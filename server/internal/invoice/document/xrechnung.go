@@ -90,6 +90,7 @@ func (p Party) toUBL() ublParty {
 
 func (s Seller) toUBL() ublParty {
 	party := s.Party.toUBL()
+	party.LegalNotice = toSingleLine(s.LegalNotice)
 	party.Contact = &ublContact{Name: s.Name, Phone: s.Phone, Email: s.Email}
 	if s.TaxNumber != "" {
 		party.TaxSchemes = append(party.TaxSchemes, ublTaxScheme{CompanyID: s.TaxNumber, SchemeID: taxSchemeTaxNumber})
