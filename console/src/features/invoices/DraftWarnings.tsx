@@ -76,7 +76,7 @@ export function DraftWarnings({ invoice, entries, check }: DraftWarningsProps) {
       {check.pendingRequestCount > 0 && (
         <Notice
           tone="paused"
-          action={<NoticeLink to="/time-entries?view=review">{t('warnings.review')}</NoticeLink>}
+          action={<NoticeLink to="/time-entries?view=requests">{t('warnings.review')}</NoticeLink>}
         >
           {t('warnings.requests', { number: check.pendingRequestCount })}
         </Notice>

@@ -27,7 +27,7 @@ export function InvoiceTable({ invoices }: { invoices: Invoice[] }) {
       header: t('fields.status'),
       role: 'badges',
       render: invoice => (
-        <Group gap={6} wrap="nowrap">
+        <Group gap={6} w="max-content">
           <InvoiceStatusChip invoice={invoice} />
           {invoice.hasChangedEntries && (
             <StatusChip tone="paused" icon={TriangleAlert}>

@@ -14,6 +14,8 @@ const (
 	totalsWidth  = 78.0
 	totalsInset  = 1.5
 	totalsRowGap = 1.5
+	// closingHeight keeps the totals and the payment terms on one page.
+	closingHeight = 43.5
 )
 
 var (
@@ -76,8 +78,7 @@ func (l Line) getItemName() string {
 }
 
 func (d Document) writeTotals(file *pdf.Document) {
-	const height = 26.0
-	file.EnsureSpace(height)
+	file.EnsureSpace(closingHeight)
 	left := pdf.MarginLeft + file.ContentWidth() - totalsWidth
 	drawRow := func(label string, cents int, style pdf.Style) {
 		x, width := left+totalsInset, totalsWidth-2*totalsInset
@@ -85,6 +86,9 @@ func (d Document) writeTotals(file *pdf.Document) {
 		file.Y += file.DrawText(german.FormatMoney(cents), x, file.Y, width, style.WithAlignment(pdf.AlignRight)) + totalsRowGap
 	}
 	file.Y += paragraphGap
+	if d.Cancels == nil && d.Buyer.VATID == "" {
+		file.DrawText(retentionNote, pdf.MarginLeft, file.Y, left-pdf.MarginLeft-2*paragraphGap, labelStyle)
+	}
 	if percent := d.GetVATPercent(); percent > 0 {
 		drawRow("Nettobetrag", d.TotalCents, bodyStyle)
 		drawRow(fmt.Sprintf("Umsatzsteuer %d %%", percent), d.VATCents, bodyStyle)
@@ -105,10 +109,5 @@ func (d Document) writeTerms(file *pdf.Document) {
 	if d.Cancels == nil && d.Seller.IBAN != "" {
 		terms = joinLines(terms, "IBAN: "+formatIBAN(d.Seller.IBAN), "Verwendungszweck: "+d.getTitle())
 	}
-	file.EnsureSpace(file.MeasureHeight(terms, file.ContentWidth(), bodyStyle))
 	file.WriteParagraph(terms, bodyStyle)
-	if d.Cancels == nil && d.Buyer.VATID == "" {
-		file.Y += paragraphGap / 2
-		file.WriteParagraph(retentionNote, labelStyle)
-	}
 }
