@@ -56,7 +56,7 @@ test('acceptance check 11: 3.5 hours at 25.00 give a line of 87.50', async ({
   await expectAccessible(page);
 
   await page.getByRole('button', { name: 'New invoices' }).click();
-  await page.getByText('Other period').click();
+  await page.getByText('Other period', { exact: true }).click();
   await page.getByLabel('From', { exact: true }).fill(yesterday);
   await page.getByLabel('To', { exact: true }).fill(yesterday);
   await page.getByRole('radio', { name: /Dr. Hoffmann/ }).click();
