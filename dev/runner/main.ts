@@ -54,7 +54,9 @@ async function runStack(): Promise<number> {
   await assertPortsFree(getRequiredPorts(parts, settings), 'DEV_BASE_PORT');
   if (parts.includes('server')) await prepareServer(settings);
 
-  console.log(`Starting ${parts.join(', ')}. The first start compiles the server and takes longer.`);
+  console.log(
+    `Starting ${parts.join(', ')}. The first start compiles the server and takes longer.`,
+  );
   const { result } = concurrently(
     parts.map(part => getCommand(part, settings, DEV_SERVER_HOST)),
     { killOthersOn: ['success', 'failure'], killTimeout: 10_000, prefixColors: ['auto'] },

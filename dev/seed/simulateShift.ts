@@ -6,7 +6,7 @@ import { getPositionNorthOf, type Position, type Shift } from '../api-clients/sh
 
 export type Incident = 'far' | 'no_location' | 'low_accuracy' | 'missed';
 
-const incidents: Incident[] = ['far', 'no_location', 'low_accuracy', 'missed'];
+const incidents: Incident[] = ['far', 'no_location', 'low_accuracy', 'missed', 'far'];
 const notes = [
   'Paper towels are running out.',
   'Vacuum cleaner bag replaced.',
@@ -14,7 +14,7 @@ const notes = [
 ];
 const msPerHour = 3_600_000;
 
-/** Gives each incident to one of 12 cleaners every fifth day, and the same for the same date. */
+/** Gives each element of `incidents` to one of 12 cleaners every fifth day. */
 export function getIncident(date: string, cleanerIndex: number): Incident | undefined {
   const dayNumber = Date.parse(date) / (24 * msPerHour);
   return incidents[(dayNumber + 5 * cleanerIndex) % 60];
