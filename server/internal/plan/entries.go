@@ -21,7 +21,7 @@ func (s scope) listEntries(condition string, arguments ...any) ([]recordedEntry,
 		Select(`id, assignment_id, employee_id, site_id, status, started_at, stopped_at, worked_seconds,
 			cardinality(flags) > 0 AND reviewed_at IS NULL AS needs_review`).
 		Where("voided_at IS NULL").Where(gorm.Expr(condition, arguments...)).
-		Order("status <> 'done', started_at, id").Find(&entries).Error
+		Order("stopped_at IS NULL, started_at, id").Find(&entries).Error
 	return entries, err
 }
 

@@ -36,7 +36,7 @@ func (s *Service) CreateSeries(ctx context.Context, companyID uuid.UUID, input a
 		if _, hasOccurrence := series.findFirstOccurrence(); !hasOccurrence {
 			return apperror.Invalid("lastDate", "no_occurrence", "none of weekdays lies between firstDate and lastDate")
 		}
-		return tx.saveSeries(series, series.FirstDate)
+		return tx.saveSeries(series)
 	})
 	return series.toAPI(), err
 }
@@ -60,7 +60,7 @@ func (s *Service) UpdateSeries(ctx context.Context, companyID, id uuid.UUID, inp
 			series.resetAnchor()
 		}
 		series.FirstDate = max(series.FirstDate, tx.getNextStartDate(series))
-		return tx.saveSeries(series, series.FirstDate)
+		return tx.saveSeries(series)
 	})
 	return series.toAPI(), err
 }
@@ -74,7 +74,7 @@ func (s *Service) EndSeries(ctx context.Context, companyID, id uuid.UUID, from c
 		}
 		series.LastDate = new(from.AddDays(-1))
 		series.Version++
-		return tx.saveSeries(series, min(from, series.MaterializedUntil.AddDays(1)))
+		return tx.materialize([]materialization{{series: series, from: from}})
 	})
 }
 
@@ -116,9 +116,9 @@ func (s scope) getNextStartDate(series AssignmentSeries) calendar.Date {
 	return s.today.AddDays(1)
 }
 
-// saveSeries stores the series, and makes its occurrences from from on agree with it.
-func (tx *transaction) saveSeries(series AssignmentSeries, from calendar.Date) error {
+// saveSeries stores the series, and makes its occurrences from FirstDate on agree with it.
+func (tx *transaction) saveSeries(series AssignmentSeries) error {
 	series.MaterializedUntil = max(series.MaterializedUntil, series.FirstDate, tx.today.AddDays(horizonDays))
 	series.HolidayHash = tx.getHolidayHash()
-	return tx.materialize([]materialization{{series: series, from: from}})
+	return tx.materialize([]materialization{{series: series, from: series.FirstDate}})
 }

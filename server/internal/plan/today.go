@@ -19,7 +19,7 @@ func (s *Service) GetTodaySchedule(ctx context.Context, companyID uuid.UUID) (ap
 	if err != nil {
 		return api.TodaySchedule{}, err
 	}
-	openEntries, err := plan.listEntries("status <> 'done'")
+	openEntries, err := plan.listEntries("stopped_at IS NULL")
 	if err != nil {
 		return api.TodaySchedule{}, err
 	}
