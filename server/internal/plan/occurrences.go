@@ -10,9 +10,6 @@ import (
 	"klarzeit/server/internal/database"
 )
 
-// seriesBatchSize keeps one statement's parameters below PostgreSQL's limit of 65,535.
-const seriesBatchSize = 4000
-
 // materialization asks for a series' occurrences, from from to its MaterializedUntil.
 type materialization struct {
 	series AssignmentSeries
@@ -33,7 +30,7 @@ func (tx *transaction) materialize(materializations []materialization) error {
 		allSeries = append(allSeries, item.series)
 		from, until = min(from, item.from), max(until, item.series.MaterializedUntil)
 	}
-	if err := tx.db.Clauses(clause.OnConflict{UpdateAll: true}).CreateInBatches(allSeries, seriesBatchSize).Error; err != nil {
+	if err := tx.db.Clauses(clause.OnConflict{UpdateAll: true}).Create(allSeries).Error; err != nil {
 		return err
 	}
 	var occurrences []occurrence

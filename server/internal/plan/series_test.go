@@ -160,3 +160,12 @@ func TestAnotherCompanysSeriesIsNotFound(t *testing.T) {
 	other.Delete(path+"?from=2027-01-13").RequireError(http.StatusNotFound, "not_found")
 	assert.Equal(t, series, apitest.Decode[api.AssignmentSeries](f.Get(path)))
 }
+
+func TestLookingAheadExtendsMoreSeriesThanOneBatchHolds(t *testing.T) {
+	f := newFixture(t)
+	for range 51 {
+		f.createSeries(object{"intervalWeeks": 4})
+	}
+
+	assert.Len(t, f.listAssignments("2027-07-28"), 51)
+}

@@ -20,6 +20,8 @@ const (
 	minHorizonDays = 22 * 7
 	// seriesLimitDays bounds the occurrences that looking ahead, or a past first date, creates.
 	seriesLimitDays = 53 * 7
+	// refreshBatchSize bounds the series of one transaction, and so its memory and its time under the lock.
+	refreshBatchSize = 50
 )
 
 // getSeriesLimitDate returns the last date for which occurrences are created on request, a Sunday.
@@ -51,10 +53,18 @@ func (s *Service) openRefreshedScope(ctx context.Context, companyID uuid.UUID, r
 		return plan, err
 	}
 	requiredDate = min(max(requiredDate, plan.today.AddDays(minHorizonDays)), plan.getSeriesLimitDate())
-	if outdated, err := plan.listOutdatedSeries(requiredDate); err != nil || len(outdated) == 0 {
-		return plan, err
+	for {
+		if outdated, err := plan.listOutdatedSeries(requiredDate); err != nil || len(outdated) == 0 {
+			return plan, err
+		}
+		err := s.changePlan(ctx, companyID, func(tx *transaction) error {
+			plan.company = tx.company // the holiday settings may have changed since the scope was opened
+			return tx.refreshSeries(requiredDate)
+		})
+		if err != nil {
+			return plan, err
+		}
 	}
-	return plan, s.changePlan(ctx, companyID, func(tx *transaction) error { return tx.refreshSeries(requiredDate) })
 }
 
 func (s scope) listOutdatedSeries(requiredDate calendar.Date) ([]AssignmentSeries, error) {
@@ -64,7 +74,7 @@ func (s scope) listOutdatedSeries(requiredDate calendar.Date) ([]AssignmentSerie
 			OR (skip_holidays AND holiday_hash <> ? AND (last_date IS NULL OR last_date >= ?))`,
 			requiredDate, s.getHolidayHash(), s.today).
 		Where("EXISTS (SELECT 1 FROM sites WHERE id = site_id AND deleted_at IS NULL)").
-		Find(&outdated).Error
+		Limit(refreshBatchSize).Find(&outdated).Error
 	return outdated, err
 }
 

@@ -21,7 +21,7 @@ const rowPaddingPx = 14;
 type DayRowProps = { row: PlanRow; cell: PlanCell; top: number; openDialog: OpenDialog };
 
 function DayRow({ row, cell, top, openDialog }: DayRowProps) {
-  const { t } = useTranslation('plan');
+  const { t } = useTranslation(['plan', 'common']);
   const formatter = useFormatter();
   const { employeeId, date, absence } = cell;
   const day = formatter.formatDate(date, 'weekday');
@@ -37,6 +37,7 @@ function DayRow({ row, cell, top, openDialog }: DayRowProps) {
             key={assignment.id}
             assignment={assignment}
             formatter={formatter}
+            t={t}
             onClick={() => openDialog({ type: 'assignment', assignment })}
           />
         ))}

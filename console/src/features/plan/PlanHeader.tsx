@@ -1,5 +1,5 @@
 import { ActionIcon, Button, Tooltip } from '@mantine/core';
-import { CalendarOff, Copy, Plus, type LucideIcon } from 'lucide-react';
+import { CalendarX, Copy, Plus, type LucideIcon } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { PageHeader } from '../../components/PageHeader';
 import { WeekPicker } from '../../components/PeriodPicker';
@@ -59,7 +59,7 @@ export function PlanHeader(props: PlanHeaderProps) {
           />
           <HeaderAction
             label={t('absence.record')}
-            icon={CalendarOff}
+            icon={CalendarX}
             variant="default"
             iconOnly
             onClick={() => openDialog({ type: 'newAbsence', date })}

@@ -57,14 +57,9 @@
   font-weight: 500;
 }
 
-.secondLine {
-  display: flex;
-  align-items: center;
-  justify-content: space-between;
-  gap: 3px;
-}
-
 .site {
+  align-self: flex-start;
+  max-width: 100%;
   font-weight: 600;
 }
 
@@ -80,6 +75,10 @@
     color-mix(in srgb, var(--kz-planned-fill) 85%, var(--kz-surface)) 6px 12px
   );
   font-weight: 600;
+}
+
+.absence .site {
+  align-self: center;
 }
 
 .preview {

@@ -1,12 +1,13 @@
+import type { TFunction } from 'i18next';
 import { ArrowLeftRight, Repeat, TriangleAlert } from 'lucide-react';
-import { memo, type ComponentProps, type CSSProperties } from 'react';
+import type { ComponentProps, CSSProperties } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Formatter } from '../../lib/formatter';
 import { absenceIcons, getAppearance } from './appearance';
 import classes from './cards.module.css';
 import type { Absence, Assignment } from './schedule';
 
-// A grid shows hundreds of cards, so they take the formatter as a prop instead of subscribing.
+// A grid shows hundreds of cards, so they take `formatter` and `t` as props instead of subscribing.
 type CardProps = { assignment: Assignment; formatter: Formatter };
 
 function getToneStyle(assignment: Assignment) {
@@ -17,8 +18,9 @@ function getToneStyle(assignment: Assignment) {
   } as CSSProperties;
 }
 
-const CardContent = memo(function CardContent({ assignment, formatter }: CardProps) {
+function CardContent({ assignment, formatter }: CardProps) {
   const { tone, icon: StatusIcon } = getAppearance(assignment);
+  const hasOrigin = Boolean(assignment.substitutedEmployee ?? assignment.seriesId);
   const OriginIcon = assignment.substitutedEmployee ? ArrowLeftRight : Repeat;
   return (
     <>
@@ -27,21 +29,21 @@ const CardContent = memo(function CardContent({ assignment, formatter }: CardPro
           {formatter.formatWallTimeRange(assignment.plannedStart, assignment.plannedEnd)}
         </span>
         {assignment.overlapping && <TriangleAlert size={13} color="var(--kz-paused-text)" />}
-        {tone !== 'planned' && <StatusIcon size={13} strokeWidth={2.4} />}
-      </span>
-      <span className={classes.secondLine}>
-        <bdi className={classes.site}>{assignment.site.name}</bdi>
-        {(assignment.substitutedEmployee ?? assignment.seriesId) && (
-          <OriginIcon size={11} opacity={0.7} />
+        {tone === 'planned' ? (
+          hasOrigin && <OriginIcon size={11} opacity={0.7} />
+        ) : (
+          <StatusIcon size={13} strokeWidth={2.4} />
         )}
       </span>
+      <bdi className={classes.site}>{assignment.site.name}</bdi>
     </>
   );
-});
+}
 
-export function AssignmentCard(props: CardProps & ComponentProps<'button'>) {
-  const { assignment, formatter, ...buttonProps } = props;
-  const { t } = useTranslation(['plan', 'common']);
+type AssignmentCardProps = CardProps &
+  ComponentProps<'button'> & { t: TFunction<['plan', 'common']> };
+
+export function AssignmentCard({ assignment, formatter, t, ...buttonProps }: AssignmentCardProps) {
   const { plannedStart, plannedEnd, employee, substitutedEmployee } = assignment;
   const label = [
     `${formatter.formatWallTimeRange(plannedStart, plannedEnd)} ${assignment.site.name}`,

@@ -1,5 +1,5 @@
 import { defaultRangeExtractor, useWindowVirtualizer } from '@tanstack/react-virtual';
-import { useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useLayoutEffect, useRef, useState } from 'react';
 
 /** Keeps a row that is scrolled to clear of the sticky day header. */
 const scrollPaddingPx = 64;
@@ -33,18 +33,24 @@ export function useVirtualRows(rowHeights: number[], pinnedIndex = -1) {
       },
       [pinnedIndex],
     ),
-    overscan: 3,
+    overscan: 2,
+    useFlushSync: false,
     scrollMargin,
     scrollPaddingStart: scrollPaddingPx,
     scrollPaddingEnd: scrollPaddingPx,
   });
 
+  // A deferred render yields to the browser, so a jump that replaces every row is no long task.
+  const virtualItems = useDeferredValue(virtualizer.getVirtualItems());
+
   return {
     containerRef,
     totalHeight: virtualizer.getTotalSize(),
     scrollToIndex: virtualizer.scrollToIndex,
-    virtualRows: virtualizer
-      .getVirtualItems()
-      .map(({ index, start, size }) => ({ index, top: start - scrollMargin, height: size })),
+    virtualRows: virtualItems.map(({ index, start, size }) => ({
+      index,
+      top: start - scrollMargin,
+      height: size,
+    })),
   };
 }

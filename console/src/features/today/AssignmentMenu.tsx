@@ -1,5 +1,5 @@
 import { ActionIcon, Menu } from '@mantine/core';
-import { CalendarOff, Ellipsis, Pencil, Timer } from 'lucide-react';
+import { CalendarX, Ellipsis, Pencil, Timer } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { getNewEntryPath } from '../plan/entryLinks';
@@ -20,7 +20,7 @@ export default function AssignmentMenu({ assignment, size, openDialog }: Assignm
       </Menu.Target>
       <Menu.Dropdown>
         <Menu.Item
-          leftSection={<CalendarOff />}
+          leftSection={<CalendarX />}
           onClick={() => openDialog({ type: 'newAbsence', employeeId, date })}
         >
           {t('absence.record')}

@@ -37,7 +37,11 @@ export function ItemActions({ item, openDialog }: { item: TodayItem; openDialog:
   const { employeeId, date } = assignment;
   if (group === 'cover') {
     const openCover = () => openDialog({ type: 'cover', from: date, to: date, employeeId });
-    return <Button onClick={openCover}>{t('cover.find')}</Button>;
+    return (
+      <Button variant="light" onClick={openCover}>
+        {t('cover.find')}
+      </Button>
+    );
   }
   return (
     <>

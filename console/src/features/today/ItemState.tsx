@@ -11,7 +11,8 @@ const maxEntryDurationMs = 14 * 3_600_000;
 type ItemStateProps = { item: TodayItem; today: string; nowMs: number };
 
 /** The chips that say how an item stands. */
-export function ItemState({ item: { group, assignment, entry }, today, nowMs }: ItemStateProps) {
+export function ItemState({ item, today, nowMs }: ItemStateProps) {
+  const { group, assignment, entry, absence } = item;
   const { t } = useTranslation(['today', 'plan', 'common']);
   const { formatTime, formatDateTime, formatTimeRange, getDate } = useFormatter();
   const isOpenTooLong =
@@ -33,7 +34,8 @@ export function ItemState({ item: { group, assignment, entry }, today, nowMs }: 
       return t('state.late', { duration: formatDuration(lateSeconds) });
     }
     if (group === 'missing') return t('state.missing');
-    return t(group === 'cover' ? 'plan:needsCover' : 'common:status.planned');
+    if (group === 'cover') return t(absence ? `plan:absence.${absence.kind}` : 'plan:inactive');
+    return t('common:status.planned');
   }
 
   const showsDelivery = assignment?.substitutedEmployee && !entry && group !== 'cover';

@@ -60,10 +60,9 @@
 
 .row {
   display: grid;
-  grid-template: 'person site state actions' / minmax(0, 1fr) minmax(0, 1.3fr) minmax(
-      0,
-      1.2fr
-    ) 230px;
+  grid-template:
+    'person site state actions' / minmax(0, 1fr) minmax(0, 1.3fr) minmax(0, 1.2fr)
+    230px;
   align-items: center;
   gap: 8px 16px;
   padding: 10px 14px;

@@ -1,7 +1,7 @@
 import type { Schemas } from '@klarzeit/common';
 import { Button, Stack } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
-import { CalendarOff, Coffee, SearchX } from 'lucide-react';
+import { CalendarX, Coffee, SearchX } from 'lucide-react';
 import { lazy, Suspense, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
@@ -109,7 +109,7 @@ export function TodayPage() {
           schedule?.employees.some(employee => employee.active) && (
             <Button
               variant="default"
-              leftSection={<CalendarOff />}
+              leftSection={<CalendarX />}
               onClick={() => setDialog({ type: 'newAbsence' })}
             >
               {t('absence.record')}

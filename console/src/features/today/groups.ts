@@ -27,6 +27,7 @@ export type TodayItem = {
   site: Schemas['ScheduleSite'];
   assignment?: Assignment;
   entry?: Schemas['ScheduleEntry'];
+  absence?: Schemas['Absence'];
 };
 
 function getGroup(assignment: Assignment, today: string, nowMs: number): GroupName {
@@ -44,12 +45,15 @@ export function listItems(
   const employeesById = indexById(schedule.employees);
   const sitesById = indexById(schedule.sites);
   const plannedItems = assignments
-    // Someone who was absent yesterday is not missing.
-    .filter(item => item.status !== 'missed' || !findAbsence(schedule.absences, item))
+
     .map(assignment => {
       const { id, employee, site, timeEntry: entry } = assignment;
-      return { id, employee, site, assignment, entry, group: getGroup(assignment, today, nowMs) };
-    });
+      const absence = findAbsence(schedule.absences, assignment);
+      const group = getGroup(assignment, today, nowMs);
+      return { id, group, employee, site, assignment, entry, absence };
+    })
+    // Someone who was absent yesterday is not missing.
+    .filter(({ group, absence }) => group !== 'missing' || !absence);
   const unplannedItems = unplannedEntries.flatMap(entry => {
     const employee = employeesById.get(entry.employeeId);
     const site = sitesById.get(entry.siteId);

@@ -1,4 +1,4 @@
-import { Checkbox, Chip, Group, Input, Select, SimpleGrid, Stack } from '@mantine/core';
+import { Checkbox, Chip, Input, Select, SimpleGrid, Stack } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { DateInput } from '../../../components/DateInput';
 import { TimeInput } from '../../../components/TimeInput';
@@ -6,6 +6,17 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useNow';
 import { getWeekDates, getWeekStart } from '../../../lib/calendar';
 import type { AssignmentForm } from './assignmentForm';
+
+const weekdayStyles = {
+  label: {
+    width: '100%',
+    height: 40,
+    padding: 0,
+    justifyContent: 'center',
+    fontSize: 12,
+    fontWeight: 600,
+  },
+};
 
 export function ScheduleFields({ form }: { form: AssignmentForm }) {
   const { t } = useTranslation('plan');
@@ -42,20 +53,21 @@ export function RepeatFields({ form }: { form: AssignmentForm }) {
           value={form.values.weekdays}
           onChange={weekdays => form.setFieldValue('weekdays', weekdays)}
         >
-          <Group gap={6} role="group" aria-label={t('series.weekdays')}>
+          <SimpleGrid cols={7} spacing={4} role="group" aria-label={t('series.weekdays')}>
             {weekDates.map((date, dayIndex) => (
               <Chip
                 key={date}
                 value={String(dayIndex + 1)}
                 icon={null}
                 aria-label={formatDate(date, 'weekday')}
-                styles={{ label: { height: 36, paddingInline: 14, fontWeight: 600 } }}
-                variant="light"
+                radius="md"
+                variant="filled"
+                styles={weekdayStyles}
               >
                 {formatDate(date, 'weekdayShort')}
               </Chip>
             ))}
-          </Group>
+          </SimpleGrid>
         </Chip.Group>
       </Input.Wrapper>
       <SimpleGrid cols={{ base: 1, xs: 2 }} spacing="sm" verticalSpacing="md">

@@ -31,8 +31,8 @@ export function CoverCard({ assignment, isExpanded, onExpand }: CoverCardProps) 
 
   return (
     <Card component="section" aria-label={site.name} p="md">
-      <Group justify="space-between" gap="xs" wrap="nowrap">
-        <div style={{ minWidth: 0 }}>
+      <Group justify="space-between" gap="xs">
+        <div style={{ flex: '1 1 190px', minWidth: 0 }}>
           <Text fw={700} size="md">
             <bdi>{site.name}</bdi>
           </Text>

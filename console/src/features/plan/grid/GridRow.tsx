@@ -1,9 +1,8 @@
 import { useDraggable, useDroppable } from '@dnd-kit/core';
-import { CalendarOff, Plus } from 'lucide-react';
+import { CalendarX } from 'lucide-react';
 import { memo, type KeyboardEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../hooks/useFormatter';
-import type { Formatter } from '../../../lib/formatter';
 import { AbsenceCard, AssignmentCard, MovingCard } from '../cards';
 import { EmployeeLabel } from '../EmployeeLabel';
 import type { OpenDialog } from '../planDialog';
@@ -26,37 +25,19 @@ export function getRowHeight(row: PlanRow): number {
   return Math.max(minRowHeightPx, cellPaddingPx + cardCount * cardPitchPx + addButtonHeightPx);
 }
 
-type CardHandlers = {
-  openDialog: OpenDialog;
-  onCardKeyDown: (event: KeyboardEvent, assignment: Assignment) => void;
-};
+// dnd-kit re-renders every user of its hooks during a drag. These two wrappers keep that cheap, as
+// their children stay the same elements.
 
-type DraggableCardProps = CardHandlers & {
-  assignment: Assignment;
-  formatter: Formatter;
-  isMoving: boolean;
-};
-
-function DraggableCard(props: DraggableCardProps) {
-  const { assignment, formatter, isMoving, openDialog, onCardKeyDown } = props;
+function Draggable({ assignment, children }: { assignment: Assignment; children: ReactNode }) {
   const { setNodeRef, listeners } = useDraggable({
     id: assignment.id,
     data: { assignment },
     disabled: !isMovable(assignment),
   });
   return (
-    <AssignmentCard
-      ref={setNodeRef}
-      assignment={assignment}
-      formatter={formatter}
-      data-moving={isMoving || undefined}
-      aria-describedby={isMovable(assignment) ? moveInstructionsId : undefined}
-      {...listeners}
-      onClick={() => openDialog({ type: 'assignment', assignment })}
-      onKeyDown={event => onCardKeyDown(event, assignment)}
-      // Firefox clicks a button when Space is released, even if its keydown was prevented.
-      onKeyUp={event => event.key === ' ' && isMovable(assignment) && event.preventDefault()}
-    />
+    <div ref={setNodeRef} {...listeners}>
+      {children}
+    </div>
   );
 }
 
@@ -70,7 +51,7 @@ function DroppableCell(props: { cell: PlanCell; dayKind?: DayKind; children: Rea
   );
 }
 
-type GridRowProps = CardHandlers & {
+type GridRowProps = {
   row: PlanRow;
   index: number;
   top: number;
@@ -80,13 +61,32 @@ type GridRowProps = CardHandlers & {
   /** The card that is being moved, if it comes from this row or is aimed at it. */
   movingAssignment?: Assignment;
   targetDate?: string;
+  openDialog: OpenDialog;
+  onCardKeyDown: (event: KeyboardEvent, assignment: Assignment) => void;
 };
 
 export const GridRow = memo(function GridRow(props: GridRowProps) {
   const { row, top, height, movingAssignment, targetDate, openDialog, onCardKeyDown } = props;
   const { id: employeeId, name, active } = row.employee;
-  const { t } = useTranslation('plan');
+  const { t } = useTranslation(['plan', 'common']);
   const formatter = useFormatter();
+
+  function renderCard(assignment: Assignment) {
+    const movable = isMovable(assignment);
+    return (
+      <Draggable key={assignment.id} assignment={assignment}>
+        <AssignmentCard
+          {...{ assignment, formatter, t }}
+          data-moving={assignment.id === movingAssignment?.id || undefined}
+          aria-describedby={movable ? moveInstructionsId : undefined}
+          onClick={() => openDialog({ type: 'assignment', assignment })}
+          onKeyDown={event => onCardKeyDown(event, assignment)}
+          // Firefox clicks a button when Space is released, even if its keydown was prevented.
+          onKeyUp={event => event.key === ' ' && movable && event.preventDefault()}
+        />
+      </Draggable>
+    );
+  }
 
   function renderPreview(cell: PlanCell) {
     if (!movingAssignment || cell.date !== targetDate) return null;
@@ -119,7 +119,7 @@ export const GridRow = memo(function GridRow(props: GridRowProps) {
             aria-label={t('absence.recordFor', { name })}
             onClick={() => openDialog({ type: 'newAbsence', employeeId, date: props.defaultDate })}
           >
-            <CalendarOff size={14} />
+            <CalendarX size={14} />
           </button>
         )}
       </div>
@@ -133,13 +133,7 @@ export const GridRow = memo(function GridRow(props: GridRowProps) {
                 onClick={() => openDialog({ type: 'absence', absence })}
               />
             )}
-            {cell.assignments.map(assignment => (
-              <DraggableCard
-                key={assignment.id}
-                isMoving={assignment.id === movingAssignment?.id}
-                {...{ assignment, formatter, openDialog, onCardKeyDown }}
-              />
-            ))}
+            {cell.assignments.map(renderCard)}
             {active && (
               <button
                 type="button"
@@ -148,7 +142,7 @@ export const GridRow = memo(function GridRow(props: GridRowProps) {
                 aria-label={t('addFor', { name, day: formatter.formatDate(date, 'weekday') })}
                 onClick={() => openDialog({ type: 'newAssignment', employeeId, date })}
               >
-                <Plus />
+                +
               </button>
             )}
             {renderPreview(cell)}

@@ -74,6 +74,7 @@
   composes: row;
   position: absolute;
   inset-inline: 0;
+  grid-template-rows: minmax(0, 1fr);
   contain: layout style;
 }
 
@@ -110,6 +111,9 @@
 
 .addButton {
   flex: 0 1 47px;
+  font: inherit;
+  font-size: 20px;
+  line-height: 1;
   min-height: 24px;
   border: 1px dashed color-mix(in srgb, var(--kz-secondary-text) 45%, transparent);
 }

@@ -96,12 +96,12 @@ export function PlanGrid(props: PlanGridProps) {
   useEffect(() => {
     if (!keyboardCardId.current || document.activeElement !== document.body) return;
     const selector = `[data-assignment-id="${keyboardCardId.current}"]`;
-    containerRef.current?.querySelector<HTMLElement>(selector)?.focus();
+    containerRef.current?.querySelector<HTMLElement>(selector)?.focus({ preventScroll: true });
     keyboardCardId.current = null;
   }, [rows, containerRef]);
 
   const onCardKeyDown = useCallbackRef((event: KeyboardEvent, assignment: Assignment) => {
-    keyboardCardId.current = assignment.id;
+    keyboardCardId.current = move ? assignment.id : null;
     if (event.key === 'Delete' && !move && !event.repeat) void deleteAssignment(assignment);
     else handleMoveKey(event, assignment);
   });
