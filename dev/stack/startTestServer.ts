@@ -16,6 +16,7 @@ import { rootDirectory, type StackSettings } from './settings';
 
 export type TestServer = {
   url: string;
+  pid: number;
   /** Stops the server and drops its database. */
   stop: () => Promise<void>;
 };
@@ -49,6 +50,8 @@ export async function startServerBinary(
 
   return {
     url: `http://127.0.0.1:${port}`,
+    // A process that listens has been spawned, so it has an id.
+    pid: server.pid as number,
     async stop() {
       server.kill();
       await exit;

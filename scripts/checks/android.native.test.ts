@@ -1,6 +1,6 @@
 import { existsSync, readdirSync } from 'node:fs';
 import { expect, test } from 'vitest';
-import { findCaptures, readText, resolvePath } from './checkout';
+import { findCaptures, readText, resolvePath } from '../checkout';
 
 const mainDirectory = 'mobile/android/app/src/main';
 

@@ -1,7 +1,8 @@
 import { existsSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { createTemporaryDirectory, readText, resolvePath, runCommand } from './checkout';
+import { readText, resolvePath, runCommand } from '../checkout';
+import { createTemporaryDirectory } from './temporaryDirectory';
 
 const outputDirectory = createTemporaryDirectory();
 

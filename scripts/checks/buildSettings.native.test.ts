@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { findSettingError } from '../../mobile/scripts/buildSettings';
-import { runCommand } from './checkout';
+import { runCommand } from '../checkout';
 
 const validSettings = {
   API_URL: 'https://zeit.example',

@@ -1,7 +1,7 @@
 import { existsSync, readdirSync } from 'node:fs';
 import { languages } from '@klarzeit/common';
 import { expect, test } from 'vitest';
-import { findCaptures, readText, resolvePath } from './checkout';
+import { findCaptures, readText, resolvePath } from '../checkout';
 
 const project = readText('mobile/ios/Klarzeit.xcodeproj/project.pbxproj');
 const infoPlist = readText('mobile/ios/Klarzeit/Info.plist');

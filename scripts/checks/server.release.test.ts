@@ -4,13 +4,8 @@ import { beforeAll, expect, onTestFinished, test } from 'vitest';
 import { managerCredentials } from '../../dev/seed/sampleCompany';
 import { parsePorts, readStackSettings } from '../../dev/stack/settings';
 import { startServerBinary } from '../../dev/stack/startTestServer';
-import {
-  createTemporaryDirectory,
-  isDevToolingPath,
-  readText,
-  resolvePath,
-  runCommand,
-} from './checkout';
+import { isDevToolingPath, readText, resolvePath, runCommand } from '../checkout';
+import { createTemporaryDirectory } from './temporaryDirectory';
 
 const installDirectory = createTemporaryDirectory();
 const consoleBuildDirectory = createTemporaryDirectory();

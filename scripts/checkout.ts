@@ -1,10 +1,8 @@
 import { execFile } from 'node:child_process';
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { promisify } from 'node:util';
-import { afterAll } from 'vitest';
-import { rootDirectory } from '../../dev/stack/settings';
+import { rootDirectory } from '../dev/stack/settings';
 
 export function resolvePath(...segments: string[]): string {
   return path.resolve(rootDirectory, ...segments);
@@ -34,15 +32,8 @@ export async function runCommand(
   return stdout;
 }
 
-/** Creates a directory outside the checkout, and removes it after the file's tests. */
-export function createTemporaryDirectory(): string {
-  const directory = mkdtempSync(path.join(tmpdir(), 'klarzeit-'));
-  afterAll(() => rmSync(directory, { recursive: true }));
-  return directory;
-}
-
 export function isDevToolingPath(absolutePath: string): boolean {
-  return ['dev', 'e2e', 'mobile/src/testing'].some(directory =>
+  return ['bench', 'dev', 'e2e', 'mobile/src/testing'].some(directory =>
     absolutePath.startsWith(resolvePath(directory) + path.sep),
   );
 }
