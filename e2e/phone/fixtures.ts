@@ -1,4 +1,5 @@
 import type { Schemas } from '@klarzeit/common';
+import type { Position } from '../../mobile/src/device/Device';
 import {
   test as companyTest,
   getPositionNorthOf,
@@ -20,8 +21,7 @@ type Fixtures = {
 };
 
 export function getPositionAtDistance(distanceM: number) {
-  const { lat, lng } = getPositionNorthOf(sitePosition, distanceM);
-  return { lat, lng, accuracyM: 10, mocked: false };
+  return { ...getPositionNorthOf(sitePosition, distanceM), mocked: false } as Position;
 }
 
 export const test = companyTest.extend<Fixtures>({
