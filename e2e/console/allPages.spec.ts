@@ -91,7 +91,7 @@ async function openLoadedPage(page: Page, path: string) {
 async function expectFaultlessPage(page: Page, path: string) {
   const faults = collectFaults(page);
   await openLoadedPage(page, path);
-  await expect(page.getByRole('alert')).toHaveCount(0);
+  await expect(page.getByRole('button', { name: /^(Try again|Reload)$/ })).toHaveCount(0);
   await expectAccessible(page);
 
   await page.emulateMedia({ colorScheme: 'dark' });

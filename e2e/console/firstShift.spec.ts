@@ -86,7 +86,7 @@ test('a new company gets from registration to a synced and corrected entry', asy
       .getByRole('article')
       .getByText(/^\w{4} \w{4}$/)
       .innerText();
-    await page.keyboard.press('Escape');
+    await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
     return cardCode;
   });
 

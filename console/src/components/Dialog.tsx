@@ -12,7 +12,7 @@ type DialogProps = {
    * `compact` keep their size on phones.
    */
   layout?: 'default' | 'panel' | 'drawer' | 'compact';
-  /** False leaves signing in as the only way out. */
+  /** False removes the close button, and ignores Escape and clicks outside. */
   closable?: boolean;
   children: ReactNode;
 };
