@@ -134,7 +134,11 @@ export async function requestCorrection(
 
   const knownStart = view.timeEntry?.startedAt ?? view.assignment?.startsAt ?? at;
   const start = (Math.floor(knownStart / minuteMs) - random.drawInteger(20, 60)) * minuteMs;
-  const stop = start + random.drawInteger(5, 50) * minuteMs;
+  const typedStop = start + random.drawInteger(5, 50) * minuteMs;
+  // Typing the recorded minute leaves the stop as it is, seconds included.
+  const recordedStop = view.timeEntry?.stoppedAt ?? typedStop;
+  const stop =
+    Math.floor(recordedStop / minuteMs) * minuteMs === typedStop ? recordedStop : typedStop;
   const { utcOffsets } = selectProfile(phone.services.store.getState());
   const note = `Request ${at}`;
   const input = {
