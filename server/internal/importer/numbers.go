@@ -14,7 +14,7 @@ const floatTolerance = 1e-6
 
 var (
 	numberReplacer = strings.NewReplacer(",", ".", "−", "-")
-	decimalPattern = regexp.MustCompile(`^[+-]?(\d+\.?\d*|\.\d+)([eE]-\d+)?$`)
+	decimalPattern = regexp.MustCompile(`^[+-]?(\d+\.?\d*|\.\d+)([eE][+-]?\d+)?$`)
 	// groupedPattern matches 1.000,00 and 1,000.00, whose first separator groups thousands.
 	groupedPattern = regexp.MustCompile(`^(\d{1,3})(?:\.(\d{3},\d+)|,(\d{3}\.\d+))$`)
 	// thousandsPattern matches 1.000 and 1,000, which may be one or a thousand.

@@ -109,6 +109,13 @@ func TestNameColumnsAreJoined(t *testing.T) {
 	}
 }
 
+func TestAFooterIsNotTakenForAnEmployee(t *testing.T) {
+	t.Parallel()
+	for _, footer := range []string{"-----", "12", "Gesamt: 12", "Stand 10.01.2027"} {
+		assert.Equal(t, api.ImportRowStatusFaulty, requireRows(t, api.ImportKindEmployees, "Name\nAnna\n"+footer)[1].Status, footer)
+	}
+}
+
 func TestLanguagesAreAcceptedByCodeOrName(t *testing.T) {
 	t.Parallel()
 	for cell, expected := range map[string]api.Language{"TR": "tr", "türkisch": "tr", "Rumaenisch": "ro", "Українська": "uk", "": "de"} {
@@ -128,6 +135,7 @@ func TestRatesAreAcceptedAsPeopleTypeThem(t *testing.T) {
 	t.Parallel()
 	for cell, expectedCents := range map[string]int{
 		"25,50": 2550, "25.50": 2550, "25,50 €": 2550, "€25.5": 2550, "25,- EUR/h": 2500, "1.000,00": 100000, "25.100000000000001": 2510,
+		"2.675E+01": 2675,
 	} {
 		assert.Equal(t, &expectedCents, parseSiteWith(t, "Stundensatz", cell).Site.HourlyRateCents, cell)
 	}

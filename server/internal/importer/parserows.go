@@ -2,6 +2,7 @@ package importer
 
 import (
 	"cmp"
+	"regexp"
 	"strings"
 
 	"klarzeit/server/internal/api"
@@ -18,6 +19,9 @@ const (
 	minRadiusM               = 50
 	maxRadiusM               = 1000
 )
+
+// nonPersonPattern matches what stands below a staff list: a rule, a count, a total or a date line.
+var nonPersonPattern = regexp.MustCompile(`(?i)^(summe|gesamt|gesamtsumme|insgesamt|anzahl|total|stand|seite|page)?\PL*$`)
 
 var languagesByKey = indexSpellings(map[api.Language]string{
 	api.LanguageDe: "de, German, Deutsch",
@@ -54,9 +58,13 @@ func (r *cellReader) readEmployee() api.NewEmployee {
 	if r.getCell(r.row.texts, api.ImportColumnMobile) != "" {
 		phoneColumn = api.ImportColumnMobile
 	}
+	name := r.requireText(api.ImportColumnName, r.readFullName(), maxNameLength)
+	if nonPersonPattern.MatchString(name) {
+		r.addFault(api.ImportColumnName, api.ImportFaultCauseInvalid)
+	}
 	const numberColumn = api.ImportColumnPersonnelNumber
 	return api.NewEmployee{
-		Name:            r.requireText(api.ImportColumnName, r.readFullName(), maxNameLength),
+		Name:            name,
 		Language:        r.readLanguage(),
 		PersonnelNumber: new(r.limitText(numberColumn, r.readIdentifier(numberColumn), maxPersonnelNumberLength)),
 		Phone:           new(r.limitText(phoneColumn, r.readIdentifier(phoneColumn), maxPhoneLength)),
