@@ -66,7 +66,7 @@ export function ClientFormModal({ client, focusedField, onClose }: ClientFormMod
         maxLength={120}
         {...form.getInputProps('name')}
       />
-      <Fieldset variant="unstyled" aria-label={t('fields.billingAddress')}>
+      <Fieldset variant="unstyled" m={0} aria-label={t('fields.billingAddress')}>
         <AddressFields form={form} path="billingAddress" />
       </Fieldset>
       <TextInput

@@ -3,6 +3,7 @@ import { Button, Card, Group, Stack, Tabs, Text, ThemeIcon } from '@mantine/core
 import { FileSpreadsheet } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CountedTab } from '../../components/CountedTab';
 import { Notice } from '../../components/Notice';
 import { ImportRowTable } from './ImportRowTable';
 import type { ImportKind } from './useImport';
@@ -71,12 +72,12 @@ export function ImportPreview(props: ImportPreviewProps) {
       <Tabs variant="pills" value={filter} onChange={name => setFilter(name ?? 'all')}>
         <Tabs.List mb="sm">
           {filters.map(name => (
-            <Tabs.Tab key={name} value={name}>
-              <Group gap={6} component="span">
-                {t(`status.${name}`)}
-                <span style={{ fontWeight: 400 }}>{filterRows(name).length}</span>
-              </Group>
-            </Tabs.Tab>
+            <CountedTab
+              key={name}
+              value={name}
+              label={t(`status.${name}`)}
+              rowCount={filterRows(name).length}
+            />
           ))}
         </Tabs.List>
         <Tabs.Panel value={filter}>

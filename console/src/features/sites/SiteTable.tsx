@@ -67,6 +67,7 @@ export function SiteTable({ sites, onEdit, onResetFilters }: SiteTableProps) {
     {
       key: 'location',
       header: t('fields.location'),
+      width: 220,
       render: ({ locationStatus, radiusM }) => (
         <StatusChip {...chipPropsByStatus[locationStatus]}>
           {t(`location.status.${locationStatus}`, { radius: radiusM })}

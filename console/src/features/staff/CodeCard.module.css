@@ -63,6 +63,10 @@
   margin: 16px 0 12px;
   padding-inline-start: 20px;
 
+  & li {
+    padding-inline-start: 3px;
+  }
+
   & ::marker {
     color: var(--kz-primary);
     font-weight: 700;

@@ -20,7 +20,7 @@ export function CodeState({ employee, onIssueCode }: CodeStateProps) {
   if (active && codeState === 'none') {
     return (
       <Button
-        variant="light"
+        variant="default"
         size="xs"
         leftSection={<QrCode size={14} />}
         onClick={() => onIssueCode(employee)}

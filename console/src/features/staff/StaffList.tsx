@@ -1,7 +1,8 @@
-import { Anchor, Group, Tabs } from '@mantine/core';
+import { Anchor, Tabs } from '@mantine/core';
 import { QrCode } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CountedTab } from '../../components/CountedTab';
 import { Notice } from '../../components/Notice';
 import { useUrlState } from '../../hooks/useUrlState';
 import { matchesSearch } from '../../lib/search';
@@ -54,12 +55,12 @@ export function StaffList({ employees, onEdit }: StaffListProps) {
       )}
       <Tabs.List mb="sm">
         {employeeStatuses.map(name => (
-          <Tabs.Tab key={name} value={name}>
-            <Group gap={6} component="span">
-              {t(`status.${name}`)}
-              <span style={{ fontWeight: 400 }}>{filterByStatus(name).length}</span>
-            </Group>
-          </Tabs.Tab>
+          <CountedTab
+            key={name}
+            value={name}
+            label={t(`status.${name}`)}
+            rowCount={filterByStatus(name).length}
+          />
         ))}
       </Tabs.List>
       <Tabs.Panel value={status}>
