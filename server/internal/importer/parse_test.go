@@ -29,13 +29,13 @@ func requireRows(t *testing.T, kind api.ImportKind, content string) []api.Import
 	return report.Rows
 }
 
-func requireRefusal(t *testing.T, kind api.ImportKind, content, expectedCode string) *apperror.Error {
+func requireRefusal(t *testing.T, kind api.ImportKind, content, expectedCode string) (details map[string]any) {
 	t.Helper()
 	_, err := parseFile(t.Context(), kind, []byte(content))
 	refusal, ok := errors.AsType[*apperror.Error](err)
 	require.True(t, ok, "expected a refusal, got %v", err)
 	require.Equal(t, expectedCode, refusal.Code)
-	return refusal
+	return refusal.Details
 }
 
 func parseSiteWith(t *testing.T, headers, cells string) api.ImportRow {

@@ -84,9 +84,9 @@ func TestTwoEquallyFittingSheetsAreRefused(t *testing.T) {
 	workbook := createWorkbook(t, []any{"Name"}, []any{"Anna"})
 	setRows(t, workbook, "Bonn", []any{"Name"}, []any{"Marek"})
 
-	refusal := requireRefusal(t, api.ImportKindEmployees, saveWorkbook(t, workbook), "several_sheets")
+	details := requireRefusal(t, api.ImportKindEmployees, saveWorkbook(t, workbook), "several_sheets")
 
-	assert.Equal(t, "Sheet1, Bonn", refusal.Details["sheets"])
+	assert.Equal(t, "Sheet1, Bonn", details["sheets"])
 }
 
 func TestAnArchiveOverTheUnpackedLimitIsRefused(t *testing.T) {
