@@ -64,8 +64,8 @@ func (f fixture) createSeries(overrides ...object) api.AssignmentSeries {
 	return apitest.Decode[api.AssignmentSeries](f.Post("/assignment-series", f.newSeriesBody(overrides...)))
 }
 
-func (f fixture) updateSeries(id uuid.UUID, overrides object) api.AssignmentSeries {
-	return apitest.Decode[api.AssignmentSeries](f.Put(getSeriesPath(id), f.newSeriesBody(overrides)))
+func (f fixture) updateSeries(id uuid.UUID, overrides object) {
+	f.Put(getSeriesPath(id), f.newSeriesBody(overrides)).RequireSuccess()
 }
 
 func (f fixture) deactivateEmployee(id uuid.UUID) {

@@ -94,3 +94,21 @@
   box-shadow: var(--mantine-shadow-lg);
   cursor: grabbing;
 }
+
+/* In the narrowest grid the time needs the whole first line, so the icons cover the site's end. */
+@media (min-width: 62em) and (max-width: 77.99em) {
+  .card {
+    padding: 0 4px;
+    font-size: 12px;
+  }
+
+  .firstLine svg {
+    position: absolute;
+    inset-inline-end: 3px;
+    bottom: 7px;
+    box-sizing: content-box;
+    padding-inline-start: 2px;
+    background: var(--card-fill);
+    opacity: 1;
+  }
+}

@@ -37,7 +37,13 @@ export function CoverBanner({ assignments, absences, onFindCover }: CoverBannerP
       tone="paused"
       mb="md"
       action={
-        <Anchor component="button" c="inherit" fw={700} p={12} m={-12} onClick={onFindCover}>
+        <Anchor
+          component="button"
+          c="inherit"
+          fw={700}
+          mih={{ base: 44, sm: 0 }}
+          onClick={onFindCover}
+        >
           {t('cover.find')}
         </Anchor>
       }

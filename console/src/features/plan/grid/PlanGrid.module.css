@@ -144,3 +144,13 @@
   color: var(--kz-secondary-text);
   font-size: var(--mantine-font-size-xs);
 }
+
+@media (max-width: 77.99em) {
+  .cell {
+    padding-inline: 2px;
+  }
+
+  .previewSlot {
+    inset-inline: 2px;
+  }
+}
