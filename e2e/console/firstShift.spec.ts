@@ -103,7 +103,7 @@ test('a new company gets from registration to a synced and corrected entry', asy
 
   await test.step('correct the entry', async () => {
     await openPage(page, 'Time entries');
-    await page.getByRole('button', { name: employeeName }).click();
+    await page.getByRole('table', { name: 'Time entries' }).getByText(employeeName).click();
     await expect(page.getByText('Key returned')).toBeVisible();
     await page.getByRole('button', { name: 'Correct', exact: true }).click();
     await fillFields(page, { Start: '5', End: '645', Reason: correctionReason });
