@@ -13,7 +13,8 @@ test('a faulty row blocks the import until the file is corrected', async ({
   consolePage: page,
 }) => {
   const lines = ['Personalliste;;', 'NAME;Sprache;Pers.-Nr.', 'Jürgen Weiß;Deutsch;007'];
-  await page.goto('/staff/import');
+  await page.goto('/staff');
+  await page.getByRole('link', { name: 'Import' }).click();
   await expect(page.getByRole('button', { name: 'Choose file' })).toBeVisible();
   await expectAccessible(page);
 

@@ -1,11 +1,10 @@
-import { Button } from '@mantine/core';
-import { BriefcaseBusiness, Plus } from 'lucide-react';
+import { BriefcaseBusiness } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { useClients } from '../../api/lists';
 import { EmptyState } from '../../components/EmptyState';
 import { PageHeader } from '../../components/PageHeader';
 import { QueryState } from '../../components/QueryState';
-import { SearchInput } from '../../components/SearchInput';
+import { RecordActions } from '../../components/RecordActions';
 import { useUrlState } from '../../hooks/useUrlState';
 import { matchesSearch } from '../../lib/search';
 import { ClientFormModal } from './ClientFormModal';
@@ -22,22 +21,8 @@ export function ClientsPage() {
     matchesSearch(params.q, name, email, billingAddress.street, billingAddress.city),
   );
 
-  const addButton = (
-    <Button leftSection={<Plus />} onClick={() => updateParams({ new: '1' })}>
-      {t('new')}
-    </Button>
-  );
-  const actions = (
-    <>
-      <SearchInput
-        placeholder={t('search')}
-        value={params.q}
-        onChange={q => updateParams({ q })}
-        w={{ base: '100%', sm: 240 }}
-      />
-      {addButton}
-    </>
-  );
+  const labels = { newLabel: t('new') };
+  const actions = <RecordActions {...labels} searchLabel={t('search')} />;
 
   return (
     <>
@@ -52,7 +37,7 @@ export function ClientsPage() {
               icon={BriefcaseBusiness}
               title={t('empty.title')}
               description={t('empty.description')}
-              action={addButton}
+              action={<RecordActions {...labels} />}
             />
           ) : (
             <ClientTable

@@ -1,12 +1,10 @@
-import { Button } from '@mantine/core';
-import { Building2, Plus, Upload } from 'lucide-react';
+import { Building2 } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
-import { Link } from 'react-router';
 import { useSites } from '../../api/lists';
 import { EmptyState } from '../../components/EmptyState';
 import { PageHeader } from '../../components/PageHeader';
 import { QueryState } from '../../components/QueryState';
-import { SearchInput } from '../../components/SearchInput';
+import { RecordActions } from '../../components/RecordActions';
 import { useUrlState } from '../../hooks/useUrlState';
 import { matchesSearch } from '../../lib/search';
 import { LocationNotices } from './LocationNotices';
@@ -29,27 +27,8 @@ export function SitesPage() {
     return matchesText && (!isFiltered || needsLocation(site));
   }
 
-  const addButtons = (
-    <>
-      <Button component={Link} to="/sites/import" variant="default" leftSection={<Upload />}>
-        {t('import')}
-      </Button>
-      <Button leftSection={<Plus />} onClick={() => updateParams({ new: '1' })}>
-        {t('new')}
-      </Button>
-    </>
-  );
-  const actions = (
-    <>
-      <SearchInput
-        placeholder={t('search')}
-        value={params.q}
-        onChange={q => updateParams({ q })}
-        w={{ base: '100%', sm: 240 }}
-      />
-      {addButtons}
-    </>
-  );
+  const labels = { newLabel: t('new'), importLabel: t('import') };
+  const actions = <RecordActions {...labels} searchLabel={t('search')} />;
 
   return (
     <>
@@ -62,7 +41,7 @@ export function SitesPage() {
               icon={Building2}
               title={t('empty.title')}
               description={t('empty.description')}
-              action={addButtons}
+              action={<RecordActions {...labels} />}
             />
           ) : (
             <SiteTable

@@ -1,43 +1,22 @@
-import { Button } from '@mantine/core';
-import { Plus, Upload, Users } from 'lucide-react';
+import { Users } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
-import { Link } from 'react-router';
 import { useEmployees } from '../../api/lists';
 import { EmptyState } from '../../components/EmptyState';
 import { PageHeader } from '../../components/PageHeader';
 import { QueryState } from '../../components/QueryState';
-import { SearchInput } from '../../components/SearchInput';
+import { RecordActions } from '../../components/RecordActions';
 import { useUrlState } from '../../hooks/useUrlState';
 import { EmployeeFormModal } from './EmployeeFormModal';
 import { StaffList } from './StaffList';
 
 export function StaffPage() {
   const { t } = useTranslation(['staff', 'common']);
-  const [params, updateParams] = useUrlState({ q: '', new: '', edit: '' });
+  const [params, updateParams] = useUrlState({ new: '', edit: '' });
   const employees = useEmployees({ includeDeleted: true });
   const edited = employees.data?.find(({ id, deleted }) => id === params.edit && !deleted);
 
-  const addButtons = (
-    <>
-      <Button component={Link} to="/staff/import" variant="default" leftSection={<Upload />}>
-        {t('import')}
-      </Button>
-      <Button leftSection={<Plus />} onClick={() => updateParams({ new: '1' })}>
-        {t('new')}
-      </Button>
-    </>
-  );
-  const actions = (
-    <>
-      <SearchInput
-        placeholder={t('search')}
-        value={params.q}
-        onChange={q => updateParams({ q })}
-        w={{ base: '100%', sm: 240 }}
-      />
-      {addButtons}
-    </>
-  );
+  const labels = { newLabel: t('new'), importLabel: t('import') };
+  const actions = <RecordActions {...labels} searchLabel={t('search')} />;
 
   return (
     <>
@@ -54,7 +33,7 @@ export function StaffPage() {
               icon={Users}
               title={t('empty.title')}
               description={t('empty.description')}
-              action={addButtons}
+              action={<RecordActions {...labels} />}
             />
           )
         }
