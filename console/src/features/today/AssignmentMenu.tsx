@@ -1,23 +1,20 @@
-import { ActionIcon, Menu } from '@mantine/core';
-import { CalendarX, Ellipsis, Pencil, Timer } from 'lucide-react';
+import { Menu } from '@mantine/core';
+import { CalendarX, Pencil, Timer } from 'lucide-react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { getNewEntryPath } from '../plan/entryLinks';
 import type { OpenDialog } from '../plan/planDialog';
 import type { Assignment } from '../plan/schedule';
 
-type AssignmentMenuProps = { assignment: Assignment; size: number; openDialog: OpenDialog };
+type AssignmentMenuProps = { assignment: Assignment; target: ReactNode; openDialog: OpenDialog };
 
-export default function AssignmentMenu({ assignment, size, openDialog }: AssignmentMenuProps) {
-  const { t } = useTranslation(['plan', 'common']);
-  const { employee, employeeId, date } = assignment;
+export default function AssignmentMenu({ assignment, target, openDialog }: AssignmentMenuProps) {
+  const { t } = useTranslation('plan');
+  const { employeeId, date } = assignment;
   return (
-    <Menu>
-      <Menu.Target>
-        <ActionIcon size={size} aria-label={`${t('common:actions.more')}: ${employee.name}`}>
-          <Ellipsis />
-        </ActionIcon>
-      </Menu.Target>
+    <Menu defaultOpened>
+      <Menu.Target>{target}</Menu.Target>
       <Menu.Dropdown>
         <Menu.Item
           leftSection={<CalendarX />}

@@ -1,8 +1,9 @@
-import { ActionIcon, Button, Space } from '@mantine/core';
-import { ChevronRight } from 'lucide-react';
-import { lazy, Suspense } from 'react';
+import { ActionIcon, Button } from '@mantine/core';
+import { ChevronRight, Ellipsis } from 'lucide-react';
+import { lazy } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
+import { LoadOnClick } from '../../components/LoadOnClick';
 import { useIsPhone } from '../../hooks/useIsPhone';
 import { CallButton } from '../plan/cover/CallButton';
 import { getEntryPath } from '../plan/entryLinks';
@@ -12,7 +13,7 @@ import type { TodayItem } from './groups';
 const AssignmentMenu = lazy(() => import('./AssignmentMenu'));
 
 export function ItemActions({ item, openDialog }: { item: TodayItem; openDialog: OpenDialog }) {
-  const { t } = useTranslation('plan');
+  const { t } = useTranslation(['plan', 'common']);
   const size = useIsPhone() ? 44 : 36;
   const { group, employee, assignment, entry } = item;
 
@@ -46,9 +47,17 @@ export function ItemActions({ item, openDialog }: { item: TodayItem; openDialog:
   return (
     <>
       <CallButton employee={employee} />
-      <Suspense fallback={<Space w={size} />}>
-        <AssignmentMenu assignment={assignment} size={size} openDialog={openDialog} />
-      </Suspense>
+      <LoadOnClick
+        button={
+          <ActionIcon size={size} aria-label={`${t('common:actions.more')}: ${employee.name}`}>
+            <Ellipsis />
+          </ActionIcon>
+        }
+      >
+        {target => (
+          <AssignmentMenu target={target} assignment={assignment} openDialog={openDialog} />
+        )}
+      </LoadOnClick>
     </>
   );
 }

@@ -2,11 +2,12 @@ import type { Schemas } from '@klarzeit/common';
 import { Button, Stack } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import { CalendarX, Coffee, SearchX } from 'lucide-react';
-import { lazy, Suspense, useMemo, useState } from 'react';
+import { lazy, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { api } from '../../api/client';
 import { EmptyState } from '../../components/EmptyState';
+import { LazyBoundary } from '../../components/LazyBoundary';
 import { PageHeader } from '../../components/PageHeader';
 import { QueryState } from '../../components/QueryState';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -121,9 +122,11 @@ export function TodayPage() {
       <QueryState query={query} namespace="plan">
         {data => <Overview data={data} assignments={assignments} openDialog={setDialog} />}
       </QueryState>
-      <Suspense>
-        {dialog && <PlanDialogs dialog={dialog} setDialog={setDialog} assignments={assignments} />}
-      </Suspense>
+      {dialog && (
+        <LazyBoundary>
+          <PlanDialogs dialog={dialog} setDialog={setDialog} assignments={assignments} />
+        </LazyBoundary>
+      )}
     </>
   );
 }
