@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"strings"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
@@ -43,6 +44,7 @@ func FuzzPayload(f *testing.F) {
 			t.Skip("a body that is not JSON is refused whole")
 		}
 		server.T = t
+		server.Clock.Advance(time.Minute) // stays under the hourly limit on registrations
 		day := server.RegisterCompany().AddWorkday("Ayşe Demir")
 		ops := day.NewShiftOps()[:3]
 		entryID, table := day.Record(ops...).ID, fuzzedTables[int(tableIndex)%len(fuzzedTables)]
