@@ -56,6 +56,36 @@ test('changing the date moves the whole entry', () => {
   });
 });
 
+test('changing the date keeps the worked seconds', () => {
+  const edits = { date: '2027-01-11' };
+
+  expect(resolveEdit('2027-01-12T07:00:05Z', '2027-01-12T09:00:50Z', edits).workedSeconds).toBe(
+    7245,
+  );
+});
+
+test('a start after the unedited end does not move the end to the next day', () => {
+  const edits = { start: createMoment('11:00') };
+
+  expect(resolveEdit('2027-01-12T07:00:00Z', '2027-01-12T09:00:00Z', edits).problems).toEqual({
+    'end.time': 'before_start',
+  });
+});
+
+test('a recorded end before the recorded start is refused', () => {
+  expect(resolveEdit('2027-01-12T07:00:00Z', '2027-01-12T06:30:00Z', {}).problems).toEqual({
+    'end.time': 'before_start',
+  });
+});
+
+test("an end typed in the minute of a pause's end includes that pause", () => {
+  const pauses = [{ startedAt: '2027-01-12T08:30:00Z', endedAt: '2027-01-12T09:00:41Z' }];
+  const recorded = { startedAt: '2027-01-12T07:00:00Z', stoppedAt: null, pauses };
+  const values = { ...createTimesValues(recorded, timeZone), end: createMoment('10:00') };
+
+  expect(resolveTimes(values, timeZone).times?.stoppedAt).toBe('2027-01-12T09:00:41.000Z');
+});
+
 test('moving the start back across midnight keeps the end', () => {
   const edits = { date: '2027-01-11', start: createMoment('23:50') };
 

@@ -2,6 +2,7 @@ import { getLocalDate } from '../../../lib/calendar';
 import {
   createRecordedMoment,
   floorToMinute,
+  minuteMs,
   resolveFrom,
   resolveOnDate,
   type Moment,
@@ -56,15 +57,18 @@ export function createTimesValues(times: RecordedTimes, timeZone: string): Times
   };
 }
 
-function findPauseProblems(pauses: Interval[], entryEndMs: number) {
+function findPauseProblems(pauses: Interval[], entryStartMs: number, entryEndMs: number) {
   const problems: Record<string, TimesProblem> = {};
   for (const pause of pauses) {
     const overlapsAnother = pauses.some(
       other => other !== pause && other.startMs <= pause.startMs && pause.startMs < other.endMs,
     );
-    if (pause.startMs > entryEndMs) problems[`${pause.path}.start.time`] = 'outside_entry';
-    else if (pause.endMs > entryEndMs) problems[`${pause.path}.end.time`] = 'outside_entry';
-    else if (overlapsAnother) problems[`${pause.path}.start.time`] = 'overlapping';
+    const [startPath, endPath] = [`${pause.path}.start.time`, `${pause.path}.end.time`];
+    if (pause.startMs < entryStartMs || pause.startMs > entryEndMs)
+      problems[startPath] = 'outside_entry';
+    else if (pause.endMs < pause.startMs) problems[endPath] = 'before_start';
+    else if (pause.endMs > entryEndMs) problems[endPath] = 'outside_entry';
+    else if (overlapsAnother) problems[startPath] = 'overlapping';
   }
   return problems;
 }
@@ -74,9 +78,26 @@ function formatInstant(instantMs: number): string {
 }
 
 /**
- * Turns the form's wall times into instants. A moment that was not edited keeps its stored instant
- * to the second, unless a changed date moves it.
+ * Returns the instant of `moment`, or null if DST skips it. An unedited moment keeps its stored
+ * instant or, after a change of `values.date`, its seconds.
  */
+function resolveInstant(
+  moment: Moment,
+  values: TimesValues,
+  timeZone: string,
+  earliestMs?: number,
+): number | null {
+  const recordedMs = moment.recordedAt === null ? null : Date.parse(moment.recordedAt);
+  if (recordedMs !== null && values.date === values.recordedDate) return recordedMs;
+  const typedMs =
+    earliestMs === undefined
+      ? resolveOnDate(moment, values.date, timeZone)
+      : resolveFrom(moment, earliestMs, timeZone);
+  if (typedMs === null || recordedMs === null) return typedMs;
+  return Math.max(typedMs, floorToMinute(typedMs) + (recordedMs % minuteMs));
+}
+
+/** Converts the form's wall times to instants and validates their order. */
 export function resolveTimes(values: TimesValues, timeZone: string): ResolvedTimes {
   const instants: ResolvedTimes['instants'] = {};
   const problems: ResolvedTimes['problems'] = values.date ? {} : { date: 'required' };
@@ -85,23 +106,14 @@ export function resolveTimes(values: TimesValues, timeZone: string): ResolvedTim
   function resolveMoment(path: string, moment: Moment, earliestMs?: number | null): number | null {
     if (!moment.time) problems[`${path}.time`] = 'required';
     if (!moment.time || !values.date || earliestMs === null) return null;
-    const typedMs =
-      earliestMs === undefined
-        ? resolveOnDate(moment, values.date, timeZone)
-        : resolveFrom(moment, earliestMs, timeZone);
-    const recordedMs = moment.recordedAt === null ? null : Date.parse(moment.recordedAt);
-    const keepsRecorded =
-      recordedMs !== null &&
-      recordedMs >= (earliestMs ?? 0) &&
-      (values.date === values.recordedDate || floorToMinute(recordedMs) === typedMs);
-    const instantMs = keepsRecorded ? recordedMs : typedMs;
+    const instantMs = resolveInstant(moment, values, timeZone, earliestMs);
     if (instantMs === null) problems[`${path}.time`] = 'skipped_time';
     else instants[path] = instantMs;
     return instantMs;
   }
 
   const startMs = resolveMoment('start', values.start);
-  const endMs = resolveMoment('end', values.end, startMs);
+  const enteredEndMs = resolveMoment('end', values.end, startMs);
   const pauses = values.pauses.flatMap((pause, index): Interval[] => {
     const path = `pauses.${index}`;
     const pauseStartMs = resolveMoment(`${path}.start`, pause.start, startMs);
@@ -111,9 +123,15 @@ export function resolveTimes(values: TimesValues, timeZone: string): ResolvedTim
   });
 
   const unresolved = { instants, problems, times: null, workedSeconds: 0 };
-  if (startMs === null || endMs === null) return unresolved;
-  if (endMs === startMs) problems['end.time'] = 'before_start';
-  Object.assign(problems, findPauseProblems(pauses, endMs));
+  if (startMs === null || enteredEndMs === null) return unresolved;
+  // The form hides seconds, so an end typed as 10:00 includes a pause that ended at 10:00:41.
+  const pauseEndsMs = pauses.map(pause => pause.endMs);
+  const endMs = Math.max(
+    enteredEndMs,
+    ...pauseEndsMs.filter(ms => floorToMinute(ms) === enteredEndMs),
+  );
+  if (endMs <= startMs) problems['end.time'] = 'before_start';
+  else Object.assign(problems, findPauseProblems(pauses, startMs, endMs));
   if (Object.keys(problems).length > 0) return unresolved;
 
   const pausedMs = pauses.reduce((sum, pause) => sum + pause.endMs - pause.startMs, 0);

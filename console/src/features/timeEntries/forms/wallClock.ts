@@ -20,7 +20,7 @@ export function floorToMinute(instantMs: number): number {
 }
 
 /** Returns the instants of `time` on `date`: none if DST skips it, two if DST repeats it. */
-export function findInstants(date: string, time: string, timeZone: string): number[] {
+function findInstants(date: string, time: string, timeZone: string): number[] {
   const wallMs = Date.parse(`${date}T${time}:00Z`);
   const offsets = [-1, 2].map(dayCount =>
     dayjs.utc(addDays(date, dayCount)).tz(timeZone).utcOffset(),
