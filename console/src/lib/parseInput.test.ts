@@ -19,7 +19,7 @@ describe('parseMoney', () => {
     expect(parseMoney(text)).toBe(expectedCents);
   });
 
-  test.each(['', '€', '-5', '1.250', '25,505', '2,5,0', '25 50', '1e3', 'abc'])(
+  test.each(['', '€', '-5', '1.250', '25,505', '2,5,0', '25 50', '25€50', '25,-50', '1e3', 'abc'])(
     'refuses "%s"',
     text => {
       expect(parseMoney(text)).toBeNull();

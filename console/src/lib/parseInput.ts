@@ -11,8 +11,8 @@ function padToTwoDigits(digits: string): string {
  */
 export function parseMoney(text: string): number | null {
   const amount = normalizeInput(text)
-    .replace(/€|euro?|[.,][-–]+/gi, '')
-    .trim();
+    .replace(/^(?:€|euro?)\s*|\s*(?:€|euro?)$/gi, '')
+    .replace(/[.,][-–]+$/, '');
   const match =
     /^(\d{1,9})(?:[.,](\d{0,2}))?$/.exec(amount) ??
     /^()[.,](\d{1,2})$/.exec(amount) ??
