@@ -29,7 +29,15 @@ const staleRootsByChange: Record<ChangeType, QueryRoot[]> = {
   employees_changed: ['employees', 'plan', 'today', 'timeEntries', 'timesheets'],
   sites_changed: ['sites', 'clients', 'plan', 'today', 'timeEntries', 'invoices', 'timesheets'],
   invoices_changed: ['invoices', 'timeEntries', 'session'],
-  company_changed: ['session', 'managers', 'plan', 'today', 'invoices', 'timesheets'],
+  company_changed: [
+    'session',
+    'managers',
+    'plan',
+    'today',
+    'timeEntries',
+    'invoices',
+    'timesheets',
+  ],
 };
 
 /** Refetches every query that one of `changes` affects, each once. */

@@ -5,7 +5,15 @@ import { api } from './client';
 
 export const sessionQuery = queryOptions({
   queryKey: ['session'],
-  queryFn: () => api.get('/auth/session'),
+  async queryFn({ client, queryKey }) {
+    const session = await api.get('/auth/session');
+    const previousSession = client.getQueryData<Schemas['Session']>(queryKey);
+    // Tabs share the cookie, so another tab can have signed in to another company.
+    if (previousSession && previousSession.company.id !== session.company.id) {
+      client.removeQueries({ predicate: query => query.queryKey[0] !== 'session' });
+    }
+    return session;
+  },
 });
 
 export const SessionContext = createContext<Schemas['Session'] | null>(null);

@@ -3,13 +3,14 @@ import { useEffect } from 'react';
 import { connectLiveEvents } from './liveConnection';
 import { invalidateChanges } from './queryKeys';
 
-export function useLiveUpdates(enabled: boolean) {
+/** Refetches on the live events of `companyId`. Without it, no socket is open. */
+export function useLiveUpdates(companyId: string | undefined) {
   const queryClient = useQueryClient();
   useEffect(() => {
-    if (!enabled) return;
+    if (!companyId) return;
     return connectLiveEvents({
       onChanges: changes => void invalidateChanges(queryClient, changes),
       onReconnect: () => void queryClient.invalidateQueries(),
     });
-  }, [enabled, queryClient]);
+  }, [companyId, queryClient]);
 }

@@ -21,7 +21,7 @@ export function RequireSession() {
   const { data: session, error, refetch } = useQuery(sessionQuery);
   const { pathname, search } = useLocation();
   const [isExpired, setIsExpired] = useState(false);
-  useLiveUpdates(session !== undefined && !isExpired);
+  useLiveUpdates(isExpired ? undefined : session?.company.id);
 
   useEffect(() => {
     const interceptorId = http.interceptors.response.use(null, responseError => {
