@@ -4,14 +4,12 @@ import {
   consoleUrl,
   expect,
   expectAccessible,
-  getCompanyDate,
   getPositionNorthOf,
   sitePosition,
   test,
+  yesterday,
   type TestCompany,
 } from '../fixtures';
-
-const yesterday = getCompanyDate(-1);
 
 const signedOutPaths = [
   '/sign-in',

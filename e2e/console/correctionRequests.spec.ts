@@ -3,15 +3,13 @@ import {
   createSyncOp,
   expect,
   expectAccessible,
-  getCompanyDate,
   pushSyncOps,
   test,
   toInstant,
+  yesterday,
   type TestCompany,
 } from '../fixtures';
 import { createStaffedSite } from './staffedSite';
-
-const yesterday = getCompanyDate(-1);
 
 /** Records 08:00–10:00, and asks for 08:00–11:00. Returns the entry's id. */
 async function requestLaterEnd(company: TestCompany): Promise<string> {

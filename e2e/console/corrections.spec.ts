@@ -1,8 +1,6 @@
 import type { Page } from '@playwright/test';
-import { expect, expectAccessible, getCompanyDate, test, toInstant } from '../fixtures';
+import { expect, expectAccessible, test, toInstant, yesterday } from '../fixtures';
 import { createStaffedSite } from './staffedSite';
-
-const yesterday = getCompanyDate(-1);
 
 function getField(page: Page, name: string) {
   return page.getByRole('textbox', { name, exact: true });
@@ -133,7 +131,7 @@ test.describe('a forgotten entry fulfils its assignment', () => {
       employeeId: employee.id,
       siteId: site.id,
     });
-    await page.goto(`/time-entries?new=1&assignmentId=${id}`);
+    await page.goto(`/time-entries?new=1&assignmentId=${id}&date=${yesterday}`);
 
     await clickButton(page, 'Forgot to start');
     await clickButton(page, 'Save');

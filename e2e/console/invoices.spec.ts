@@ -7,6 +7,7 @@ import {
   getCompanyDate,
   test,
   waitForMail,
+  yesterday,
   type TestCompany,
 } from '../fixtures';
 
@@ -34,7 +35,7 @@ async function createDraft(company: TestCompany, { hasDetails = true } = {}) {
     });
   }
   const { id } = await company.api.post('/invoices', {
-    body: { clientId, periodFrom: getCompanyDate(-1), periodTo: getCompanyDate(0) },
+    body: { clientId, periodFrom: yesterday, periodTo: getCompanyDate(0) },
   });
   return { ...work, id, clientEmail, url: `/invoices/${id}` };
 }
@@ -50,15 +51,15 @@ test('acceptance check 11: 3.5 hours at 25.00 give a line of 87.50', async ({
   consolePage: page,
 }) => {
   await recordWork(company);
-  const yesterday = getCompanyDate(-1).split('-').reverse().join('.');
+  const typedDate = yesterday.split('-').reverse().join('.');
   await page.goto('/invoices');
   await expect(page.getByText('No invoices yet')).toBeVisible();
   await expectAccessible(page);
 
   await page.getByRole('button', { name: 'New invoices' }).click();
   await page.getByText('Other period', { exact: true }).click();
-  await page.getByLabel('From', { exact: true }).fill(yesterday);
-  await page.getByLabel('To', { exact: true }).fill(yesterday);
+  await page.getByLabel('From', { exact: true }).fill(typedDate);
+  await page.getByLabel('To', { exact: true }).fill(typedDate);
   await page.getByRole('radio', { name: /Dr. Hoffmann/ }).click();
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Create draft', exact: true }).click();

@@ -2,14 +2,12 @@ import type { Page } from '@playwright/test';
 import {
   expect,
   expectAccessible,
-  getCompanyDate,
   getPositionNorthOf,
   sitePosition,
   test,
+  yesterday,
 } from '../fixtures';
 import { createStaffedSite } from './staffedSite';
-
-const yesterday = getCompanyDate(-1);
 
 function getEntryRows(page: Page) {
   return page.getByRole('table', { name: 'Time entries' }).locator('tbody tr');
