@@ -28,7 +28,7 @@ async function fetchBlob({ path, query }: DownloadRequest): Promise<Blob> {
   }
 }
 
-export function saveBlob(blob: Blob, fileName: string) {
+function saveBlob(blob: Blob, fileName: string) {
   const link = document.createElement('a');
   link.href = URL.createObjectURL(blob);
   link.download = fileName;

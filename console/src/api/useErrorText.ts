@@ -1,8 +1,9 @@
-import { getApiError } from '@klarzeit/common';
+import { getApiError, type Language } from '@klarzeit/common';
 import { isAxiosError } from 'axios';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Namespace } from '../i18n/namespaces';
+import { formatDelay } from '../lib/formatter';
 
 /**
  * Translates the server's refusals. A code is looked up as `errors.<code>` and a field cause as
@@ -20,6 +21,11 @@ export function useErrorText(namespace: Namespace = 'common') {
       if (isAxiosError(error) && !error.response) return i18n.t('errors.network');
       const apiError = getApiError(error);
       if (!apiError) return i18n.t('errors.unknown');
+      if (apiError.code === 'rate_limited') {
+        const retryAfterSeconds = Number(apiError.details?.retryAfterSeconds);
+        const delay = formatDelay(retryAfterSeconds, i18n.language as Language);
+        return i18n.t('errors.rate_limited', { delay });
+      }
       const fallbackKey = apiError.fields ? 'errors.invalidFields' : 'errors.unknown';
       return translateKey(`errors.${apiError.code}`, fallbackKey, apiError.details);
     }

@@ -1,14 +1,6 @@
 import i18next from 'i18next';
 import type { ComponentType } from 'react';
-import type { RouteObject } from 'react-router';
 import type { Namespace } from '../i18n/namespaces';
-
-export type FeatureRoutes = {
-  /** Pages inside the shell. */
-  pages: RouteObject[];
-  /** Pages for a signed-in manager without the shell, such as a print view. */
-  standalonePages?: RouteObject[];
-};
 
 /** Returns a route's `lazy` function, which loads the page and its translations in parallel. */
 export function lazyPage(namespaces: Namespace[], importPage: () => Promise<ComponentType>) {

@@ -13,7 +13,7 @@ import { Shell } from '../shell/Shell';
 import { CrashPage, NotFoundPage, SplashScreen } from './fallbackPages';
 import { RequireSession } from './RequireSession';
 
-const features = [
+const featureRoutes = [
   todayRoutes,
   planRoutes,
   timeEntriesRoutes,
@@ -23,12 +23,12 @@ const features = [
   sitesRoutes,
   clientsRoutes,
   companyRoutes,
-];
+].flat();
 
 // The error boundary is inside the shell, so the navigation outlives a page's crash.
 const shellPages: RouteObject = {
   ErrorBoundary: CrashPage,
-  children: [...features.flatMap(feature => feature.pages), { path: '*', Component: NotFoundPage }],
+  children: [...featureRoutes, { path: '*', Component: NotFoundPage }],
 };
 
 export const routes: RouteObject[] = [
@@ -37,13 +37,7 @@ export const routes: RouteObject[] = [
     HydrateFallback: SplashScreen,
     children: [
       ...authRoutes,
-      {
-        Component: RequireSession,
-        children: [
-          { Component: Shell, children: [shellPages] },
-          ...features.flatMap(feature => feature.standalonePages ?? []),
-        ],
-      },
+      { Component: RequireSession, children: [{ Component: Shell, children: [shellPages] }] },
     ],
   },
 ];

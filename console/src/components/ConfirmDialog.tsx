@@ -24,8 +24,14 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
   const { t } = useTranslation();
   const { getErrorMessage } = useErrorText(namespace);
   const confirmation = useMutation({ mutationFn: async () => onConfirm() });
+
+  // A sent request cannot be cancelled, and closing would hide its failure.
+  function requestClose() {
+    if (!confirmation.isPending) onClose();
+  }
+
   return (
-    <Dialog title={title} onClose={onClose} size={440} layout="compact">
+    <Dialog title={title} onClose={requestClose} size={440} layout="compact">
       <Text component="div">{props.children}</Text>
       {confirmation.isError && (
         <Notice tone="missed" mt="md">
@@ -33,7 +39,7 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
         </Notice>
       )}
       <DialogFooter>
-        <Button variant="default" onClick={onClose} data-autofocus>
+        <Button variant="default" onClick={requestClose} data-autofocus>
           {cancelLabel ?? t('actions.cancel')}
         </Button>
         <Button

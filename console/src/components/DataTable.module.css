@@ -22,10 +22,6 @@
     border-bottom: 1px solid var(--kz-border);
   }
 
-  & tfoot {
-    font-weight: 700;
-  }
-
   & tr[data-tone] {
     border-inline-start: 3px solid;
   }
@@ -76,18 +72,17 @@
     display: block;
 
     & thead,
-    & td[data-hide-on-phone],
     & td:not([data-role]):empty {
       display: none !important;
     }
 
-    & :is(tbody, tfoot) {
+    & tbody {
       display: grid;
       grid-template-columns: minmax(0, 1fr);
       gap: 10px;
     }
 
-    & :is(tbody, tfoot) tr {
+    & tbody tr {
       display: grid;
       grid-template-columns: auto minmax(0, 1fr) auto;
       align-items: center;
@@ -95,11 +90,6 @@
       padding: 12px 14px;
       border: 1px solid var(--kz-border);
       border-radius: var(--mantine-radius-lg);
-    }
-
-    & tfoot tr {
-      margin-top: 10px;
-      background: var(--kz-background);
     }
 
     & tbody tr[data-tone] {

@@ -15,11 +15,9 @@ export type Column<Row> = {
   role?: 'title' | 'selection' | 'actions' | 'badges';
   /** Aligns to the end, in tabular digits. */
   numeric?: boolean;
-  hideOnPhone?: boolean;
   width?: number | string;
   /** Replaces the text in the header row, such as a "select all" checkbox. */
   headerContent?: ReactNode;
-  footer?: ReactNode;
 };
 
 type DataTableProps<Row> = {
@@ -37,7 +35,6 @@ function getCellProps<Row>(column: Column<Row>) {
     'data-label': column.header,
     'data-role': column.role,
     'data-numeric': column.numeric || undefined,
-    'data-hide-on-phone': column.hideOnPhone || undefined,
   };
 }
 
@@ -96,17 +93,6 @@ export function DataTable<Row>(props: DataTableProps<Row>) {
           </tr>
         </thead>
         <tbody>{rows.map(renderRow)}</tbody>
-        {columns.some(column => column.footer) && (
-          <tfoot>
-            <tr>
-              {columns.map(column => (
-                <td key={column.key} {...getCellProps(column)}>
-                  {column.footer}
-                </td>
-              ))}
-            </tr>
-          </tfoot>
-        )}
       </table>
     </div>
   );

@@ -1,6 +1,6 @@
 import { Center } from '@mantine/core';
 
-export function getInitials(name: string): string {
+function getInitials(name: string): string {
   const initials = name.match(/(?<=^|\s)[\p{Letter}\p{Number}]/gu) ?? [];
   // The zero-width non-joiner keeps two Arabic initials from forming a word.
   const separator = /\p{Script=Arabic}/u.test(name) ? '\u200c' : '';

@@ -2,9 +2,8 @@ import { Select, type ComboboxItem, type OptionsFilter, type SelectProps } from 
 import { useTranslation } from 'react-i18next';
 import { useEmployees, useSites, type ListOptions } from '../api/lists';
 import { useErrorText } from '../api/useErrorText';
+import { createRecordLabels, type NamedRecord } from '../lib/recordLabels';
 import { matchesSearch } from '../lib/search';
-
-type NamedRecord = { id: string; name: string };
 
 type RecordSelectProps = Omit<SelectProps, 'data' | 'value' | 'onChange'> & {
   /** A record's id, or '' for none. */
@@ -23,8 +22,9 @@ function RecordSelect(props: RecordSelectProps & { query: ListQuery }) {
   const { query, value, onChange, extraRecord, error, ...selectProps } = props;
   const { t } = useTranslation();
   const { getErrorMessage } = useErrorText();
-  const records = [...(query.data ?? []), ...(extraRecord ? [extraRecord] : [])];
-  const namesById = new Map(records.map(({ id, name }) => [id, name]));
+  const records = query.data ?? [];
+  const isExtraMissing = extraRecord && !records.some(({ id }) => id === extraRecord.id);
+  const labelsById = createRecordLabels(isExtraMissing ? [...records, extraRecord] : records);
   const loadError = !query.data && query.error ? getErrorMessage(query.error) : null;
   return (
     <Select
@@ -32,7 +32,7 @@ function RecordSelect(props: RecordSelectProps & { query: ListQuery }) {
       filter={filterOptions}
       nothingFoundMessage={t(query.data ? 'states.noMatches' : 'states.loading')}
       {...selectProps}
-      data={[...namesById].map(([id, name]) => ({ value: id, label: name }))}
+      data={[...labelsById].map(([id, label]) => ({ value: id, label }))}
       value={value || null}
       error={error ?? loadError}
       onChange={id => onChange(id ?? '')}

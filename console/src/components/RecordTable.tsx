@@ -1,9 +1,8 @@
 import { Button, Center } from '@mantine/core';
-import { SearchX } from 'lucide-react';
 import { useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DataTable } from './DataTable';
-import { EmptyState } from './EmptyState';
+import { NoMatches } from './NoMatches';
 
 const pageSize = 100;
 
@@ -15,21 +14,7 @@ type RecordTableProps<Row> = ComponentProps<typeof DataTable<Row>> & {
 export function RecordTable<Row>({ rows, onResetFilters, ...tableProps }: RecordTableProps<Row>) {
   const { t } = useTranslation();
   const [visibleCount, setVisibleCount] = useState(pageSize);
-  if (rows.length === 0) {
-    const resetButton = (
-      <Button variant="default" onClick={onResetFilters}>
-        {t('actions.resetFilters')}
-      </Button>
-    );
-    return (
-      <EmptyState
-        icon={SearchX}
-        tone="planned"
-        title={t('states.noMatches')}
-        action={resetButton}
-      />
-    );
-  }
+  if (rows.length === 0) return <NoMatches onResetFilters={onResetFilters} />;
   return (
     <>
       <DataTable rows={rows.slice(0, visibleCount)} {...tableProps} />

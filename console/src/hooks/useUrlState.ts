@@ -34,11 +34,10 @@ export function useWeekParam() {
   return [weekStart, (nextWeek: string) => updateState({ week: nextWeek })] as const;
 }
 
-/** `?month=YYYY-MM`, by default `defaultMonth` or else the current month. */
-export function useMonthParam(defaultMonth?: string) {
-  const today = useToday();
-  const fallbackMonth = defaultMonth ?? getMonth(today);
-  const [{ month }, updateState] = useUrlState({ month: fallbackMonth });
-  const validMonth = isDate(`${month}-01`) ? month : fallbackMonth;
+/** `?month=YYYY-MM`, by default the current month. */
+export function useMonthParam() {
+  const currentMonth = getMonth(useToday());
+  const [{ month }, updateState] = useUrlState({ month: currentMonth });
+  const validMonth = isDate(`${month}-01`) ? month : currentMonth;
   return [validMonth, (nextMonth: string) => updateState({ month: nextMonth })] as const;
 }

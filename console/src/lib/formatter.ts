@@ -2,8 +2,6 @@ import { getTextDirection, type Language } from '@klarzeit/common';
 import { countDaysBetween, getLocalDate, getWallTime } from './calendar';
 
 const dateStyles = {
-  /** 11.01.2027 */
-  numeric: { day: '2-digit', month: '2-digit', year: 'numeric' },
   /** 11 Jan 2027 */
   medium: { day: 'numeric', month: 'short', year: 'numeric' },
   /** 11 January */
@@ -34,8 +32,17 @@ const relativeUnits = [
 ] as const;
 
 /** The Intl locale of `language`: day-first dates, and Latin digits in Arabic too. */
-export function getLocale(language: Language): string {
+function getLocale(language: Language): string {
   return `${language === 'en' ? 'en-GB' : language}-u-nu-latn`;
+}
+
+/** "in 15 minutes" or "in 23 hours", rounded up. */
+export function formatDelay(seconds: number, language: Language): string {
+  const format = new Intl.RelativeTimeFormat(getLocale(language));
+  const minutes = Math.ceil(seconds / 60);
+  return minutes <= 60
+    ? format.format(minutes, 'minute')
+    : format.format(Math.ceil(minutes / 60), 'hour');
 }
 
 export type Formatter = ReturnType<typeof createFormatter>;

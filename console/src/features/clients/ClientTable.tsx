@@ -25,7 +25,7 @@ type ClientTableProps = {
 export function ClientTable({ clients, onEdit, onResetFilters }: ClientTableProps) {
   const { t } = useTranslation(['clients', 'common']);
   const sites = useSites().data;
-  const [deleting, setDeleting] = useState<Client | null>(null);
+  const [clientToDelete, setClientToDelete] = useState<Client | null>(null);
   const deletion = useApiMutation('sites_changed', async ({ id, name }: Client) => {
     await api.delete('/clients/{id}', { path: { id } });
     notifySuccess(t('delete.done', { name }));
@@ -37,7 +37,7 @@ export function ClientTable({ clients, onEdit, onResetFilters }: ClientTableProp
 
   function requestDeletion(client: Client) {
     if (countSites(client)) notifyError(t('errors.client_has_sites'));
-    else setDeleting(client);
+    else setClientToDelete(client);
   }
 
   const columns: Column<Client>[] = [
@@ -118,14 +118,14 @@ export function ClientTable({ clients, onEdit, onResetFilters }: ClientTableProp
         onRowClick={onEdit}
         onResetFilters={onResetFilters}
       />
-      {deleting && (
+      {clientToDelete && (
         <ConfirmDialog
-          title={t('delete.title', { name: deleting.name })}
+          title={t('delete.title', { name: clientToDelete.name })}
           confirmLabel={t('common:actions.delete')}
           destructive
           namespace="clients"
-          onConfirm={() => deletion.mutateAsync(deleting)}
-          onClose={() => setDeleting(null)}
+          onConfirm={() => deletion.mutateAsync(clientToDelete)}
+          onClose={() => setClientToDelete(null)}
         >
           {t('delete.message')}
         </ConfirmDialog>

@@ -1,10 +1,9 @@
-import { lazyPage, type FeatureRoutes } from '../../app/lazyPage';
+import type { RouteObject } from 'react-router';
+import { lazyPage } from '../../app/lazyPage';
 
-export const clientsRoutes: FeatureRoutes = {
-  pages: [
-    {
-      path: 'clients',
-      lazy: lazyPage(['clients'], async () => (await import('./ClientsPage')).ClientsPage),
-    },
-  ],
-};
+export const clientsRoutes: RouteObject[] = [
+  {
+    path: 'clients',
+    lazy: lazyPage(['clients'], async () => (await import('./ClientsPage')).ClientsPage),
+  },
+];

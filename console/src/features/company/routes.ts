@@ -1,10 +1,9 @@
-import { lazyPage, type FeatureRoutes } from '../../app/lazyPage';
+import type { RouteObject } from 'react-router';
+import { lazyPage } from '../../app/lazyPage';
 
-export const companyRoutes: FeatureRoutes = {
-  pages: [
-    {
-      path: 'company',
-      lazy: lazyPage(['company'], async () => (await import('./CompanyPage')).CompanyPage),
-    },
-  ],
-};
+export const companyRoutes: RouteObject[] = [
+  {
+    path: 'company',
+    lazy: lazyPage(['company'], async () => (await import('./CompanyPage')).CompanyPage),
+  },
+];

@@ -3,7 +3,7 @@ import type { Schemas } from '@klarzeit/common';
 export type CompanyField = keyof Schemas['CompanyUpdate'];
 
 /** The fields of each section, for links such as /company?field=iban. */
-export const sectionFields = {
+const sectionFields = {
   general: ['name', 'timeZone', 'defaultHourlyRateCents'],
   billing: ['billingAddress', 'email', 'phone', 'taxNumber', 'vatId', 'iban', 'logo'],
   invoices: [

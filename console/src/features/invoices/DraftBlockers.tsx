@@ -2,7 +2,8 @@ import type { Schemas } from '@klarzeit/common';
 import { Group, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
-import { getDetailPath, getTimeEntryPath } from './links';
+import { getTimeEntryPath } from '../timeEntries/paths';
+import { getDetailPath } from './links';
 import { NoticeLink } from './NoticeLink';
 import type { InvoiceDetail } from './queries';
 

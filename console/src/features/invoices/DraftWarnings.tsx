@@ -7,7 +7,7 @@ import { useErrorText } from '../../api/useErrorText';
 import { Notice } from '../../components/Notice';
 import { notifyError, notifySuccess } from '../../components/notifications';
 import { useFormatter } from '../../hooks/useFormatter';
-import { getTimeEntryPath } from './links';
+import { getTimeEntryPath } from '../timeEntries/paths';
 import { NoticeLink } from './NoticeLink';
 import type { Invoice, InvoiceEntry } from './queries';
 

@@ -5,7 +5,7 @@ import { useNavigate } from 'react-router';
 import { DataTable, type Column } from '../../components/DataTable';
 import { StatusChip } from '../../components/StatusChip';
 import { useFormatter } from '../../hooks/useFormatter';
-import { getTimeEntryPath } from './links';
+import { getTimeEntryPath } from '../timeEntries/paths';
 import type { InvoiceEntry } from './queries';
 
 function EntryHint({ entry }: { entry: InvoiceEntry }) {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StatusChip } from '../../components/StatusChip';
 import type { Invoice } from './queries';
 
-export const statusLooks = {
+export const chipPropsByStatus = {
   draft: { tone: 'planned', icon: Pencil },
   open: { tone: 'running', icon: Clock },
   overdue: { tone: 'missed', icon: CircleAlert },
@@ -13,7 +13,7 @@ export const statusLooks = {
   cancellation: { tone: 'planned', icon: Undo2 },
 } satisfies Record<string, { tone: Tone; icon: LucideIcon }>;
 
-function getDisplayStatus({ kind, status, overdue }: Invoice): keyof typeof statusLooks {
+function getDisplayStatus({ kind, status, overdue }: Invoice): keyof typeof chipPropsByStatus {
   if (kind === 'cancellation') return kind;
   if (status !== 'issued') return status;
   return overdue ? 'overdue' : 'open';
@@ -22,5 +22,5 @@ function getDisplayStatus({ kind, status, overdue }: Invoice): keyof typeof stat
 export function InvoiceStatusChip({ invoice }: { invoice: Invoice }) {
   const { t } = useTranslation('invoices');
   const status = getDisplayStatus(invoice);
-  return <StatusChip {...statusLooks[status]}>{t(`status.${status}`)}</StatusChip>;
+  return <StatusChip {...chipPropsByStatus[status]}>{t(`status.${status}`)}</StatusChip>;
 }

@@ -3,7 +3,7 @@ import { ThemeIcon, UnstyledButton } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
 import { toneColors } from '../../theme/theme';
-import { statusLooks } from './InvoiceStatusChip';
+import { chipPropsByStatus } from './InvoiceStatusChip';
 import classes from './InvoiceTotals.module.css';
 
 const statuses = ['draft', 'open', 'overdue'] as const;
@@ -19,7 +19,7 @@ export function InvoiceTotals({ totals, onSelect }: InvoiceTotalsProps) {
   return (
     <div className={classes.tiles}>
       {statuses.map(status => {
-        const { icon: Icon, tone } = statusLooks[status];
+        const { icon: Icon, tone } = chipPropsByStatus[status];
         const invoiceCount = totals[`${status}Count`];
         return (
           <UnstyledButton key={status} className={classes.tile} onClick={() => onSelect(status)}>

@@ -1,9 +1,10 @@
 import type { Schemas } from '@klarzeit/common';
 import { Button, Center, Group, Tabs } from '@mantine/core';
-import { Plus, ReceiptEuro, SearchX } from 'lucide-react';
+import { Plus, ReceiptEuro } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
+import { NoMatches } from '../../components/NoMatches';
 import { PageHeader } from '../../components/PageHeader';
 import { QueryState } from '../../components/QueryState';
 import { SearchInput } from '../../components/SearchInput';
@@ -31,18 +32,7 @@ export function InvoicesPage() {
       {t('create.open')}
     </Button>
   );
-  const noMatches = (
-    <EmptyState
-      icon={SearchX}
-      tone="planned"
-      title={t('common:states.noMatches')}
-      action={
-        <Button variant="default" onClick={() => updateUrlState({ filter: null, q: null })}>
-          {t('common:actions.resetFilters')}
-        </Button>
-      }
-    />
-  );
+  const resetFilters = () => updateUrlState({ filter: null, q: null });
 
   function renderList(pages: Schemas['InvoiceList'][]) {
     const invoices = pages.flatMap(page => page.items);
@@ -84,7 +74,11 @@ export function InvoicesPage() {
             />
           </Group>
           <Tabs.Panel value={filter ?? 'all'}>
-            {invoices.length === 0 ? noMatches : <InvoiceTable invoices={invoices} />}
+            {invoices.length === 0 ? (
+              <NoMatches onResetFilters={resetFilters} />
+            ) : (
+              <InvoiceTable invoices={invoices} />
+            )}
           </Tabs.Panel>
         </Tabs>
         {query.hasNextPage && (

@@ -3,7 +3,7 @@ import { Group } from '@mantine/core';
 import { Clock, Mail, MailCheck, MailWarning, MailX } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 
-const looks = {
+const stylesByState = {
   unsent: { icon: Mail, color: 'dimmed' },
   pending: { icon: Clock, color: 'blue' },
   retrying: { icon: MailWarning, color: 'yellow' },
@@ -11,7 +11,7 @@ const looks = {
   failed: { icon: MailX, color: 'red' },
 };
 
-export function getMailState(mail?: Schemas['InvoiceMail']): keyof typeof looks {
+export function getMailState(mail?: Schemas['InvoiceMail']): keyof typeof stylesByState {
   if (!mail) return 'unsent';
   return mail.status === 'pending' && mail.attemptCount > 0 ? 'retrying' : mail.status;
 }
@@ -19,7 +19,7 @@ export function getMailState(mail?: Schemas['InvoiceMail']): keyof typeof looks 
 export function MailStatus({ mail }: { mail?: Schemas['InvoiceMail'] }) {
   const { t } = useTranslation('invoices');
   const state = getMailState(mail);
-  const { icon: Icon, color } = looks[state];
+  const { icon: Icon, color } = stylesByState[state];
   return (
     <Group gap={6} wrap="nowrap" c={color} style={{ whiteSpace: 'nowrap' }}>
       <Icon />

@@ -4,10 +4,6 @@ export function getInvoicePath(id: string): string {
   return `/invoices/${id}`;
 }
 
-export function getTimeEntryPath(id: string): string {
-  return `/time-entries?entry=${id}`;
-}
-
 /** Returns the path of the form field in which `detail` is entered. */
 export function getDetailPath(detail: Schemas['InvoiceRequiredDetail'], clientId: string): string {
   const [record, ...fieldPath] = detail.split('.');

@@ -1,14 +1,13 @@
-import { lazyPage, type FeatureRoutes } from '../../app/lazyPage';
+import type { RouteObject } from 'react-router';
+import { lazyPage } from '../../app/lazyPage';
 
-export const invoicesRoutes: FeatureRoutes = {
-  pages: [
-    {
-      path: 'invoices',
-      lazy: lazyPage(['invoices'], async () => (await import('./InvoicesPage')).InvoicesPage),
-    },
-    {
-      path: 'invoices/:id',
-      lazy: lazyPage(['invoices'], async () => (await import('./InvoicePage')).InvoicePage),
-    },
-  ],
-};
+export const invoicesRoutes: RouteObject[] = [
+  {
+    path: 'invoices',
+    lazy: lazyPage(['invoices'], async () => (await import('./InvoicesPage')).InvoicesPage),
+  },
+  {
+    path: 'invoices/:id',
+    lazy: lazyPage(['invoices'], async () => (await import('./InvoicePage')).InvoicePage),
+  },
+];

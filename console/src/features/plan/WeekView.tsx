@@ -1,10 +1,11 @@
 import { Button } from '@mantine/core';
 import { useMediaQuery } from '@mantine/hooks';
-import { SearchX, Users } from 'lucide-react';
+import { Users } from 'lucide-react';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { EmptyState } from '../../components/EmptyState';
+import { NoMatches } from '../../components/NoMatches';
 import { Notice } from '../../components/Notice';
 import { useFormatter } from '../../hooks/useFormatter';
 import { addDays, getWeekDates } from '../../lib/calendar';
@@ -72,15 +73,7 @@ export function WeekView(props: WeekViewProps) {
         )
       )}
       {rows.length === 0 ? (
-        <EmptyState
-          icon={SearchX}
-          title={t('common:states.noMatches')}
-          action={
-            <Button variant="default" onClick={props.onResetSearch}>
-              {t('common:actions.resetFilters')}
-            </Button>
-          }
-        />
+        <NoMatches onResetFilters={props.onResetSearch} />
       ) : showsDayView ? (
         <DayView {...viewProps} />
       ) : (

@@ -4,6 +4,7 @@ import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEmployees } from '../../api/lists';
 import { EmployeeSelect } from '../../components/RecordSelect';
+import { createRecordLabels } from '../../lib/recordLabels';
 import { matchesSearch } from '../../lib/search';
 
 const maxCrewSize = 30;
@@ -28,9 +29,10 @@ export function EmployeeField(props: ComponentProps<typeof EmployeeSelect>) {
 export function CrewField(props: Omit<MultiSelectProps, 'data'>) {
   const { t } = useTranslation(['plan', 'common']);
   const { employees, filter } = useActiveEmployeeFilter();
-  const options = employees.map(({ id, name, active }) => ({
+  const labelsById = createRecordLabels(employees);
+  const options = employees.map(({ id, active }) => ({
     value: id,
-    label: active ? name : `${name} (${t('inactive')})`,
+    label: `${labelsById.get(id)}${active ? '' : ` (${t('inactive')})`}`,
   }));
   return (
     <MultiSelect

@@ -1,10 +1,9 @@
-import { lazyPage, type FeatureRoutes } from '../../app/lazyPage';
+import type { RouteObject } from 'react-router';
+import { lazyPage } from '../../app/lazyPage';
 
-export const planRoutes: FeatureRoutes = {
-  pages: [
-    {
-      path: 'plan',
-      lazy: lazyPage(['plan'], async () => (await import('./PlanPage')).PlanPage),
-    },
-  ],
-};
+export const planRoutes: RouteObject[] = [
+  {
+    path: 'plan',
+    lazy: lazyPage(['plan'], async () => (await import('./PlanPage')).PlanPage),
+  },
+];

@@ -12,7 +12,7 @@ const mutationKey = ['moveAssignment'];
 
 /**
  * Moves assignments of the schedule at `queryKey`. Render `pendingMoves` over its data: a refetch
- * then can't take back a move that is still on its way, and a refused move needs no rollback.
+ * then can't revert a pending move, and a refused move needs no rollback.
  */
 export function useMoveAssignment(queryKey: ReturnType<typeof getScheduleOptions>['queryKey']) {
   const { t } = useTranslation('plan');

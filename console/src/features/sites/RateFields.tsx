@@ -18,7 +18,7 @@ type Rate = Schemas['SiteRate'];
 function RateHistory({ site: { id, rates } }: { site: Site }) {
   const { t } = useTranslation(['sites', 'common']);
   const { formatMoney, formatDate } = useFormatter();
-  const [removing, setRemoving] = useState<Rate | null>(null);
+  const [rateToRemove, setRateToRemove] = useState<Rate | null>(null);
   const removal = useApiMutation('sites_changed', ({ validFrom }: Rate) =>
     api.delete('/sites/{id}/rates/{validFrom}', { path: { id, validFrom } }),
   );
@@ -46,7 +46,7 @@ function RateHistory({ site: { id, rates } }: { site: Site }) {
             {index > 0 && (
               <ActionIcon
                 aria-label={`${t('common:actions.remove')}: ${formatPeriod(rate, index)}`}
-                onClick={() => setRemoving(rate)}
+                onClick={() => setRateToRemove(rate)}
               >
                 <Trash2 />
               </ActionIcon>
@@ -54,15 +54,15 @@ function RateHistory({ site: { id, rates } }: { site: Site }) {
           </Group>
         ))}
       </Paper>
-      {removing && (
+      {rateToRemove && (
         <ConfirmDialog
           title={t('rate.removeTitle')}
           confirmLabel={t('common:actions.remove')}
           destructive
-          onConfirm={() => removal.mutateAsync(removing)}
-          onClose={() => setRemoving(null)}
+          onConfirm={() => removal.mutateAsync(rateToRemove)}
+          onClose={() => setRateToRemove(null)}
         >
-          {t('rate.removeMessage', { date: formatDate(removing.validFrom) })}
+          {t('rate.removeMessage', { date: formatDate(rateToRemove.validFrom) })}
         </ConfirmDialog>
       )}
     </div>

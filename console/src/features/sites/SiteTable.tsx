@@ -26,7 +26,7 @@ export function SiteTable({ sites, onEdit, onResetFilters }: SiteTableProps) {
   const { t } = useTranslation(['sites', 'common']);
   const { formatMoney, formatDate } = useFormatter();
   const today = useToday();
-  const [deleting, setDeleting] = useState<Site | null>(null);
+  const [siteToDelete, setSiteToDelete] = useState<Site | null>(null);
 
   function renderRate({ hourlyRateCents, rates }: Site) {
     const nextRate = rates.find(({ validFrom }) => validFrom > today);
@@ -88,7 +88,7 @@ export function SiteTable({ sites, onEdit, onResetFilters }: SiteTableProps) {
               label: t('common:actions.delete'),
               icon: Trash2,
               destructive: true,
-              onClick: () => setDeleting(site),
+              onClick: () => setSiteToDelete(site),
             },
           ]}
         />
@@ -107,7 +107,9 @@ export function SiteTable({ sites, onEdit, onResetFilters }: SiteTableProps) {
         onResetFilters={onResetFilters}
       />
       {sites.length > 0 && <OsmCredit />}
-      {deleting && <DeleteSiteDialog site={deleting} onClose={() => setDeleting(null)} />}
+      {siteToDelete && (
+        <DeleteSiteDialog site={siteToDelete} onClose={() => setSiteToDelete(null)} />
+      )}
     </>
   );
 }

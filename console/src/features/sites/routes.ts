@@ -1,17 +1,16 @@
-import { lazyPage, type FeatureRoutes } from '../../app/lazyPage';
+import type { RouteObject } from 'react-router';
+import { lazyPage } from '../../app/lazyPage';
 
-export const sitesRoutes: FeatureRoutes = {
-  pages: [
-    {
-      path: 'sites',
-      lazy: lazyPage(['sites'], async () => (await import('./SitesPage')).SitesPage),
-    },
-    {
-      path: 'sites/import',
-      lazy: lazyPage(
-        ['import', 'sites'],
-        async () => (await import('../import/ImportPage')).SitesImportPage,
-      ),
-    },
-  ],
-};
+export const sitesRoutes: RouteObject[] = [
+  {
+    path: 'sites',
+    lazy: lazyPage(['sites'], async () => (await import('./SitesPage')).SitesPage),
+  },
+  {
+    path: 'sites/import',
+    lazy: lazyPage(
+      ['import', 'sites'],
+      async () => (await import('../import/ImportPage')).SitesImportPage,
+    ),
+  },
+];

@@ -18,9 +18,10 @@ export function StaffList({ employees, onEdit }: StaffListProps) {
   const { t } = useTranslation('staff');
   const [params, updateParams] = useUrlState({ q: '', status: 'active' });
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
-  const [ending, setEnding] = useState<{ employee: Employee; action: EndAccessAction } | null>(
-    null,
-  );
+  const [endAccessTarget, setEndAccessTarget] = useState<{
+    employee: Employee;
+    action: EndAccessAction;
+  } | null>(null);
   const { requestCards, isIssuing, cardDialogs } = useCodeCards(() => setSelectedIds([]));
 
   const status = employeeStatuses.find(name => name === params.status) ?? 'active';
@@ -70,7 +71,7 @@ export function StaffList({ employees, onEdit }: StaffListProps) {
           onSelectionChange={status === 'active' ? setSelectedIds : undefined}
           onEdit={status === 'deleted' ? undefined : onEdit}
           onIssueCode={employee => requestCards([employee])}
-          onEndAccess={(employee, action) => setEnding({ employee, action })}
+          onEndAccess={(employee, action) => setEndAccessTarget({ employee, action })}
           onResetFilters={() => updateParams({ q: null, status: null })}
         />
       </Tabs.Panel>
@@ -82,7 +83,9 @@ export function StaffList({ employees, onEdit }: StaffListProps) {
           onClear={() => setSelectedIds([])}
         />
       )}
-      {ending && <EndAccessDialog {...ending} onClose={() => setEnding(null)} />}
+      {endAccessTarget && (
+        <EndAccessDialog {...endAccessTarget} onClose={() => setEndAccessTarget(null)} />
+      )}
       {cardDialogs}
     </Tabs>
   );

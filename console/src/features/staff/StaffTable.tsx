@@ -6,6 +6,7 @@ import { PersonLabel } from '../../components/PersonLabel';
 import { RecordTable } from '../../components/RecordTable';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../hooks/useNow';
+import { getCallUrl } from '../../lib/callUrl';
 import { CodeState } from './CodeState';
 import type { Employee } from './employee';
 import { EmployeeMenu, type EmployeeActions } from './EmployeeMenu';
@@ -67,13 +68,7 @@ export function StaffTable(props: StaffTableProps) {
       header: t('fields.phone'),
       render: ({ phone }) =>
         phone && (
-          <Anchor
-            href={`tel:${phone.replace(/\(0\)|[^\d+]/g, '')}`}
-            dir="ltr"
-            c="inherit"
-            fw={400}
-            className="kz-numeric"
-          >
+          <Anchor href={getCallUrl(phone)} dir="ltr" c="inherit" fw={400} className="kz-numeric">
             {phone}
           </Anchor>
         ),

@@ -1,17 +1,13 @@
-import { lazyPage, type FeatureRoutes } from '../../app/lazyPage';
+import type { RouteObject } from 'react-router';
+import { lazyPage } from '../../app/lazyPage';
 
-export const staffRoutes: FeatureRoutes = {
-  pages: [
-    {
-      path: 'staff',
-      lazy: lazyPage(['staff'], async () => (await import('./StaffPage')).StaffPage),
-    },
-    {
-      path: 'staff/import',
-      lazy: lazyPage(
-        ['import'],
-        async () => (await import('../import/ImportPage')).StaffImportPage,
-      ),
-    },
-  ],
-};
+export const staffRoutes: RouteObject[] = [
+  {
+    path: 'staff',
+    lazy: lazyPage(['staff'], async () => (await import('./StaffPage')).StaffPage),
+  },
+  {
+    path: 'staff/import',
+    lazy: lazyPage(['import'], async () => (await import('../import/ImportPage')).StaffImportPage),
+  },
+];

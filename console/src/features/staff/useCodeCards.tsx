@@ -17,7 +17,7 @@ const issueTimeoutMs = 120_000;
 export function useCodeCards(onIssued: () => void) {
   const { t } = useTranslation('staff');
   const { getErrorMessage } = useErrorText('staff');
-  const [unconfirmed, setUnconfirmed] = useState<Employee[]>([]);
+  const [employeesToConfirm, setEmployeesToConfirm] = useState<Employee[]>([]);
   const [cards, setCards] = useState<CodeCardProps[]>([]);
 
   const issue = useApiMutation('employees_changed', async (employees: Employee[]) => {
@@ -34,31 +34,31 @@ export function useCodeCards(onIssued: () => void) {
     if (employees.length > maxSelectionSize) {
       notifyError(t('code.tooMany', { number: maxSelectionSize }));
     } else if (employees.some(({ codeState }) => codeState === 'active')) {
-      setUnconfirmed(employees);
+      setEmployeesToConfirm(employees);
     } else {
       issue.mutate(employees, { onError: error => notifyError(getErrorMessage(error)) });
     }
   }
 
-  const replacedNames = unconfirmed
+  const replacedNames = employeesToConfirm
     .filter(item => item.codeState === 'active')
     .map(({ name }) => name);
   const cardDialogs = (
     <>
-      {unconfirmed.length > 0 && (
+      {employeesToConfirm.length > 0 && (
         <ConfirmDialog
           title={t('code.replaceTitle')}
           confirmLabel={t('code.replace')}
           namespace="staff"
-          onConfirm={() => issue.mutateAsync(unconfirmed)}
-          onClose={() => setUnconfirmed([])}
+          onConfirm={() => issue.mutateAsync(employeesToConfirm)}
+          onClose={() => setEmployeesToConfirm([])}
         >
           {replacedNames.length === 1
             ? t('code.replaceOne', { name: replacedNames[0] })
             : t('code.replaceMany', { number: replacedNames.length })}
         </ConfirmDialog>
       )}
-      {cards.length > 0 && unconfirmed.length === 0 && (
+      {cards.length > 0 && employeesToConfirm.length === 0 && (
         <CodeCardsDialog cards={cards} onClose={() => setCards([])} />
       )}
     </>

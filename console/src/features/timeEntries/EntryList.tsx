@@ -1,9 +1,10 @@
 import { Button, Group } from '@mantine/core';
-import { Building2, CheckCheck, SearchX, Timer, User } from 'lucide-react';
+import { Building2, CheckCheck, Timer, User } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { api } from '../../api/client';
 import { EmptyState } from '../../components/EmptyState';
+import { NoMatches } from '../../components/NoMatches';
 import { EmployeeSelect, SiteSelect } from '../../components/RecordSelect';
 import { useIsPhone } from '../../hooks/useIsPhone';
 import { useUrlState } from '../../hooks/useUrlState';
@@ -31,12 +32,8 @@ export function EntryList({ weekStart, onOpenEntry }: EntryListProps) {
 
   function renderEmptyState() {
     if (employeeId || siteId) {
-      const resetButton = (
-        <Button variant="default" onClick={() => updateFilters({ employeeId: '', siteId: '' })}>
-          {t('common:actions.resetFilters')}
-        </Button>
-      );
-      return <EmptyState icon={SearchX} title={t('empty.filtered')} action={resetButton} />;
+      const resetFilters = () => updateFilters({ employeeId: null, siteId: null });
+      return <NoMatches title={t('empty.filtered')} onResetFilters={resetFilters} />;
     }
     if (!weekStart) {
       return (

@@ -1,13 +1,12 @@
-import { lazyPage, type FeatureRoutes } from '../../app/lazyPage';
+import type { RouteObject } from 'react-router';
+import { lazyPage } from '../../app/lazyPage';
 
-export const timeEntriesRoutes: FeatureRoutes = {
-  pages: [
-    {
-      path: 'time-entries',
-      lazy: lazyPage(
-        ['timeEntries'],
-        async () => (await import('./TimeEntriesPage')).TimeEntriesPage,
-      ),
-    },
-  ],
-};
+export const timeEntriesRoutes: RouteObject[] = [
+  {
+    path: 'time-entries',
+    lazy: lazyPage(
+      ['timeEntries'],
+      async () => (await import('./TimeEntriesPage')).TimeEntriesPage,
+    ),
+  },
+];

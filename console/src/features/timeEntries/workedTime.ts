@@ -2,6 +2,9 @@ import { formatDuration, type Schemas } from '@klarzeit/common';
 
 type Entry = Schemas['TimeEntrySummary'];
 
+/** The duration above which the server flags an entry as max_duration_exceeded. */
+export const maxUsualDurationMs = 14 * 3_600_000;
+
 export function getPlannedSeconds({ startsAt, endsAt }: Schemas['PlannedInterval']): number {
   return (Date.parse(endsAt) - Date.parse(startsAt)) / 1000;
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { StatusChip } from '../../components/StatusChip';
 import { useFormatter } from '../../hooks/useFormatter';
+import { getTimeEntryPath } from '../timeEntries/paths';
 import classes from './EntryRow.module.css';
 
 export function EntryRow({ entry }: { entry: Schemas['TimesheetEntry'] }) {
@@ -12,7 +13,7 @@ export function EntryRow({ entry }: { entry: Schemas['TimesheetEntry'] }) {
   const { formatTimeRange } = useFormatter();
   const pauseRanges = entry.pauses.map(pause => formatTimeRange(pause.startedAt, pause.endedAt));
   return (
-    <Link to={`/time-entries?entry=${entry.id}`} className={classes.row}>
+    <Link to={getTimeEntryPath(entry.id)} className={classes.row}>
       <span className={`${classes.times} kz-numeric`}>
         {formatTimeRange(entry.startedAt, entry.stoppedAt)}
       </span>

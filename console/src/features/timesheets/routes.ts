@@ -1,14 +1,13 @@
-import { lazyPage, type FeatureRoutes } from '../../app/lazyPage';
+import type { RouteObject } from 'react-router';
+import { lazyPage } from '../../app/lazyPage';
 
-export const timesheetsRoutes: FeatureRoutes = {
-  pages: [
-    {
-      path: 'timesheets',
-      lazy: lazyPage(['timesheets'], async () => (await import('./TimesheetsPage')).TimesheetsPage),
-    },
-    {
-      path: 'timesheets/:employeeId',
-      lazy: lazyPage(['timesheets'], async () => (await import('./TimesheetPage')).TimesheetPage),
-    },
-  ],
-};
+export const timesheetsRoutes: RouteObject[] = [
+  {
+    path: 'timesheets',
+    lazy: lazyPage(['timesheets'], async () => (await import('./TimesheetsPage')).TimesheetsPage),
+  },
+  {
+    path: 'timesheets/:employeeId',
+    lazy: lazyPage(['timesheets'], async () => (await import('./TimesheetPage')).TimesheetPage),
+  },
+];

@@ -1,7 +1,7 @@
 import type { Schemas } from '@klarzeit/common';
 import { useTranslation } from 'react-i18next';
 
-/** Returns a function that words the line below an employee's name. */
+/** Returns a function that formats the line below an employee's name. */
 export function useEmployeeDetail() {
   const { t } = useTranslation('timesheets');
   return ({ personnelNumber, former }: Schemas['TimesheetEmployee']) =>

@@ -3,9 +3,9 @@ import { CalendarX, Pencil, Timer } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
-import { getNewEntryPath } from '../plan/entryLinks';
 import type { OpenDialog } from '../plan/planDialog';
 import type { Assignment } from '../plan/schedule';
+import { getNewEntryPath } from '../timeEntries/paths';
 
 type AssignmentMenuProps = { assignment: Assignment; target: ReactNode; openDialog: OpenDialog };
 
@@ -23,7 +23,11 @@ export default function AssignmentMenu({ assignment, target, openDialog }: Assig
           {t('absence.record')}
         </Menu.Item>
         {assignment.status !== 'planned' && (
-          <Menu.Item component={Link} to={getNewEntryPath(assignment)} leftSection={<Timer />}>
+          <Menu.Item
+            component={Link}
+            to={getNewEntryPath({ assignmentId: assignment.id, date })}
+            leftSection={<Timer />}
+          >
             {t('addEntry')}
           </Menu.Item>
         )}

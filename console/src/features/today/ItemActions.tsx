@@ -6,8 +6,8 @@ import { Link } from 'react-router';
 import { LoadOnClick } from '../../components/LoadOnClick';
 import { useIsPhone } from '../../hooks/useIsPhone';
 import { CallButton } from '../plan/cover/CallButton';
-import { getEntryPath } from '../plan/entryLinks';
 import type { OpenDialog } from '../plan/planDialog';
+import { getTimeEntryPath } from '../timeEntries/paths';
 import type { TodayItem } from './groups';
 
 const AssignmentMenu = lazy(() => import('./AssignmentMenu'));
@@ -23,7 +23,7 @@ export function ItemActions({ item, openDialog }: { item: TodayItem; openDialog:
         <CallButton employee={employee} />
         <ActionIcon
           component={Link}
-          to={getEntryPath(entry.id)}
+          to={getTimeEntryPath(entry.id)}
           size={size}
           title={t('openEntry')}
           aria-label={`${t('openEntry')}: ${employee.name}`}

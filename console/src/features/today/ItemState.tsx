@@ -4,19 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { StatusChip } from '../../components/StatusChip';
 import { useFormatter } from '../../hooks/useFormatter';
 import { DeliveryChip } from '../plan/cover/DeliveryChip';
+import { maxUsualDurationMs } from '../timeEntries/workedTime';
 import { groupStyles, type TodayItem } from './groups';
-
-const maxEntryDurationMs = 14 * 3_600_000;
 
 type ItemStateProps = { item: TodayItem; today: string; nowMs: number };
 
-/** The chips that say how an item stands. */
+/** The status chips of an item. */
 export function ItemState({ item, today, nowMs }: ItemStateProps) {
   const { group, assignment, entry, absence } = item;
   const { t } = useTranslation(['today', 'plan', 'common']);
   const { formatTime, formatDateTime, formatTimeRange, getDate } = useFormatter();
   const isOpenTooLong =
-    entry && !entry.stoppedAt && nowMs - Date.parse(entry.startedAt) > maxEntryDurationMs;
+    entry && !entry.stoppedAt && nowMs - Date.parse(entry.startedAt) > maxUsualDurationMs;
 
   function getStateText(): string {
     if (entry?.stoppedAt) {

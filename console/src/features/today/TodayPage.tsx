@@ -1,13 +1,14 @@
 import type { Schemas } from '@klarzeit/common';
 import { Button, Stack } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
-import { CalendarX, Coffee, SearchX } from 'lucide-react';
+import { CalendarX, Coffee } from 'lucide-react';
 import { lazy, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { api } from '../../api/client';
 import { EmptyState } from '../../components/EmptyState';
 import { LazyBoundary } from '../../components/LazyBoundary';
+import { NoMatches } from '../../components/NoMatches';
 import { PageHeader } from '../../components/PageHeader';
 import { QueryState } from '../../components/QueryState';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -74,14 +75,9 @@ function Overview({ data, assignments, openDialog }: OverviewProps) {
         <GroupSection key={section.group} {...section} {...context} nowMs={nowMs} />
       ))}
       {sections.length === 0 && (
-        <EmptyState
-          icon={SearchX}
+        <NoMatches
           title={t('emptyGroup')}
-          action={
-            <Button variant="default" onClick={() => updateUrlState({ status: null })}>
-              {t('common:actions.resetFilters')}
-            </Button>
-          }
+          onResetFilters={() => updateUrlState({ status: null })}
         />
       )}
     </Stack>

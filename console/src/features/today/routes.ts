@@ -1,13 +1,12 @@
-import { lazyPage, type FeatureRoutes } from '../../app/lazyPage';
+import type { RouteObject } from 'react-router';
+import { lazyPage } from '../../app/lazyPage';
 
-export const todayRoutes: FeatureRoutes = {
-  pages: [
-    {
-      index: true,
-      lazy: lazyPage(
-        ['today', 'plan', 'onboarding'],
-        async () => (await import('./TodayPage')).TodayPage,
-      ),
-    },
-  ],
-};
+export const todayRoutes: RouteObject[] = [
+  {
+    index: true,
+    lazy: lazyPage(
+      ['today', 'plan', 'onboarding'],
+      async () => (await import('./TodayPage')).TodayPage,
+    ),
+  },
+];

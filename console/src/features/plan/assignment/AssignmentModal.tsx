@@ -16,11 +16,16 @@ import { useValidators } from '../../../hooks/useValidators';
 import { CrewField, EmployeeField } from '../employeeFields';
 import type { OpenDialog } from '../planDialog';
 import type { Assignment } from '../schedule';
-import { getInitialValues, getRepeatChanges, getSeriesValues } from './assignmentForm';
+import {
+  getInitialValues,
+  getRepeatChanges,
+  getSeriesValues,
+  rebaseSharedFields,
+} from './assignmentForm';
 import type { AssignmentDefaults, AssignmentValues } from './assignmentForm';
 import { AssignmentSummary } from './AssignmentSummary';
 import { ConflictNotice } from './ConflictNotice';
-import { DeleteAssignmentButton } from './DeleteButton';
+import { DeleteAssignmentButton } from './DeleteAssignmentButton';
 import { RepeatFields, ScheduleFields } from './fields';
 import { useSaveAssignment } from './useSaveAssignment';
 
@@ -58,18 +63,25 @@ export function AssignmentModal(props: AssignmentModalProps) {
   const { repeats, date } = form.values;
 
   const seriesRequest = useMutation({
-    mutationFn: (id: string) => api.get('/assignment-series/{id}', { path: { id } }),
-    onSuccess: loaded =>
-      form.setValues({ ...getSeriesValues(loaded), date: assignment?.seriesDate ?? date }),
+    mutationFn: ({ seriesId = '' }: Assignment) =>
+      api.get('/assignment-series/{id}', { path: { id: seriesId } }),
+    onSuccess: (loadedSeries, occurrence) =>
+      form.setValues({
+        ...getSeriesValues(loadedSeries),
+        ...rebaseSharedFields(form.getValues(), occurrence, loadedSeries),
+        date: occurrence.seriesDate ?? occurrence.date,
+      }),
     onError: error => notifyError(getErrorMessage(error)),
   });
   const series = seriesRequest.data;
   const saving = useSaveAssignment(assignment, series);
   const isStale = getApiError(saving.error)?.code === 'stale_version';
 
-  function changeScope(scope: string) {
-    if (scope === 'following') seriesRequest.mutate(assignment?.seriesId ?? '');
-    else form.setValues({ repeats: false, date: assignment?.date ?? date });
+  function changeScope(scope: string, occurrence: Assignment) {
+    if (scope === 'following') return seriesRequest.mutate(occurrence);
+    if (!repeats || !series) return;
+    const sharedFields = rebaseSharedFields(form.getValues(), series, occurrence);
+    form.setValues({ ...sharedFields, repeats: false, date: occurrence.date });
   }
 
   return (
@@ -78,6 +90,7 @@ export function AssignmentModal(props: AssignmentModalProps) {
       form={form}
       namespace="plan"
       mapFieldPath={path => (path === 'firstDate' ? 'date' : path)}
+      submitDisabled={seriesRequest.isPending}
       onSubmit={saving.mutateAsync}
       onClose={onClose}
       secondaryAction={
@@ -108,7 +121,7 @@ export function AssignmentModal(props: AssignmentModalProps) {
         <SegmentedControl
           aria-label={t('series.scope')}
           value={repeats || seriesRequest.isPending ? 'following' : 'single'}
-          onChange={changeScope}
+          onChange={scope => changeScope(scope, assignment)}
           data={[
             { value: 'single', label: t('series.thisOne') },
             { value: 'following', label: t('series.thisAndFollowing') },

@@ -3,8 +3,8 @@ import { ArrowLeftRight, TriangleAlert } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { StatusChip } from '../../../components/StatusChip';
+import { getNewEntryPath, getTimeEntryPath } from '../../timeEntries/paths';
 import { getAppearance } from '../appearance';
-import { getEntryPath, getNewEntryPath } from '../entryLinks';
 import type { OpenDialog } from '../planDialog';
 import type { Assignment } from '../schedule';
 
@@ -29,7 +29,11 @@ export function AssignmentSummary({ assignment, openDialog }: AssignmentSummaryP
     return (
       <Anchor
         component={Link}
-        to={timeEntry ? getEntryPath(timeEntry.id) : getNewEntryPath(assignment)}
+        to={
+          timeEntry
+            ? getTimeEntryPath(timeEntry.id)
+            : getNewEntryPath({ assignmentId: assignment.id, date })
+        }
       >
         {t(timeEntry ? 'openEntry' : 'addEntry')}
       </Anchor>

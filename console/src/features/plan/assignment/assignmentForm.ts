@@ -1,6 +1,7 @@
 import type { Schemas } from '@klarzeit/common';
 import type { UseFormReturnType } from '@mantine/form';
 import { dayjs } from '../../../lib/calendar';
+import { pickChangedFields } from '../../../lib/changedFields';
 import type { Assignment } from '../schedule';
 
 export type AssignmentValues = {
@@ -19,6 +20,9 @@ export type AssignmentValues = {
   lastDate: string;
   skipHolidays: boolean;
 };
+
+/** The fields in which an occurrence can differ from its series. */
+type SharedFields = Pick<AssignmentValues, 'siteId' | 'plannedStart' | 'plannedEnd' | 'notes'>;
 
 export type AssignmentForm = UseFormReturnType<AssignmentValues>;
 export type AssignmentDefaults = Partial<Assignment> & { date: string };
@@ -40,7 +44,7 @@ export function getInitialValues(defaults: AssignmentDefaults): AssignmentValues
   };
 }
 
-/** Returns the changes that switch a new assignment to a series or back, keeping who and when. */
+/** Returns the changes that switch a new assignment to a series or back, keeping the employee. */
 export function getRepeatChanges(values: AssignmentValues, repeats: boolean) {
   if (!repeats) return { repeats, employeeId: values.employeeIds[0] ?? '' };
   return {
@@ -48,6 +52,20 @@ export function getRepeatChanges(values: AssignmentValues, repeats: boolean) {
     employeeIds: values.employeeId ? [values.employeeId] : [],
     weekdays: values.date ? [String(dayjs.utc(values.date).isoWeekday())] : [],
   };
+}
+
+function getSharedFields({ siteId, plannedStart, plannedEnd, notes }: SharedFields): SharedFields {
+  return { siteId, plannedStart, plannedEnd, notes };
+}
+
+/** Returns the shared fields of `target`, with the edits that `values` holds relative to `source`. */
+export function rebaseSharedFields(
+  values: SharedFields,
+  source: SharedFields,
+  target: SharedFields,
+): SharedFields {
+  const edits = pickChangedFields(getSharedFields(source), getSharedFields(values));
+  return { ...getSharedFields(target), ...edits };
 }
 
 export function getSeriesValues(series: Schemas['AssignmentSeries']) {
@@ -59,10 +77,6 @@ export function getSeriesValues(series: Schemas['AssignmentSeries']) {
     lastDate: series.lastDate ?? '',
     skipHolidays: series.skipHolidays,
   };
-}
-
-function getSharedFields({ siteId, plannedStart, plannedEnd, notes }: AssignmentValues) {
-  return { siteId, plannedStart, plannedEnd, notes };
 }
 
 export function toAssignmentBody(values: AssignmentValues): Schemas['NewAssignment'] {

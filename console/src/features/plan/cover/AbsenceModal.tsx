@@ -1,6 +1,7 @@
 import type { Schemas } from '@klarzeit/common';
 import { Group, SegmentedControl, SimpleGrid, Text } from '@mantine/core';
 import { useForm } from '@mantine/form';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../api/client';
 import { useApiMutation } from '../../../api/useApiMutation';
@@ -12,7 +13,7 @@ import { useToday } from '../../../hooks/useNow';
 import { useValidators } from '../../../hooks/useValidators';
 import { addDays } from '../../../lib/calendar';
 import { absenceIcons } from '../appearance';
-import { DeleteButton } from '../assignment/DeleteButton';
+import { DeleteButton } from '../DeleteButton';
 import { EmployeeField } from '../employeeFields';
 import type { OpenDialog } from '../planDialog';
 import { maxScheduleDays } from '../queries';
@@ -46,6 +47,7 @@ export function AbsenceModal({ absence, defaults, openDialog, onClose }: Absence
       lastDate: validateRequired,
     },
   });
+  const [enteredLastDate, setEnteredLastDate] = useState(form.values.lastDate);
   const creation = useApiMutation('plan_changed', (body: AbsenceInput) =>
     api.post('/absences', { body }),
   );
@@ -55,6 +57,17 @@ export function AbsenceModal({ absence, defaults, openDialog, onClose }: Absence
   const deletion = useApiMutation('plan_changed', (id: string) =>
     api.delete('/absences/{id}', { path: { id } }),
   );
+
+  // Typing passes through other valid dates, so `lastDate` must not keep an intermediate value.
+  function changeFirstDate(firstDate: string) {
+    form.setFieldValue('firstDate', firstDate);
+    form.setFieldValue('lastDate', firstDate > enteredLastDate ? firstDate : enteredLastDate);
+  }
+
+  function changeLastDate(lastDate: string) {
+    setEnteredLastDate(lastDate);
+    form.setFieldValue('lastDate', lastDate);
+  }
 
   async function saveAbsence(values: AbsenceInput) {
     const saved = await (absence ? update : creation).mutateAsync(values);
@@ -107,12 +120,13 @@ export function AbsenceModal({ absence, defaults, openDialog, onClose }: Absence
         <DateInput
           label={t('firstDay')}
           {...form.getInputProps('firstDate')}
-          onChange={firstDate => {
-            form.setFieldValue('firstDate', firstDate);
-            if (firstDate > form.values.lastDate) form.setFieldValue('lastDate', firstDate);
-          }}
+          onChange={changeFirstDate}
         />
-        <DateInput label={t('lastDay')} {...form.getInputProps('lastDate')} />
+        <DateInput
+          label={t('lastDay')}
+          {...form.getInputProps('lastDate')}
+          onChange={changeLastDate}
+        />
       </SimpleGrid>
       <Text size="xs" c="dimmed">
         {t('absence.hint')}

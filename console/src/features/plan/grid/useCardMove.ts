@@ -17,7 +17,7 @@ const stepsByKey: Record<string, [rowStep: number, dayStep: number]> = {
   ArrowRight: [0, 1],
 };
 
-/** A started assignment stays in place, so that a slip of the mouse can't flag its time entry. */
+/** A started assignment is not movable, so that an accidental drag can't flag its time entry. */
 export function isMovable(assignment: Assignment): boolean {
   return !assignment.timeEntry;
 }
@@ -29,7 +29,7 @@ type CardMoveOptions = {
 };
 
 /**
- * The state of a card on its way to another cell. The keyboard steps by cell index and not by
+ * The state of a card's move to another cell. The keyboard steps by cell index and not by
  * dnd-kit's pixel coordinates, because the target row may not be rendered yet.
  */
 export function useCardMove({ rows, dates, onMove }: CardMoveOptions) {

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { Notice } from '../../../components/Notice';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { getInvoicePath } from '../../invoices/links';
 import { EntryChips } from '../EntryChips';
 import { Figure } from '../Figure';
 import { flagIcons } from '../flagIcons';
@@ -38,7 +39,7 @@ export function EntryDetails({ entry }: { entry: Schemas['TimeEntry'] }) {
         <Group gap={6}>
           <EntryChips entry={entry} />
           {entry.invoiceId && (
-            <Anchor component={Link} to={`/invoices/${entry.invoiceId}`} ms="auto">
+            <Anchor component={Link} to={getInvoicePath(entry.invoiceId)} ms="auto">
               {t(entry.invoiced ? 'detail.openInvoice' : 'detail.openDraft')}
             </Anchor>
           )}

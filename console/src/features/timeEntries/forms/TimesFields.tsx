@@ -6,14 +6,12 @@ import { DateInput } from '../../../components/DateInput';
 import { Notice } from '../../../components/Notice';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useNow } from '../../../hooks/useNow';
+import { maxUsualDurationMs } from '../workedTime';
 import { MomentInput } from './MomentInput';
 import { ReasonField } from './ReasonField';
 import type { ResolvedTimes } from './timesForm';
 import type { EntryForm } from './useEntryForm';
 import { createMoment, minuteMs } from './wallClock';
-
-/** The duration above which the server flags an entry as max_duration_exceeded. */
-const maxUsualDurationMs = 14 * 60 * minuteMs;
 
 function TimesPreview({ resolved: { times, workedSeconds } }: { resolved: ResolvedTimes }) {
   const { t } = useTranslation('timeEntries');

@@ -1,5 +1,3 @@
-import { Button } from '@mantine/core';
-import { Trash2 } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../api/client';
@@ -7,17 +5,9 @@ import { useApiMutation } from '../../../api/useApiMutation';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { notifySuccess } from '../../../components/notifications';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { DeleteButton } from '../DeleteButton';
 import type { Assignment } from '../schedule';
 import { useDeleteAssignment } from './useDeleteAssignment';
-
-export function DeleteButton({ onClick }: { onClick: () => void }) {
-  const { t } = useTranslation();
-  return (
-    <Button variant="subtle" color="red" px={8} leftSection={<Trash2 />} onClick={onClick}>
-      {t('actions.delete')}
-    </Button>
-  );
-}
 
 type DeleteAssignmentButtonProps = {
   assignment: Assignment;
@@ -33,7 +23,7 @@ export function DeleteAssignmentButton(props: DeleteAssignmentButtonProps) {
   const { formatDate } = useFormatter();
   const [isConfirming, setIsConfirming] = useState(false);
   const deleteAssignment = useDeleteAssignment();
-  const ending = useApiMutation('plan_changed', () =>
+  const seriesDeletion = useApiMutation('plan_changed', () =>
     api.delete('/assignment-series/{id}', { path: { id: seriesId }, query: { from } }),
   );
 
@@ -44,7 +34,7 @@ export function DeleteAssignmentButton(props: DeleteAssignmentButtonProps) {
   }
 
   async function endSeries() {
-    await ending.mutateAsync();
+    await seriesDeletion.mutateAsync();
     notifySuccess(t('series.ended'));
     onDeleted();
   }
