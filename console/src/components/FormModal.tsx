@@ -1,11 +1,10 @@
 import { Box, Button, Stack } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { BlockerFunction } from 'react-router';
 import { useFormSubmit, type FormSubmitOptions } from '../hooks/useFormSubmit';
 import { Dialog, DialogFooter } from './Dialog';
 import { DiscardDialog } from './DiscardDialog';
-import { LeaveGuard } from './LeaveGuard';
+import { isHistoryNavigation, LeaveGuard } from './LeaveGuard';
 import { Notice } from './Notice';
 
 type FormModalProps<Values> = FormSubmitOptions<Values> & {
@@ -20,9 +19,6 @@ type FormModalProps<Values> = FormSubmitOptions<Values> & {
   secondaryAction?: ReactNode;
   children: ReactNode;
 };
-
-/** The browser's Back and Forward. Other navigations are the form's own, such as after a save. */
-const isHistoryNavigation: BlockerFunction = ({ historyAction }) => historyAction === 'POP';
 
 /** A form in a Dialog. Mount it to open it, so that each opening starts from `initialValues`. */
 export function FormModal<Values>(props: FormModalProps<Values>) {

@@ -51,8 +51,11 @@ export function CompanyForm({ Fields }: { Fields: ComponentType<CompanyFieldsPro
   const { formProps, isSubmitting, errorMessage } = useFormSubmit({
     form,
     namespace: 'company',
-    async onSubmit() {
-      resetForm(await update.mutateAsync());
+    async onSubmit(submittedValues) {
+      const savedCompany = await update.mutateAsync();
+      const editsDuringSave = pickChangedFields(submittedValues, form.getValues());
+      resetForm(savedCompany);
+      form.setValues(editsDuringSave);
       notifySuccess(t('common:states.saved'));
     },
   });

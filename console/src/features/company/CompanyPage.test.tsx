@@ -24,6 +24,19 @@ test('a save sends only the changed fields', async () => {
   await waitFor(() => expect(requests[0]?.body).toEqual({ taxNumber: '215/5830/1234' }));
 });
 
+test('text typed during a save stays', async () => {
+  let resolveSave;
+  stubApi({ 'PATCH /company': () => new Promise(resolve => (resolveSave = resolve)) });
+  const { user } = renderWithProviders(<CompanyPage />, { url: '/company?section=billing' });
+  await user.type(screen.getByLabelText('Tax number'), '2{Enter}');
+  await user.type(screen.getByLabelText('City'), 'B');
+
+  resolveSave({ ...testSession.company, taxNumber: '2' });
+  await screen.findByText('Saved');
+
+  expect(screen.getByLabelText<HTMLInputElement>('City').value).toBe('B');
+});
+
 test('a number out of range is refused at its field', async () => {
   const requests = stubApi({});
   const { user } = renderWithProviders(<CompanyPage />, { url: '/company?section=privacy' });

@@ -3,16 +3,19 @@ import { useWindowEvent } from '@mantine/hooks';
 import { Printer } from 'lucide-react';
 import { createPortal } from 'react-dom';
 import { useTranslation } from 'react-i18next';
+import { useBlocker } from 'react-router';
 import { Dialog, DialogFooter } from '../../components/Dialog';
+import { isHistoryNavigation } from '../../components/LeaveGuard';
 import { Notice } from '../../components/Notice';
 import { CodeCard, type CodeCardProps } from './CodeCard';
 import classes from './CodeCard.module.css';
 
 type CodeCardsDialogProps = { cards: CodeCardProps[]; onClose: () => void };
 
-/** The only display of the codes, so neither Escape nor a stray click closes it. */
+/** The only display of the codes, so Escape, a click outside and Back don't close it. */
 export function CodeCardsDialog({ cards, onClose }: CodeCardsDialogProps) {
   const { t } = useTranslation(['staff', 'common']);
+  useBlocker(isHistoryNavigation);
   useWindowEvent('beforeunload', event => event.preventDefault());
   const cardElements = cards.map(card => <CodeCard key={card.employee.id} {...card} />);
   return (
