@@ -24,6 +24,8 @@ type Row struct {
 	Shaded  bool
 	// KeepWithPrevious stops a total from starting a page on its own.
 	KeepWithPrevious bool
+	// OmitRule leaves out the line below the row, which joins it to the next one.
+	OmitRule bool
 }
 
 // Table spans the content width. Its caption and header repeat on each page.
@@ -134,5 +136,7 @@ func (d *Document) drawRow(row rowLayout, widths []float64) {
 		x += widths[index]
 	}
 	d.Y += row.height
-	d.DrawRule(MarginLeft, d.Y, d.ContentWidth(), ColorBorder)
+	if !row.OmitRule {
+		d.DrawRule(MarginLeft, d.Y, d.ContentWidth(), ColorBorder)
+	}
 }

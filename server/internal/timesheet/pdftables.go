@@ -51,7 +51,7 @@ func (p period) createDayTable(timesheet api.Timesheet) pdf.Table {
 func (p period) listPDFRows(day api.TimesheetDay) []pdf.Row {
 	var rows []pdf.Row
 	if day.Absence != nil {
-		rows = append(rows, pdf.Row{Cells: []string{"", absenceTexts[*day.Absence]}})
+		rows = append(rows, pdf.Row{Cells: []string{"", absenceTexts[*day.Absence]}, OmitRule: len(day.Entries) > 0})
 	}
 	for index, entry := range day.Entries {
 		remarks := p.listEntryRemarks(day, entry)
@@ -65,7 +65,8 @@ func (p period) listPDFRows(day api.TimesheetDay) []pdf.Row {
 		if len(entry.Pauses) > 0 {
 			pause = german.FormatDuration(entry.Totals.PauseSeconds)
 		}
-		if index == len(day.Entries)-1 {
+		isLastEntry := index == len(day.Entries)-1
+		if isLastEntry {
 			dayTotal = german.FormatDuration(day.Totals.WorkedSeconds)
 			remarks = append(remarks, listDayRemarks(day)...)
 		}
@@ -73,6 +74,7 @@ func (p period) listPDFRows(day api.TimesheetDay) []pdf.Row {
 			Cells:            []string{"", entry.SiteName, p.formatTime(entry.StartedAt), end, pause, duration, dayTotal},
 			Details:          []string{"", strings.Join(remarks, "\n"), "", "", p.formatPauses(entry)},
 			KeepWithPrevious: len(rows) > 0,
+			OmitRule:         !isLastEntry,
 		})
 	}
 	rows[0].Cells[0] = german.FormatWeekday(day.Date) + " " + german.FormatDate(day.Date)
