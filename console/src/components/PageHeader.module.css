@@ -18,6 +18,13 @@
   margin-inline-end: auto;
 }
 
+@media (min-width: 48em) {
+  /* Actions that wrap to a second line stay at the end of the row. */
+  .actions {
+    margin-inline-start: auto;
+  }
+}
+
 @media (max-width: 47.99em) {
   .header {
     column-gap: 12px;
@@ -25,6 +32,7 @@
 
   .controls {
     flex-basis: 100%;
+    min-width: 0;
     order: 1;
   }
 

@@ -1,5 +1,5 @@
-import { ActionIcon, Button, Group } from '@mantine/core';
-import { ChevronLeft, ChevronRight } from 'lucide-react';
+import { ActionIcon, Button, Group, Text, Tooltip } from '@mantine/core';
+import { CalendarSync, ChevronLeft, ChevronRight } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../hooks/useFormatter';
 import { useIsPhone } from '../hooks/useIsPhone';
@@ -20,45 +20,53 @@ function PeriodStepper(props: PeriodStepperProps) {
   const { unit, label, firstDate, isCurrent, onStep, onPickDate } = props;
   const { t } = useTranslation();
   const today = useToday();
+  const currentLabel = t(`period.${unit}.current`);
   return (
-    <Group gap={8}>
-      <Group gap={8} wrap="nowrap" flex="auto">
-        <ActionIcon
-          variant="default"
-          size="input-sm"
-          aria-label={t(`period.${unit}.previous`)}
-          onClick={() => onStep(-1)}
-        >
-          <ChevronLeft />
-        </ActionIcon>
-        <CalendarPopover
-          unit={unit}
-          value={firstDate}
-          onChange={onPickDate}
-          renderTarget={togglePopover => (
-            <Button
-              variant="default"
-              flex="auto"
-              miw={unit === 'week' ? 190 : 150}
-              onClick={togglePopover}
-            >
+    <Group gap={8} wrap="nowrap" miw={0}>
+      <ActionIcon
+        variant="default"
+        size="input-sm"
+        aria-label={t(`period.${unit}.previous`)}
+        onClick={() => onStep(-1)}
+      >
+        <ChevronLeft />
+      </ActionIcon>
+      <CalendarPopover
+        unit={unit}
+        value={firstDate}
+        onChange={onPickDate}
+        renderTarget={togglePopover => (
+          <Button
+            variant="default"
+            flex="auto"
+            miw={unit === 'week' ? 190 : 150}
+            onClick={togglePopover}
+          >
+            <Text span inherit truncate>
               {label}
-            </Button>
-          )}
-        />
-        <ActionIcon
-          variant="default"
-          size="input-sm"
-          aria-label={t(`period.${unit}.next`)}
-          onClick={() => onStep(1)}
-        >
-          <ChevronRight />
-        </ActionIcon>
-      </Group>
+            </Text>
+          </Button>
+        )}
+      />
+      <ActionIcon
+        variant="default"
+        size="input-sm"
+        aria-label={t(`period.${unit}.next`)}
+        onClick={() => onStep(1)}
+      >
+        <ChevronRight />
+      </ActionIcon>
       {!isCurrent && (
-        <Button variant="subtle" onClick={() => onPickDate(today)}>
-          {t(`period.${unit}.current`)}
-        </Button>
+        <Tooltip label={currentLabel}>
+          <ActionIcon
+            variant="light"
+            size="input-sm"
+            aria-label={currentLabel}
+            onClick={() => onPickDate(today)}
+          >
+            <CalendarSync />
+          </ActionIcon>
+        </Tooltip>
       )}
     </Group>
   );
