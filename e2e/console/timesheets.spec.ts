@@ -18,6 +18,16 @@ test('a company without staff is led to its first cleaner', async ({ consolePage
   await expect(consolePage).toHaveURL(/\/staff/);
 });
 
+test('an empty month leads to a new entry for that employee', async ({ company, consolePage }) => {
+  const employee = await company.createEmployee();
+  await consolePage.goto(`/timesheets/${employee.id}`);
+
+  await consolePage.getByRole('link', { name: 'Add a time' }).click();
+
+  const dialog = consolePage.getByRole('dialog');
+  await expect(dialog.getByRole('combobox', { name: 'Cleaner' })).toHaveValue(employee.name);
+});
+
 test.describe('with a long shift', () => {
   test.beforeEach(async ({ company, consolePage }) => {
     const employee = await company.createEmployee({ name: 'Şükrü Yıldız' });

@@ -22,6 +22,7 @@ export function TimeEntriesPage() {
     entry: '',
     new: '',
     assignmentId: '',
+    employeeId: '',
     date: '',
   });
   const view = views.find(name => name === params.view) ?? 'week';
@@ -72,6 +73,7 @@ export function TimeEntriesPage() {
       {params.new && (
         <NewEntryModal
           assignmentId={params.assignmentId}
+          employeeId={params.employeeId}
           date={params.date}
           onClose={() => updateParams({ new: null, assignmentId: null, date: null })}
         />

@@ -5,11 +5,25 @@
   list-style: none;
 }
 
+.header,
 .day {
   display: grid;
-  grid-template: 'date content total' / 150px minmax(0, 1fr) 80px;
+  grid-template: 'date content chips total' / 130px minmax(0, 3fr) minmax(0, 2fr) 90px;
   gap: 0 16px;
   padding: 6px 0;
+}
+
+.header {
+  color: var(--kz-secondary-text);
+  font-size: var(--mantine-font-size-xs);
+  font-weight: 600;
+}
+
+.header > :last-child {
+  text-align: end;
+}
+
+.day {
   border-bottom: 1px solid var(--kz-border);
 }
 
@@ -20,10 +34,13 @@
 
 .content {
   grid-area: content;
+  margin-inline: -8px;
 }
 
 .chips {
-  padding: 4px 8px;
+  grid-area: chips;
+  align-self: start;
+  padding-block: 4px;
 }
 
 .chips:empty {
@@ -37,12 +54,12 @@
   text-align: end;
 }
 
-@media (max-width: 48em) {
-  .day {
-    grid-template: 'date total' 'content content' / minmax(0, 1fr) auto;
+@media (max-width: 68em) {
+  .header {
+    display: none;
   }
 
-  .content {
-    margin-inline: -8px;
+  .day {
+    grid-template: 'date total' 'content content' 'chips chips' / minmax(0, 1fr) auto;
   }
 }

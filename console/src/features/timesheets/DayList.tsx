@@ -38,30 +38,39 @@ function DayChips({ day }: { day: Day }) {
 }
 
 export function DayList({ days }: { days: Day[] }) {
+  const { t } = useTranslation('timesheets');
   const { formatDate } = useFormatter();
   return (
-    <ol className={classes.days}>
-      {days.map(day => (
-        <li key={day.date} className={classes.day}>
-          <div className={classes.date}>
-            <Text fw={700}>{formatDate(day.date, 'short')}</Text>
-            {day.publicHoliday && (
-              <Text size="xs" c="dimmed">
-                <bdi>{day.publicHoliday}</bdi>
-              </Text>
-            )}
-          </div>
-          <div className={classes.content}>
-            {day.entries.map(entry => (
-              <EntryRow key={entry.id} entry={entry} />
-            ))}
+    <div>
+      <div aria-hidden className={classes.header}>
+        <span>{t('date')}</span>
+        <span>{t('recorded')}</span>
+        <span>{t('remarks')}</span>
+        <span>{t('durations.worked')}</span>
+      </div>
+      <ol className={classes.days}>
+        {days.map(day => (
+          <li key={day.date} className={classes.day}>
+            <div className={classes.date}>
+              <Text fw={700}>{formatDate(day.date, 'short')}</Text>
+              {day.publicHoliday && (
+                <Text size="xs" c="dimmed">
+                  <bdi>{day.publicHoliday}</bdi>
+                </Text>
+              )}
+            </div>
+            <div className={classes.content}>
+              {day.entries.map(entry => (
+                <EntryRow key={entry.id} entry={entry} />
+              ))}
+            </div>
             <DayChips day={day} />
-          </div>
-          <div className={`${classes.total} kz-numeric`}>
-            {day.entries.length > 0 && formatDuration(day.totals.workedSeconds)}
-          </div>
-        </li>
-      ))}
-    </ol>
+            <div className={`${classes.total} kz-numeric`}>
+              {day.entries.length > 0 && formatDuration(day.totals.workedSeconds)}
+            </div>
+          </li>
+        ))}
+      </ol>
+    </div>
   );
 }

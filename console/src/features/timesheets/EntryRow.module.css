@@ -1,6 +1,7 @@
 .row {
   display: grid;
   grid-template: 'times site duration' / 120px minmax(0, 1fr) auto;
+  align-items: baseline;
   gap: 0 12px;
   padding: 6px 8px;
   border-radius: 10px;

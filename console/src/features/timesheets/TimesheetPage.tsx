@@ -11,6 +11,7 @@ import { PageHeader } from '../../components/PageHeader';
 import { MonthPicker } from '../../components/PeriodPicker';
 import { QueryState } from '../../components/QueryState';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useIsPhone } from '../../hooks/useIsPhone';
 import { useMonthParam } from '../../hooks/useUrlState';
 import { DayList } from './DayList';
 import { TotalsOverview } from './TotalsOverview';
@@ -23,6 +24,7 @@ export function TimesheetPage() {
   const [month, setMonth] = useMonthParam();
   const { nightStart, nightEnd } = useCompany();
   const { isolateLtr } = useFormatter();
+  const isPhone = useIsPhone();
   const describeEmployee = useEmployeeDetail();
   const { downloadFile, isDownloading } = useDownload();
   const query = useQuery({
@@ -67,8 +69,13 @@ export function TimesheetPage() {
         controls={<MonthPicker value={month} onChange={setMonth} />}
         actions={
           employee && (
-            <Button leftSection={<FileDown />} loading={isDownloading} onClick={downloadPdf}>
-              {t('downloadPdf')}
+            <Button
+              leftSection={<FileDown />}
+              aria-label={t('downloadPdf')}
+              loading={isDownloading}
+              onClick={downloadPdf}
+            >
+              {isPhone ? 'PDF' : t('downloadPdf')}
             </Button>
           )
         }

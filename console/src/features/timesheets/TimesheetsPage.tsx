@@ -50,6 +50,12 @@ export function TimesheetsPage() {
       <Stack>
         <UnfinishedNotice summaries={summaries} />
         <TotalsOverview summaries={summaries} />
+        <SearchInput
+          w={{ base: '100%', sm: 240 }}
+          placeholder={t('search')}
+          value={search}
+          onChange={q => updateUrlState({ q })}
+        />
         {matches.length === 0 ? (
           <EmptyState icon={Search} tone="planned" title={t('common:states.noMatches')} />
         ) : (
@@ -67,18 +73,7 @@ export function TimesheetsPage() {
       <PageHeader
         title={t('common:navigation.timesheets')}
         controls={<MonthPicker value={month} onChange={setMonth} />}
-        actions={
-          hasStaff && (
-            <>
-              <SearchInput
-                placeholder={t('search')}
-                value={search}
-                onChange={q => updateUrlState({ q })}
-              />
-              <ExportMenu month={month} />
-            </>
-          )
-        }
+        actions={hasStaff && <ExportMenu month={month} />}
       />
       <QueryState query={query}>{({ items }) => renderSummaries(items)}</QueryState>
     </>

@@ -35,17 +35,19 @@ function getPlannedValues({ employeeId, siteId, date, plannedStart, plannedEnd }
 
 type NewEntryFormProps = {
   initialAssignment: Assignment | undefined;
+  initialEmployeeId: string;
   initialDate: string;
   onClose: () => void;
 };
 
 /** A forgotten entry. It is linked to the day's unrecorded assignment at the same site, if any. */
-export function NewEntryForm({ initialAssignment, initialDate, onClose }: NewEntryFormProps) {
+export function NewEntryForm(props: NewEntryFormProps) {
+  const { initialAssignment, initialEmployeeId, initialDate, onClose } = props;
   const { t } = useTranslation(['timeEntries', 'common']);
   const { formatWallTimeRange } = useFormatter();
   const [chosenAssignment, setChosenAssignment] = useState(initialAssignment);
   const entryForm = useEntryForm({
-    employeeId: '',
+    employeeId: initialEmployeeId,
     siteId: '',
     date: initialDate,
     start: createMoment(),

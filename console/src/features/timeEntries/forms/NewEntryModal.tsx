@@ -13,12 +13,14 @@ const maxScheduleDayCount = 42;
 type NewEntryModalProps = {
   /** The assignment whose entry was forgotten, or ''. */
   assignmentId: string;
+  /** The employee to preselect when there is no assignment, or ''. */
+  employeeId: string;
   /** The assignment's date; without it, the last weeks are searched. */
   date: string;
   onClose: () => void;
 };
 
-export function NewEntryModal({ assignmentId, date, onClose }: NewEntryModalProps) {
+export function NewEntryModal({ assignmentId, employeeId, date, onClose }: NewEntryModalProps) {
   const { t } = useTranslation('timeEntries');
   // Fixed, so that midnight does not change the query and unmount the form.
   const [today] = useState(useToday());
@@ -39,6 +41,7 @@ export function NewEntryModal({ assignmentId, date, onClose }: NewEntryModalProp
   return (
     <NewEntryForm
       initialAssignment={query.data?.assignments.find(({ id }) => id === assignmentId)}
+      initialEmployeeId={employeeId}
       initialDate={isDate(date) ? date : today}
       onClose={onClose}
     />
