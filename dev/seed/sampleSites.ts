@@ -93,7 +93,7 @@ export const sampleSites: SampleSite[] = [
   },
   {
     site: {
-      name: 'Hotel Domblick Messe',
+      name: 'Messehotel',
       clientName: clients.hotel.name,
       address: 'Deutz-Mülheimer Straße 30, 50679 Köln',
       lat: 50.9424,
@@ -109,7 +109,7 @@ export const sampleSites: SampleSite[] = [
   },
   {
     site: {
-      name: 'Veedel Fitness Ehrenfeld',
+      name: 'Studio Ehrenfeld',
       clientName: clients.fitness.name,
       address: 'Vogelsanger Straße 187, 50825 Köln',
       lat: 50.9483,
@@ -126,7 +126,7 @@ export const sampleSites: SampleSite[] = [
   },
   {
     site: {
-      name: 'Veedel Fitness Südstadt',
+      name: 'Studio Südstadt',
       clientName: clients.fitness.name,
       address: 'Bonner Straße 84, 50677 Köln',
       lat: 50.9174,
@@ -149,7 +149,7 @@ export const sampleSites: SampleSite[] = [
   },
   {
     site: {
-      name: 'Wohnanlage Nippes',
+      name: 'Florahof Nippes',
       clientName: clients.lindner.name,
       address: 'Florastraße 105, 50733 Köln',
       lat: 50.9638,
