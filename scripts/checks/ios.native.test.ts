@@ -44,6 +44,15 @@ test.each(languages)('every purpose string has a text in "%s"', language => {
   );
 });
 
+test('Info.plist names a scene delegate that is compiled, as the iOS 27 SDK requires', () => {
+  const [className] = findCaptures(infoPlist, /<string>\$\(PRODUCT_MODULE_NAME\)\.(\w+)</g);
+
+  expect(project).toContain(`/* ${className}.swift in Sources */,`);
+  expect(readText(`mobile/ios/Klarzeit/${className}.swift`)).toMatch(
+    new RegExp(`class ${className}: .*UIWindowSceneDelegate`),
+  );
+});
+
 test('the app has no background mode', () => {
   expect(infoPlist).not.toContain('UIBackgroundModes');
 });
