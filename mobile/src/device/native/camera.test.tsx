@@ -1,4 +1,5 @@
-import { render } from '@testing-library/react-native';
+import { act, render } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { Camera as VisionCamera, useCameraDevice } from 'react-native-vision-camera';
 import { createCamera } from './camera';
 
@@ -54,4 +55,14 @@ test('a camera that is listed late is no error', () => {
   jest.runOnlyPendingTimers();
 
   expect(onError).not.toHaveBeenCalled();
+});
+
+test('releases the camera while the app is in the background', () => {
+  renderScanner({ hasTorch: true });
+  const [, onAppStateChange] = AppState.addEventListener.mock.lastCall;
+
+  AppState.currentState = 'background';
+  act(() => onAppStateChange('background'));
+
+  expect(getCameraProps().isActive).toBe(false);
 });

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { PERMISSIONS } from 'react-native-permissions';
 import {
@@ -7,6 +7,7 @@ import {
   useCodeScanner,
 } from 'react-native-vision-camera';
 import type { Camera, QrScannerProps } from '../Device';
+import { appState } from './appState';
 import { createPermission } from './permission';
 
 /** Android can list its cameras a moment after the first render. */
@@ -14,6 +15,8 @@ const cameraListTimeoutMs = 3000;
 
 function QrScanner({ isActive, isTorchOn, onScan, onError }: QrScannerProps) {
   const device = useCameraDevice('back');
+  // The system takes the camera from an app in the background, which would count as an error.
+  const isForeground = useSyncExternalStore(appState.subscribe, appState.isForeground);
   const codeScanner = useCodeScanner({
     codeTypes: ['qr'],
     onCodeScanned(codes) {
@@ -33,7 +36,7 @@ function QrScanner({ isActive, isTorchOn, onScan, onError }: QrScannerProps) {
     <VisionCamera
       style={StyleSheet.absoluteFill}
       device={device}
-      isActive={isActive}
+      isActive={isActive && isForeground}
       // Switching on a missing torch is a camera error.
       torch={isTorchOn && device.hasTorch ? 'on' : 'off'}
       codeScanner={codeScanner}

@@ -139,6 +139,16 @@ describe('on iOS', () => {
     expect(Geolocation.clearWatch).toHaveBeenCalledWith(1000);
   });
 
+  test('ignores a position that arrives after the app was suspended past the deadline', async () => {
+    const { position } = await startRequest();
+    emitResponse(createResponse(300));
+
+    jest.setSystemTime(Date.now() + 3_600_000);
+    emitResponse(createResponse(5));
+
+    expect(await position).toMatchObject({ accuracyM: 300 });
+  });
+
   test('overlapping calls share one watch', async () => {
     const location = createLocation();
     const requests = [await startRequest(location), await startRequest(location)];

@@ -56,23 +56,26 @@ function toPosition({ coords, mocked }: GeolocationResponse & { mocked?: boolean
 function findBestPosition(timeoutMs: number): Promise<Position | null> {
   const observePositions = Platform.OS === 'ios' ? observeIosPositions : observeAndroidPositions;
   return new Promise(resolve => {
+    const deadline = Date.now() + timeoutMs;
     let bestPosition: Position | null = null;
 
-    function finish(): void {
+    function endRequest(): void {
       clearTimeout(timeoutId);
       unsubscribe();
       resolve(bestPosition);
     }
 
     function keepBestPosition(response: GeolocationResponse): void {
+      // No timer runs while the app is suspended, and a later position is not that of the event.
+      if (Date.now() > deadline) return endRequest();
       const position = toPosition(response);
       if (!bestPosition || position.accuracyM < bestPosition.accuracyM) bestPosition = position;
-      if (position.accuracyM <= sufficientAccuracyM) finish();
+      if (position.accuracyM <= sufficientAccuracyM) endRequest();
     }
 
-    const timeoutId = setTimeout(finish, timeoutMs);
+    const timeoutId = setTimeout(endRequest, timeoutMs);
     const unsubscribe = observePositions(
-      { onResponse: keepBestPosition, onEnd: finish },
+      { onResponse: keepBestPosition, onEnd: endRequest },
       timeoutMs,
     );
   });

@@ -5,12 +5,10 @@
     android:height="24dp"
     android:viewportWidth="24"
     android:viewportHeight="24">
-    <group android:translateX="0" android:translateY="0">
-        <path
-            android:pathData="M12,6v6l4,2 M22,12a10,10 0,1 0,-11 9.95 M22,16l-5.5,5.5L14,19"
-            android:strokeColor="#FFFFFF"
-            android:strokeLineCap="round"
-            android:strokeLineJoin="round"
-            android:strokeWidth="2" />
-    </group>
+    <path
+        android:pathData="M12,6v6l4,2 M22,12a10,10 0,1 0,-11 9.95 M22,16l-5.5,5.5L14,19"
+        android:strokeColor="#FFFFFF"
+        android:strokeLineCap="round"
+        android:strokeLineJoin="round"
+        android:strokeWidth="2" />
 </vector>
