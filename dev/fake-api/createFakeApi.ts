@@ -19,7 +19,11 @@ export type FakeApi = ReturnType<typeof createFakeApi>;
 
 const maxFailedSignIns = 10;
 
-function refuse(status: number, code: string, details?: Record<string, unknown>): FakeResponse {
+function buildErrorResponse(
+  status: number,
+  code: string,
+  details?: Record<string, unknown>,
+): FakeResponse {
   const body: Schemas['Error'] = { code, message: code, details };
   return { status, body };
 }
@@ -51,18 +55,18 @@ export function createFakeApi({ code = 'K7MP4XTA', employeeName = 'Ayşe Yılmaz
 
   function signIn(credentials: Schemas['CodeCredentials']): FakeResponse {
     if (failedSignInCount >= maxFailedSignIns) {
-      return refuse(429, 'rate_limited', { retryAfterSeconds: 900 });
+      return buildErrorResponse(429, 'rate_limited', { retryAfterSeconds: 900 });
     }
     if (credentials.code !== code) {
       failedSignInCount++;
-      return refuse(401, 'not_recognised');
+      return buildErrorResponse(401, 'not_recognised');
     }
-    if (state.isRevoked) return refuse(403, 'revoked');
+    if (state.isRevoked) return buildErrorResponse(403, 'revoked');
     return { status: 200, body: { token, employee, company } satisfies Schemas['PhoneSession'] };
   }
 
   function getPlan({ query: { from = '', to = '' }, ifNoneMatch }: FakeRequest): FakeResponse {
-    if (state.isRevoked) return refuse(403, 'revoked');
+    if (state.isRevoked) return buildErrorResponse(403, 'revoked');
     const year = Number(from.slice(0, 4));
     const plan = {
       ...records,
@@ -79,7 +83,7 @@ export function createFakeApi({ code = 'K7MP4XTA', employeeName = 'Ayşe Yılmaz
     return { status: 200, etag, body: { ...plan, version } satisfies Schemas['Plan'] };
   }
 
-  function sync({ ops }: Schemas['SyncRequest']): FakeResponse {
+  function applySync({ ops }: Schemas['SyncRequest']): FakeResponse {
     const results = applySyncOps(records, ops, rejectedEntryIds);
     const body: Schemas['SyncResponse'] = { results, accessRevoked: state.isRevoked };
     return { status: 200, body };
@@ -88,14 +92,15 @@ export function createFakeApi({ code = 'K7MP4XTA', employeeName = 'Ayşe Yılmaz
   async function handleRequest(request: FakeRequest): Promise<FakeResponse> {
     requests.push(request);
     if (state.delayMs > 0) await new Promise(resolve => setTimeout(resolve, state.delayMs));
-    if (state.failureStatus !== null) return refuse(state.failureStatus, 'injected_failure');
+    if (state.failureStatus !== null)
+      return buildErrorResponse(state.failureStatus, 'injected_failure');
     if (request.route === 'POST /auth/code') {
       return signIn(request.body as Schemas['CodeCredentials']);
     }
-    if (request.authorization !== `Bearer ${token}`) return refuse(401, 'unauthorized');
+    if (request.authorization !== `Bearer ${token}`) return buildErrorResponse(401, 'unauthorized');
     if (request.route === 'GET /plan') return getPlan(request);
-    if (request.route === 'POST /sync') return sync(request.body as Schemas['SyncRequest']);
-    return refuse(404, 'not_found');
+    if (request.route === 'POST /sync') return applySync(request.body as Schemas['SyncRequest']);
+    return buildErrorResponse(404, 'not_found');
   }
 
   return {

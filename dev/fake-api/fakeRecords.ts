@@ -1,4 +1,5 @@
 import type { Schemas } from '@klarzeit/common';
+import { parseOptionalInstant } from '../../mobile/src/api/parsePlan';
 import { locateGpsFix } from '../../mobile/src/domain/gps';
 import { sumWorkedSeconds } from '../../mobile/src/domain/workedTime';
 import { getCompanyDateTime } from '../api-clients/companyTime';
@@ -14,10 +15,6 @@ type Entry = Schemas['PlanTimeEntry'];
 const accepted: Result = { status: 'accepted' };
 const missingParent: Result = { status: 'retry' };
 const unknownAssignment: Result = { status: 'rejected', code: 'unknown_assignment' };
-
-function parseOptionalInstant(text: string | null): number | null {
-  return text === null ? null : Date.parse(text);
-}
 
 export function deriveEntryFields(entry: Entry): void {
   const pauses = entry.pauses.map(pause => ({

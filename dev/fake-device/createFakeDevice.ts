@@ -71,7 +71,7 @@ export function createFakeDevice(options: FakeDeviceOptions) {
     store.assertDiskWritable,
     options.persistence,
   );
-  const { QrScanner, scanQr } = createFakeQrScanner(options.QrScanner);
+  const { QrScanner, scanQr } = createFakeQrScanner(store, options.QrScanner);
   const secrets = createStorage(store, persistence, 'fakeDevice/keychain/');
 
   const controls = {

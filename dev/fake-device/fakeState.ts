@@ -8,6 +8,8 @@ export type FakeState = {
   position: Position | null | 'hanging';
   locationPermission: PermissionStatus;
   cameraPermission: PermissionStatus;
+  /** Makes the QR scanner report an error. */
+  isCameraBroken: boolean;
   /** The user's answer to the dialog of an undetermined permission. */
   permissionAnswer: PermissionStatus;
   /** Makes every write to SQLite, the keychain and the key-value storage fail. */
@@ -28,6 +30,7 @@ const defaultState: FakeState = {
   position: defaultPosition,
   locationPermission: 'granted',
   cameraPermission: 'undetermined',
+  isCameraBroken: false,
   permissionAnswer: 'granted',
   isDiskFull: false,
   clockOffsetMs: 0,

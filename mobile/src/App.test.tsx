@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { Modal, Text } from 'react-native';
 import { createTestEnvironment } from './testing/createTestEnvironment';
 import {
@@ -118,12 +118,36 @@ describe('a revoked code', () => {
     await press('Start');
     environment.api.revoke();
     await advanceTo(environment, '09:00');
-    expect(screen.getByText(/Stop the timer so that your time is sent/)).toBeOnTheScreen();
+    const sheet = within(screen.UNSAFE_getByType(Modal));
+    expect(sheet.getByText(/Stop the timer so that your time is sent/)).toBeOnTheScreen();
 
     await press('Stop and save');
 
     expect(environment.api.timeEntries).toMatchObject([{ workedSeconds: 3600 }]);
     expect(screen.getByText('Welcome to Klarzeit')).toBeOnTheScreen();
+  });
+
+  test('opens no second modal above an open sheet, which iOS cannot present', async () => {
+    const environment = await renderSignedInApp();
+    await press('Start');
+    await advanceTo(environment, '08:30');
+    await press('Stop');
+    environment.api.revoke();
+
+    await advanceTo(environment, '09:00');
+
+    expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
+  });
+
+  test('keeps asking for Stop after the sheet was closed', async () => {
+    const environment = await renderSignedInApp();
+    await press('Start');
+    environment.api.revoke();
+    await advanceTo(environment, '09:00');
+
+    await press('Not yet');
+
+    expect(screen.getByText(/Stop the timer so that your time is sent/)).toBeOnTheScreen();
   });
 });
 
@@ -140,6 +164,12 @@ describe('the demo', () => {
     await press(/Praxis am Park/);
 
     expect(screen.getByText('Demo · nothing is sent')).toBeOnTheScreen();
+  });
+
+  test('does not claim that its records were sent', async () => {
+    await openDemo();
+
+    expect(screen.getByTestId('sync-indicator')).toHaveTextContent(/^Saved/);
   });
 
   test('takes a correction request', async () => {

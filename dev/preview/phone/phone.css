@@ -17,6 +17,12 @@ body,
   scrollbar-width: none;
 }
 
+/* A phone draws no focus ring around a field. */
+input,
+textarea {
+  outline: none;
+}
+
 /*
  * A browser has no system text size, so the preview zooms each text. The exceptions mirror the
  * texts that set maxFontSizeMultiplier or allowFontScaling, which react-native-web ignores.

@@ -57,6 +57,11 @@ export function DeviceFields({ controls }: { controls: DeviceControls }) {
           value={state.cameraPermission}
           onChange={cameraPermission => controls.update({ cameraPermission })}
         />
+        <Toggle
+          label="Camera not available"
+          isOn={state.isCameraBroken}
+          onChange={isCameraBroken => controls.update({ isCameraBroken })}
+        />
         <label>
           Code on the card
           <input value={code} onChange={event => setCode(event.target.value)} />

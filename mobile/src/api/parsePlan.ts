@@ -2,7 +2,7 @@ import type { Schemas } from '@klarzeit/common';
 import { toLocalDate } from '../domain/companyTime';
 import type { Instant, PlanSnapshot, Site, TimeEntry } from '../domain/types';
 
-function parseOptionalInstant(text: string | null): Instant | null {
+export function parseOptionalInstant(text: string | null): Instant | null {
   return text === null ? null : Date.parse(text);
 }
 

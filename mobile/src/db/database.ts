@@ -14,7 +14,14 @@ export type Database = {
   close(): Promise<void>;
 };
 
-const pragmas = ['journal_mode=WAL', 'synchronous=FULL', 'foreign_keys=ON', 'secure_delete=ON'];
+const pragmas = [
+  // When Android recreates the activity, the previous connection may still be closing.
+  'busy_timeout=5000',
+  'journal_mode=WAL',
+  'synchronous=FULL',
+  'foreign_keys=ON',
+  'secure_delete=ON',
+];
 
 export async function openDatabase(sqlite: Sqlite, fileName: string): Promise<Database> {
   const connection = await sqlite.open(fileName);

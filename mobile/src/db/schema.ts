@@ -31,7 +31,7 @@ export const sites = sqliteTable('sites', {
   notes: text().notNull(),
 });
 
-const siteId = () =>
+const createSiteIdColumn = () =>
   text()
     .notNull()
     .references(() => sites.id);
@@ -40,7 +40,7 @@ export const assignments = sqliteTable(
   'assignments',
   {
     id: text().primaryKey(),
-    siteId: siteId(),
+    siteId: createSiteIdColumn(),
     date: text().notNull(),
     plannedStart: text().notNull(),
     plannedEnd: text().notNull(),
@@ -58,7 +58,7 @@ export const timeEntries = sqliteTable(
     id: text().primaryKey(),
     // No foreign key: an entry outlives its assignment.
     assignmentId: text(),
-    siteId: siteId(),
+    siteId: createSiteIdColumn(),
     date: text().notNull(),
     startedAt: integer().notNull(),
     stoppedAt: integer(),
@@ -82,7 +82,7 @@ export const correctionRequests = sqliteTable(
     id: text().primaryKey(),
     assignmentId: text(),
     timeEntryId: text(),
-    siteId: siteId(),
+    siteId: createSiteIdColumn(),
     date: text().notNull(),
     reason: text().$type<CorrectionReason>().notNull(),
     startedAt: integer().notNull(),

@@ -31,9 +31,9 @@ export function isStartWindowOpen(assignment: Assignment, context: ViewContext):
   return opensAt <= context.now && context.now < closesAt;
 }
 
-type ViewState = Omit<
+type ViewState = Pick<
   AssignmentView,
-  'id' | 'correctionRequests' | 'plannedSeconds' | 'workedSeconds' | 'assignment' | 'timeEntry'
+  'date' | 'site' | 'status' | 'canStart' | 'startOpensAt' | 'correctionReasons' | 'dueReminder'
 >;
 
 function getUnstartedState(assignment: Assignment, context: ViewContext): ViewState {
@@ -94,6 +94,7 @@ export function buildAssignmentView(
     ...state,
     id: viewId,
     assignment,
+    timeEntries: entries,
     timeEntry,
     correctionRequests,
     correctionReasons: hasPendingRequest ? [] : state.correctionReasons,

@@ -1,5 +1,6 @@
 import { getViewId } from './assignmentViews';
 import { sortBy, sumBy } from './collections';
+import { getTimerStatus } from './timerState';
 import type { HoursDayView, HoursView, LocalDate, LocalMonth, Records } from './types';
 import { sumWorkedSeconds } from './workedTime';
 
@@ -11,6 +12,7 @@ function buildHoursDay(date: LocalDate, records: Records): HoursDayView {
     timeEntries: sortBy(entries, entry => entry.startedAt).map(entry => ({
       ...entry,
       viewId: getViewId(entry),
+      status: getTimerStatus(entry),
       workedSeconds: entry.stoppedAt === null ? null : sumWorkedSeconds([entry]),
     })),
     correctionRequests: sortBy(requests, request => -request.createdAt),

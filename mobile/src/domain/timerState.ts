@@ -1,6 +1,4 @@
-import type { Instant, Pause, TimeEntry, TimerEvent } from './types';
-
-export type TimerStatus = 'running' | 'paused' | 'done';
+import type { Instant, Pause, TimeEntry, TimerEvent, TimerStatus } from './types';
 
 export const maxNoteLength = 500;
 

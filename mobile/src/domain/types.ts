@@ -96,7 +96,8 @@ export type Records = {
   correctionRequests: CorrectionRequest[];
 };
 
-export type AssignmentStatus = 'planned' | 'running' | 'paused' | 'done' | 'missed';
+export type TimerStatus = 'running' | 'paused' | 'done';
+export type AssignmentStatus = TimerStatus | 'planned' | 'missed';
 
 /** An assignment with what was recorded for it, or an entry whose assignment is not in the plan. */
 export type AssignmentView = {
@@ -106,7 +107,9 @@ export type AssignmentView = {
   site: Site;
   /** Null when the assignment is not in the plan. */
   assignment: Assignment | null;
-  /** The open entry, or else the latest. Voided entries are left out. */
+  /** Oldest first, without voided ones. A manager or a second phone can add a second entry. */
+  timeEntries: TimeEntry[];
+  /** The open one of `timeEntries`, or else the latest. */
   timeEntry: TimeEntry | null;
   /** Newest first. */
   correctionRequests: CorrectionRequest[];
@@ -153,6 +156,7 @@ export type WeekView = DateRange & {
 export type HoursEntryView = TimeEntry & {
   /** The id of the AssignmentView that shows this entry. */
   viewId: string;
+  status: TimerStatus;
   /** Null while the entry is open. */
   workedSeconds: number | null;
 };

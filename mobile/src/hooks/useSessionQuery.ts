@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { Session } from '../services/session';
 import { useServices } from './useServices';
 
@@ -10,6 +10,7 @@ export function useSessionQuery<Stored, View = Stored>(
   queryKey: unknown[],
   load: (session: Session) => Promise<Stored>,
   select?: (stored: Stored) => View,
+  { keepsPreviousData = false } = {},
 ): QueryResult<View> {
   const services = useServices();
   const { data, isError, refetch } = useQuery({
@@ -20,6 +21,7 @@ export function useSessionQuery<Stored, View = Stored>(
       return load(session);
     },
     select,
+    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });
   return { data, isError, refetch: () => void refetch() };
 }

@@ -4,7 +4,7 @@ import { useSessionQuery } from './useSessionQuery';
 
 export function useSyncStatus() {
   const services = useServices();
-  const { isOnline, isSyncing, failure } = useAppSelector(state => state.sync);
+  const { isOnline, failure } = useAppSelector(state => state.sync);
   const { data } = useSessionQuery(['queueStatus'], session => session.loadQueueStatus());
   const syncNow = useCallback(
     async () => (await services.getSession()?.syncNow()) ?? false,
@@ -16,7 +16,6 @@ export function useSyncStatus() {
     lastSyncAt: data?.lastSyncAt ?? null,
     isOffline: !isOnline || failure === 'unreachable',
     hasFailed: failure === 'server' || failure === 'storage',
-    isSyncing,
     syncNow,
   };
 }

@@ -14,5 +14,7 @@ export function useToday(): QueryResult<TodayView> {
     ['range', range],
     session => session.loadRangeRecords(range),
     useCallback((records: Records) => buildTodayView(records, context), [context]),
+    // A loading state at midnight would unmount an open Stop sheet with its note.
+    { keepsPreviousData: true },
   );
 }

@@ -52,6 +52,11 @@ export function useFormat() {
       : formatFullDay(date);
   }
 
+  /** Fits on one line beside a time range. */
+  function formatShortDay(date: LocalDate): string {
+    return date === today ? t('tabs.today') : formatDate(date, 'dayAndMonth');
+  }
+
   /** Adds the date unless `instant` is today. */
   function formatDateTime(instant: Instant): string {
     const date = toDayjs(instant).format('YYYY-MM-DD');
@@ -97,6 +102,7 @@ export function useFormat() {
     formatTime,
     formatFullDay,
     formatDay,
+    formatShortDay,
     formatDateTime,
     formatDateRange,
     formatMonth,

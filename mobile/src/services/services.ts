@@ -4,6 +4,7 @@ import { createStore } from '../store/store';
 import { createAuthService } from './authService';
 import { reportError, type AppContext } from './context';
 import { chooseLanguage, restoreLanguage } from './languageService';
+import { drainQueue } from './sync/drainQueue';
 
 export type Services = ReturnType<typeof createServices>;
 
@@ -29,29 +30,13 @@ export function createServices({ onSessionEnded, ...options }: ServiceOptions) {
     }
   }
 
-  async function isQueueEmpty(): Promise<boolean> {
-    const session = auth.getSession();
-    return !session || (await session.loadQueueStatus()).pendingCount === 0;
-  }
-
-  /** Syncs if anything is queued, and returns whether the queue is known to be empty. */
-  async function drainQueue(): Promise<boolean> {
-    try {
-      if (!(await isQueueEmpty())) await auth.getSession()?.syncNow();
-      return await isQueueEmpty();
-    } catch (error) {
-      reportError(context, error);
-      return false;
-    }
-  }
-
   return {
-    drainQueue,
     device: context.device,
     store,
     getSession: auth.getSession,
     signIn: auth.signIn,
     signOut: auth.signOut,
+    drainQueue: () => drainQueue(context, auth.getSession),
 
     /** Reads only the device, so the app opens offline. */
     startApp: () => (startup = startup.then(restoreState)),

@@ -30,7 +30,7 @@ export type TimerResult =
 /** `before` is null for a new entry. */
 type Transition = { before: TimeEntry | null; after: TimeEntry };
 
-type PlanTransition = (tx: Transaction, time: ViewContext) => Promise<Transition | TimerResult>;
+type GetTransition = (tx: Transaction, time: ViewContext) => Promise<Transition | TimerResult>;
 
 export type TimerService = ReturnType<typeof createTimerService>;
 
@@ -70,7 +70,10 @@ export function createTimerService(
     sync.requestSync();
   }
 
-  async function recordEvent(event: TimerEvent, plan: PlanTransition): Promise<TimerResult> {
+  async function recordEvent(
+    event: TimerEvent,
+    getTransition: GetTransition,
+  ): Promise<TimerResult> {
     if (context.isClosed()) return { status: 'ignored' };
     const time = getViewContext(context);
     const id = device.createId();
@@ -79,9 +82,9 @@ export function createTimerService(
 
     const outcome = await database
       .runTransaction(async tx => {
-        const planned = await plan(tx, time);
-        if ('after' in planned) await writeTransition(tx, planned, fix);
-        return planned;
+        const transition = await getTransition(tx, time);
+        if ('after' in transition) await writeTransition(tx, transition, fix);
+        return transition;
       })
       .catch((error): TimerResult => {
         reportError(context, error);

@@ -3,9 +3,9 @@ import { setSignedOut } from './authSlice';
 
 export type SyncFailure = 'unreachable' | 'server' | 'storage';
 
-type SyncState = { isOnline: boolean; isSyncing: boolean; failure: SyncFailure | null };
+type SyncState = { isOnline: boolean; failure: SyncFailure | null };
 
-const initialState: SyncState = { isOnline: true, isSyncing: false, failure: null };
+const initialState: SyncState = { isOnline: true, failure: null };
 
 export const syncSlice = createSlice({
   name: 'sync',
@@ -14,15 +14,11 @@ export const syncSlice = createSlice({
     setOnline(state, action: PayloadAction<boolean>) {
       state.isOnline = action.payload;
     },
-    markSyncStarted(state) {
-      state.isSyncing = true;
-    },
-    markSyncFinished(state, action: PayloadAction<SyncFailure | null>) {
-      state.isSyncing = false;
+    setSyncFailure(state, action: PayloadAction<SyncFailure | null>) {
       state.failure = action.payload;
     },
   },
   extraReducers: builder => builder.addCase(setSignedOut, () => initialState),
 });
 
-export const { setOnline, markSyncStarted, markSyncFinished } = syncSlice.actions;
+export const { setOnline, setSyncFailure } = syncSlice.actions;

@@ -1,6 +1,6 @@
 import type { TextStyle } from 'react-native';
 
-export const fontFamilies = { latin: 'Inter', arabic: 'Noto Sans Arabic' };
+const fontFamilies = { latin: 'Inter', arabic: 'Noto Sans Arabic' };
 
 const typeScale = {
   timer: { fontSize: 40, fontWeight: '700' },
@@ -16,6 +16,10 @@ const typeScale = {
 
 export type TextVariant = keyof typeof typeScale;
 export type Script = keyof typeof fontFamilies;
+
+export function detectScript(text: string): Script {
+  return /[\u0621-\u064a]/.test(text) ? 'arabic' : 'latin';
+}
 
 const maxSectionLength = 18;
 

@@ -51,8 +51,6 @@ const createStyles = ({ colors, direction, script }: Theme) =>
       borderRadius: radii.field,
       borderWidth: 2,
       writingDirection: direction,
-      outlineStyle: 'solid',
-      outlineWidth: 0,
     },
     focused: { borderColor: colors.primary },
     invalid: { borderColor: colors.tones.missed.text },

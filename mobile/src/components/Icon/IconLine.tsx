@@ -1,14 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { getTextStyle, useTheme } from '../../theme';
-import { Text, type TextProps } from '../Text/Text';
+import { Text, useTextScript, type TextProps } from '../Text/Text';
 import { Icon } from './Icon';
 
 /** A line of secondary text that starts with a small icon. */
 export function IconLine({ icon, color, ...textProps }: TextProps & { icon: LucideIcon }) {
-  const { colors, script } = useTheme();
+  const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
-  const { lineHeight } = getTextStyle('meta', textProps.content === 'user' ? 'latin' : script);
+  const { lineHeight } = getTextStyle('meta', useTextScript(textProps));
   const lineColor = color ?? colors.secondaryText;
   return (
     <View style={styles.line}>

@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   getHeadingVariant,
   maxContentWidth,
@@ -19,12 +19,26 @@ import { Text } from '../Text/Text';
 
 type Props = { title: string; onClose: () => void; children: ReactNode };
 
+let openSheetCount = 0;
+
+/** iOS presents one modal at a time, so a sheet that opens without a tap must check this first. */
+export function isAnySheetOpen(): boolean {
+  return openSheetCount > 0;
+}
+
 /** A bottom sheet, open while it is mounted. The scrim and Android's back button close it. */
 export function Sheet({ title, onClose, children }: Props) {
   const { t } = useTranslation();
   const { direction } = useTheme();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
+  // A modal fills the window, but below a banner the screen's own top inset is 0.
+  const topInset = useSafeAreaFrame().y + insets.top;
+
+  useEffect(() => {
+    openSheetCount++;
+    return () => void openSheetCount--;
+  }, []);
   return (
     <Modal
       transparent
@@ -36,10 +50,11 @@ export function Sheet({ title, onClose, children }: Props) {
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { direction }]}>
         <Pressable
+          testID="sheet-dismiss-area"
           aria-hidden
           tabIndex={-1}
           onPress={onClose}
-          style={[styles.dismissArea, { minHeight: insets.top + spacing.md }]}
+          style={[styles.dismissArea, { minHeight: topInset + spacing.md }]}
         />
         <View style={styles.sheet}>
           <FormScrollView

@@ -1,6 +1,6 @@
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { isolateUserText } from '../../i18n/bidi';
-import { getTextStyle, useTheme, type TextVariant } from '../../theme';
+import { detectScript, getTextStyle, useTheme, type Script, type TextVariant } from '../../theme';
 
 export type TextProps = Omit<NativeTextProps, 'children'> & {
   children: string;
@@ -15,6 +15,12 @@ export type TextProps = Omit<NativeTextProps, 'children'> & {
   content?: 'translated' | 'user' | 'numeric';
 };
 
+/** Only translated text is known to be in the script of the app's language. */
+export function useTextScript({ children, content = 'translated' }: TextProps): Script {
+  const { script } = useTheme();
+  return content === 'translated' ? script : detectScript(children);
+}
+
 export function Text({
   children,
   variant = 'body',
@@ -25,13 +31,14 @@ export function Text({
   style,
   ...textProps
 }: TextProps) {
-  const { colors, direction, script } = useTheme();
+  const { colors, direction } = useTheme();
+  const script = useTextScript({ children, content });
   return (
     <NativeText
       {...textProps}
       style={[
         styles.text,
-        getTextStyle(variant, content === 'translated' ? script : 'latin'),
+        getTextStyle(variant, script),
         {
           color: color ?? (isSecondary ? colors.secondaryText : colors.text),
           writingDirection: direction,

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOpenAssignment } from '../../hooks';
+import { isAnySheetOpen } from '../Sheet/Sheet';
 import { getOpenTimeEntry } from './openTimeEntry';
 import { StopSheet } from './StopSheet';
 
@@ -8,7 +9,7 @@ import { StopSheet } from './StopSheet';
 export function RevokedStopSheet() {
   const { t } = useTranslation();
   const timeEntry = getOpenTimeEntry(useOpenAssignment().data);
-  const [isOpen, setIsOpen] = useState(true);
+  const [isOpen, setIsOpen] = useState(() => !isAnySheetOpen());
   return (
     timeEntry && (
       <StopSheet

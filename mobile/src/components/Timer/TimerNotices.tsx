@@ -1,20 +1,28 @@
 import { useTranslation } from 'react-i18next';
-import { useDevice, useIsLocating, usePermission, type AssignmentView } from '../../hooks';
+import {
+  useDevice,
+  useIsLocating,
+  useIsRevoked,
+  usePermission,
+  type AssignmentView,
+} from '../../hooks';
 import { isolateUserText } from '../../i18n/bidi';
 import { useTheme } from '../../theme';
-import { Bell, MapPinOff } from '../Icon/icons';
+import { Bell, Lock, MapPinOff } from '../Icon/icons';
 import { Notice } from '../Notice/Notice';
 import { getOpenTimeEntry } from './openTimeEntry';
 
-/** The reminder that is due for an open entry, and the hint about a denied location permission. */
+/** The notices of an open entry: revoked access, a due reminder, a denied location permission. */
 export function TimerNotices({ view }: { view: AssignmentView }) {
   const { t } = useTranslation();
   const { direction } = useTheme();
+  const isRevoked = useIsRevoked();
   const timeEntry = getOpenTimeEntry(view);
   const isLocating = useIsLocating(timeEntry);
   const hasNoLocation = !isLocating && timeEntry?.gpsFixes.at(-1)?.flag === 'no_location';
   return (
     <>
+      {timeEntry && isRevoked && <Notice tone="paused" icon={Lock} message={t('timer.revoked')} />}
       {view.dueReminder && (
         <Notice
           tone="paused"

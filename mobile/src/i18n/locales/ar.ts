@@ -73,6 +73,7 @@ export const ar: Translation = {
     typeCode: 'كتابة الرمز',
     signingIn: 'جارٍ تسجيل الدخول…',
     unavailable: 'الكاميرا غير متاحة.',
+    unavailableHint: 'يمكنك تسجيل الدخول بالرمز المكتوب على بطاقتك بدلًا من ذلك.',
   },
   sync: {
     allSent: 'أُرسل الكل',
@@ -241,6 +242,7 @@ export const ar: Translation = {
   },
   demo: {
     banner: 'وضع تجريبي · لا يُرسل شيء',
+    saved: 'تم الحفظ',
     leave: 'مغادرة التجربة',
     leaveTitle: 'مغادرة التجربة؟',
     leaveMessage: 'ستُحذف كل البيانات التجريبية من هذا الهاتف.',

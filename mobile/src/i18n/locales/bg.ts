@@ -73,6 +73,7 @@ export const bg: Translation = {
     typeCode: 'Въведи кода',
     signingIn: 'Влизане…',
     unavailable: 'Камерата не е достъпна.',
+    unavailableHint: 'Вместо това можете да влезете с кода от картата си.',
   },
   sync: {
     allSent: 'Изпратено',
@@ -241,6 +242,7 @@ export const bg: Translation = {
   },
   demo: {
     banner: 'Демо · нищо не се изпраща',
+    saved: 'Запазено',
     leave: 'Изход от демото',
     leaveTitle: 'Изход от демото?',
     leaveMessage: 'Всички демо данни ще бъдат изтрити от телефона.',

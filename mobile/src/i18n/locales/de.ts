@@ -74,6 +74,7 @@ export const de: Translation = {
     typeCode: 'Code eintippen',
     signingIn: 'Anmeldung läuft…',
     unavailable: 'Die Kamera ist nicht verfügbar.',
+    unavailableHint: 'Sie können sich stattdessen mit dem Code auf Ihrer Karte anmelden.',
   },
   sync: {
     allSent: 'Gesendet',
@@ -245,6 +246,7 @@ export const de: Translation = {
   },
   demo: {
     banner: 'Demo · nichts wird gesendet',
+    saved: 'Gespeichert',
     leave: 'Demo verlassen',
     leaveTitle: 'Demo verlassen?',
     leaveMessage: 'Alle Demodaten werden von diesem Handy gelöscht.',

@@ -63,6 +63,7 @@ export const en = {
     typeCode: 'Type the code',
     signingIn: 'Signing in…',
     unavailable: 'The camera is not available.',
+    unavailableHint: 'You can sign in with the code on your card instead.',
   },
   sync: {
     allSent: 'All sent',
@@ -227,6 +228,7 @@ export const en = {
   },
   demo: {
     banner: 'Demo · nothing is sent',
+    saved: 'Saved',
     leave: 'Leave demo',
     leaveTitle: 'Leave the demo?',
     leaveMessage: 'All demo data is deleted from this phone.',

@@ -74,6 +74,7 @@ export const pl: Translation = {
     typeCode: 'Wpisz kod',
     signingIn: 'Logowanie…',
     unavailable: 'Aparat jest niedostępny.',
+    unavailableHint: 'Zamiast tego można zalogować się kodem z karty.',
   },
   sync: {
     allSent: 'Wysłano',
@@ -243,6 +244,7 @@ export const pl: Translation = {
   },
   demo: {
     banner: 'Demo · nic nie jest wysyłane',
+    saved: 'Zapisano',
     leave: 'Opuść demo',
     leaveTitle: 'Opuścić demo?',
     leaveMessage: 'Wszystkie dane demo zostaną usunięte z telefonu.',

@@ -74,6 +74,7 @@ export const ro: Translation = {
     typeCode: 'Introduceți codul',
     signingIn: 'Se conectează…',
     unavailable: 'Camera nu este disponibilă.',
+    unavailableHint: 'Vă puteți conecta în schimb cu codul de pe card.',
   },
   sync: {
     allSent: 'Totul trimis',
@@ -243,6 +244,7 @@ export const ro: Translation = {
   },
   demo: {
     banner: 'Demo · nu se trimite nimic',
+    saved: 'Salvat',
     leave: 'Ieșiți din demo',
     leaveTitle: 'Ieșiți din demo?',
     leaveMessage: 'Toate datele demo se șterg de pe acest telefon.',

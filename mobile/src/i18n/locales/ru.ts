@@ -73,6 +73,7 @@ export const ru: Translation = {
     typeCode: 'Ввести код',
     signingIn: 'Вход…',
     unavailable: 'Камера недоступна.',
+    unavailableHint: 'Вместо этого можно войти по коду с вашей карточки.',
   },
   sync: {
     allSent: 'Отправлено',
@@ -242,6 +243,7 @@ export const ru: Translation = {
   },
   demo: {
     banner: 'Демо · ничего не отправляется',
+    saved: 'Сохранено',
     leave: 'Выйти из демо',
     leaveTitle: 'Выйти из демо?',
     leaveMessage: 'Все демоданные будут удалены с телефона.',

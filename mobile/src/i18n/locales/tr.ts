@@ -73,6 +73,7 @@ export const tr: Translation = {
     typeCode: 'Kodu yaz',
     signingIn: 'Giriş yapılıyor…',
     unavailable: 'Kamera kullanılamıyor.',
+    unavailableHint: 'Bunun yerine kartınızdaki kodla giriş yapabilirsiniz.',
   },
   sync: {
     allSent: 'Gönderildi',
@@ -201,7 +202,7 @@ export const tr: Translation = {
     },
   },
   settings: {
-    pending: 'Gönderilmeyi bekleyen: {{pendingCount}}',
+    pending: 'Bekleyen kayıt: {{pendingCount}}',
     version: 'Sürüm {{version}}',
     signOut: 'Çıkış yap',
     signOutTitle: 'Çıkış yapılsın mı?',
@@ -241,6 +242,7 @@ export const tr: Translation = {
   },
   demo: {
     banner: 'Demo · hiçbir şey gönderilmez',
+    saved: 'Kaydedildi',
     leave: 'Demodan çık',
     leaveTitle: 'Demodan çıkılsın mı?',
     leaveMessage: 'Tüm demo verileri bu telefondan silinir.',

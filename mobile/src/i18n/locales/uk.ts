@@ -73,6 +73,7 @@ export const uk: Translation = {
     typeCode: 'Ввести код',
     signingIn: 'Вхід…',
     unavailable: 'Камера недоступна.',
+    unavailableHint: 'Натомість можна увійти за кодом із вашої картки.',
   },
   sync: {
     allSent: 'Надіслано',
@@ -241,6 +242,7 @@ export const uk: Translation = {
   },
   demo: {
     banner: 'Демо · нічого не надсилається',
+    saved: 'Збережено',
     leave: 'Вийти з демо',
     leaveTitle: 'Вийти з демо?',
     leaveMessage: 'Усі демодані буде видалено з телефону.',

@@ -5,6 +5,7 @@ import {
   clinicAssignment,
   officeAssignment,
   press,
+  recordShift,
   renderSignedInApp,
   runAndSettle,
   stopTimer,
@@ -211,4 +212,22 @@ describe('when the manager deletes the assignment', () => {
     expect(screen.getByText(/not in your plan/)).toBeOnTheScreen();
     expect(environment.api.timeEntries).toMatchObject([{ status: 'done' }]);
   });
+});
+
+test('an assignment with two entries shows the times of both', async () => {
+  const environment = await renderSignedInApp();
+  await recordShift(environment, '09:00');
+  const { timeEntries } = environment.api;
+  timeEntries.push({
+    ...timeEntries[0],
+    id: 'added by the manager',
+    startedAt: '2027-01-12T09:30:00+01:00',
+    stoppedAt: '2027-01-12T10:00:00+01:00',
+  });
+  await advanceTo(environment, '11:00');
+
+  await press(/Kanzlei Weber/);
+
+  expect(screen.getByText('08:00–09:00')).toBeOnTheScreen();
+  expect(screen.getByText('09:30–10:00')).toBeOnTheScreen();
 });

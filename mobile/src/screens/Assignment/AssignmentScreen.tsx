@@ -20,7 +20,7 @@ type Props = NativeStackScreenProps<AppStackParams, 'Assignment'>;
 
 export function AssignmentScreen({ route, navigation }: Props) {
   const { t } = useTranslation();
-  const { formatDay, formatSchedule } = useFormat();
+  const { formatShortDay, formatSchedule } = useFormat();
   const query = useAssignment(route.params.viewId);
   const view = query.data;
   if (!view) return <AssignmentPlaceholder query={query} />;
@@ -33,7 +33,7 @@ export function AssignmentScreen({ route, navigation }: Props) {
         <BackHeader
           title={view.site.name}
           titleContent="user"
-          subtitle={`${formatDay(view.date)} · ${formatSchedule(view)}`}
+          subtitle={`${formatShortDay(view.date)} · ${formatSchedule(view)}`}
         />
       }
       footer={isUpcomingOrOpen && <TimerButtons view={view} />}
@@ -44,7 +44,9 @@ export function AssignmentScreen({ route, navigation }: Props) {
         <Notice tone="planned" icon={Info} message={t('assignment.notInPlan')} />
       )}
       {isUpcomingOrOpen && <SiteCards view={view} />}
-      {view.timeEntry && <TimeEntryCards timeEntry={view.timeEntry} />}
+      {view.timeEntries.map(timeEntry => (
+        <TimeEntryCards key={timeEntry.id} timeEntry={timeEntry} />
+      ))}
       {view.correctionRequests.map(request => (
         <CorrectionRequestCard key={request.id} request={request} />
       ))}

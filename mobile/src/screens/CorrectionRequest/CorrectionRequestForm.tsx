@@ -16,11 +16,13 @@ import {
   useCorrectionRequest,
   type AssignmentView,
   type CorrectionReason,
+  type CorrectionRequestResult,
   type Proposal,
   type ProposalInput,
 } from '../../hooks';
+import { isolateUserText } from '../../i18n/bidi';
 import { useFormat } from '../../i18n/useFormat';
-import { useStyles } from '../../theme';
+import { useStyles, useTheme } from '../../theme';
 import { createStyles } from './CorrectionRequestScreen.styles';
 import { DiscardGuard } from './DiscardGuard';
 import { TimeStepper } from './TimeStepper';
@@ -30,13 +32,14 @@ type Props = { view: AssignmentView; reasons: CorrectionReason[]; initialReason:
 export function CorrectionRequestForm({ view, reasons, initialReason }: Props) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const { direction } = useTheme();
   const navigation = useNavigation();
-  const { formatDay } = useFormat();
+  const { formatShortDay } = useFormat();
   const { getDefaults, preview, submit, isPending, stopsTimer } = useCorrectionRequest(view);
   const [reason, setReason] = useState(initialReason);
   const [editedTimes, setEditedTimes] = useState<ProposalInput | null>(null);
   const [note, setNote] = useState('');
-  const [outcome, setOutcome] = useState<'ok' | 'invalid' | 'storage_failed' | null>(null);
+  const [outcome, setOutcome] = useState<CorrectionRequestResult | null>(null);
   const times = editedTimes ?? getDefaults(reason);
   const isSent = outcome === 'ok';
 
@@ -64,7 +67,7 @@ export function CorrectionRequestForm({ view, reasons, initialReason }: Props) {
       header={
         <BackHeader
           title={t('correction.title')}
-          subtitle={`${formatDay(view.date)} · ${view.site.name}`}
+          subtitle={`${formatShortDay(view.date)} · ${isolateUserText(view.site.name, direction)}`}
         />
       }
       footer={footer}

@@ -29,7 +29,7 @@ export function HoursDay({ day }: { day: HoursDayView }) {
 function TimeEntryCard({ timeEntry }: { timeEntry: HoursEntryView }) {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
-  const { viewId, site, startedAt, stoppedAt, pauses, workedSeconds, isVoided } = timeEntry;
+  const { viewId, site, startedAt, stoppedAt, status, workedSeconds, isVoided } = timeEntry;
   return (
     <Card onPress={() => navigation.navigate('Assignment', { viewId })}>
       <View style={styles.entryRow}>
@@ -39,7 +39,7 @@ function TimeEntryCard({ timeEntry }: { timeEntry: HoursEntryView }) {
             {site.name}
           </Text>
           {workedSeconds === null ? (
-            <StatusChip status={pauses.at(-1)?.endedAt === null ? 'paused' : 'running'} />
+            <StatusChip status={status} />
           ) : (
             <Text variant="cardTitle" content="numeric" style={isVoided && styles.voided}>
               {formatDuration(workedSeconds)}

@@ -53,7 +53,17 @@ test('a phone without a camera says so', async () => {
 
   await runAndSettle(getCameraProps().onError);
 
-  expect(screen.getByRole('alert')).toHaveTextContent('The camera is not available.');
+  expect(screen.getByRole('heading', { name: 'The camera is not available.' })).toBeOnTheScreen();
+});
+
+test('a camera that failed can be tried again', async () => {
+  const { getCameraProps, scanQr, code } = await openScanner();
+  await runAndSettle(getCameraProps().onError);
+
+  await press('Try again');
+  await scanQr(encodeSignInQr(code));
+
+  expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
 });
 
 test('"Type the code" returns to the code field', async () => {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button/Button';
 import { IconButton } from '../../components/Button/IconButton';
-import { CameraOff, Flashlight, FlashlightOff, Keyboard, X } from '../../components/Icon/icons';
+import { Flashlight, FlashlightOff, Keyboard, X } from '../../components/Icon/icons';
 import { SplitRow } from '../../components/Layout/SplitRow';
 import { StackScreen } from '../../components/Layout/StackScreen';
 import { Notice } from '../../components/Notice/Notice';
@@ -12,6 +12,7 @@ import { Text } from '../../components/Text/Text';
 import { useDevice, useSignIn } from '../../hooks';
 import { overlayColors, useStyles } from '../../theme';
 import { useSignInErrorMessage } from '../SignIn/useSignInErrorMessage';
+import { CameraUnavailable } from './CameraUnavailable';
 import { createStyles } from './ScannerScreen.styles';
 import { Viewfinder } from './Viewfinder';
 
@@ -26,16 +27,17 @@ export function ScannerScreen() {
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [hasCamera, setHasCamera] = useState(true);
 
+  if (!hasCamera) return <CameraUnavailable onRetry={() => setHasCamera(true)} />;
+
   const header = (
     <SplitRow>
       <IconButton icon={X} label={t('common.close')} onPress={() => navigation.goBack()} />
-      {hasCamera && (
-        <IconButton
-          icon={isTorchOn ? FlashlightOff : Flashlight}
-          label={t(isTorchOn ? 'scanner.torchOff' : 'scanner.torchOn')}
-          onPress={() => setIsTorchOn(!isTorchOn)}
-        />
-      )}
+
+      <IconButton
+        icon={isTorchOn ? FlashlightOff : Flashlight}
+        label={t(isTorchOn ? 'scanner.torchOff' : 'scanner.torchOn')}
+        onPress={() => setIsTorchOn(!isTorchOn)}
+      />
     </SplitRow>
   );
 
@@ -70,20 +72,16 @@ export function ScannerScreen() {
         />
       </View>
       <StackScreen header={header} footer={footer}>
-        {hasCamera ? (
-          <View style={styles.target}>
-            <Viewfinder />
-            {errorMessage === undefined && (
-              <View style={styles.hint}>
-                <Text color={overlayColors.text} isCentered>
-                  {t('scanner.hint')}
-                </Text>
-              </View>
-            )}
-          </View>
-        ) : (
-          <Notice tone="missed" icon={CameraOff} message={t('scanner.unavailable')} />
-        )}
+        <View style={styles.target}>
+          <Viewfinder />
+          {errorMessage === undefined && (
+            <View style={styles.hint}>
+              <Text color={overlayColors.text} isCentered>
+                {t('scanner.hint')}
+              </Text>
+            </View>
+          )}
+        </View>
       </StackScreen>
     </View>
   );

@@ -1,5 +1,13 @@
 import { screen } from '@testing-library/react-native';
-import { press, recordShift, renderSignedInApp, updateDevice } from '../../testing/renderApp';
+import {
+  advanceTo,
+  press,
+  recordShift,
+  renderSignedInApp,
+  runAndSettle,
+  stopTimer,
+  updateDevice,
+} from '../../testing/renderApp';
 
 async function openSettings() {
   const environment = await renderSignedInApp();
@@ -89,4 +97,20 @@ test('the sign-out sheet names an open timer', async () => {
   await press('Sign out');
 
   expect(screen.getByText(/Your timer at Kanzlei Weber is still open/)).toBeOnTheScreen();
+});
+
+test('signing out right after Stop waits for its location instead of failing', async () => {
+  const environment = await renderSignedInApp();
+  await press('Start');
+  await advanceTo(environment, '09:00');
+  await updateDevice(environment, { position: 'hanging' });
+  await stopTimer();
+  await press('Settings', 'tab');
+  await press('Sign out');
+
+  await press('Send and sign out');
+  await runAndSettle(() => environment.device.controls.advanceTime(10_000));
+
+  expect(environment.api.timeEntries[0].gpsFixes).toHaveLength(2);
+  expect(screen.getByText('Welcome to Klarzeit')).toBeOnTheScreen();
 });

@@ -12,10 +12,11 @@ import { TabHeader } from '../../components/Layout/TabHeader';
 import { useTabContentPadding } from '../../components/Layout/TabList';
 import { TabScreen } from '../../components/Layout/TabScreen';
 import { Text } from '../../components/Text/Text';
-import { useDevice, useLanguage, useProfile, useSession } from '../../hooks';
+import { useDevice, useIsDemo, useLanguage, useProfile } from '../../hooks';
 import { useStyles, useTheme } from '../../theme';
+import { LeaveDemoSheet } from './LeaveDemoSheet';
 import { createStyles } from './SettingsScreen.styles';
-import { LeaveDemoSheet, SignOutSheet } from './SignOutSheet';
+import { SignOutSheet } from './SignOutSheet';
 import { SyncCard } from './SyncCard';
 
 export function SettingsScreen() {
@@ -25,8 +26,7 @@ export function SettingsScreen() {
   const navigation = useNavigation();
   const { appVersion } = useDevice();
   const { language } = useLanguage();
-  const session = useSession();
-  const isDemo = session.status === 'signedIn' && session.isDemo;
+  const isDemo = useIsDemo();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const ExitSheet = isDemo ? LeaveDemoSheet : SignOutSheet;
   return (

@@ -5,19 +5,18 @@ import { CloudUpload, LogOut, Timer } from '../../components/Icon/icons';
 import { Notice } from '../../components/Notice/Notice';
 import { Sheet } from '../../components/Sheet/Sheet';
 import { Text } from '../../components/Text/Text';
-import { useSignOut } from '../../hooks';
+import { useSignOut, type SignOutResult } from '../../hooks';
 import { isolateUserText } from '../../i18n/bidi';
 import { useTheme } from '../../theme';
 
 type Props = { onClose: () => void };
-type Outcome = 'signed_out' | 'unsent' | 'failed';
 
 /** Tries to send the queue first, and offers to sign out without that only after it has failed. */
 export function SignOutSheet({ onClose }: Props) {
   const { t } = useTranslation();
   const { direction } = useTheme();
   const { pendingCount, openSiteName, isPending, signOut, forceSignOut } = useSignOut();
-  const [outcome, setOutcome] = useState<Outcome | null>(null);
+  const [outcome, setOutcome] = useState<SignOutResult | null>(null);
   const hasUnsent = pendingCount > 0;
   return (
     <Sheet title={t('settings.signOutTitle')} onClose={onClose}>
@@ -55,25 +54,6 @@ export function SignOutSheet({ onClose }: Props) {
         />
       )}
       <Button label={t('settings.stay')} variant="plain" isCompact onPress={onClose} />
-    </Sheet>
-  );
-}
-
-export function LeaveDemoSheet({ onClose }: Props) {
-  const { t } = useTranslation();
-  const { isPending, forceSignOut } = useSignOut();
-  const [outcome, setOutcome] = useState<Outcome | null>(null);
-  return (
-    <Sheet title={t('demo.leaveTitle')} onClose={onClose}>
-      <Text isSecondary>{t('demo.leaveMessage')}</Text>
-      {outcome === 'failed' && <Notice tone="missed" message={t('settings.signOutFailed')} />}
-      <Button
-        label={t('demo.leave')}
-        icon={LogOut}
-        isBusy={isPending}
-        onPress={() => forceSignOut().then(setOutcome)}
-      />
-      <Button label={t('demo.stay')} variant="plain" isCompact onPress={onClose} />
     </Sheet>
   );
 }

@@ -18,7 +18,7 @@ import { useFormat } from '../../i18n/useFormat';
 import { getHeadingVariant, useStyles, useTheme } from '../../theme';
 import { createStyles } from './TodayScreen.styles';
 
-/** Below this width, in units of the text size, the site's name needs the ring's room. */
+/** Below this window width, divided by the font scale, the ring is hidden to fit the site's name. */
 const minWidthForRing = 350;
 
 /** The open entry or the next assignment with its timer buttons, or else the day's total. */

@@ -12,6 +12,7 @@ import {
   runAndSettle,
   signInWithCode,
   stopTimer,
+  typeText,
   updateDevice,
 } from '../../testing/renderApp';
 
@@ -188,4 +189,16 @@ test('an entry from yesterday can be stopped after midnight', async () => {
   expect(environment.api.timeEntries).toMatchObject([
     { date: '2027-01-12', workedSeconds: (12 * 60 + 40) * 60 },
   ]);
+});
+
+test('the Stop sheet keeps its note when the date changes', async () => {
+  const environment = await renderSignedInApp();
+  await press('Start');
+  await advanceTo(environment, '23:59');
+  await press('Stop');
+  await typeText('Note (optional)', 'Tap drips');
+
+  await advanceTo(environment, '00:00', '2027-01-13');
+
+  expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('Tap drips');
 });

@@ -5,7 +5,7 @@ import { minuteMs } from '../../domain/companyTime';
 import { createTaskQueue } from '../../domain/taskQueue';
 import type { SignOutReason } from '../../store/authSlice';
 import { selectIsRevoked } from '../../store/store';
-import { markSyncFinished, markSyncStarted, setOnline } from '../../store/syncSlice';
+import { setSyncFailure, setOnline } from '../../store/syncSlice';
 import type { SessionContext } from '../context';
 import { subscribeToPlanChanges } from './planSocket';
 import { runSyncCycle } from './runSyncCycle';
@@ -57,13 +57,12 @@ export function createSyncService(
   async function runSync(): Promise<boolean> {
     queuedSync = null;
     if (context.isClosed()) return false;
-    store.dispatch(markSyncStarted());
     const { failure, signOutReason } = await runSyncCycle(context, api);
     if (!context.isClosed()) await context.onRecordsChanged();
     if (context.isClosed()) return false;
 
     failureCount = failure ? failureCount + 1 : 0;
-    store.dispatch(markSyncFinished(failure));
+    store.dispatch(setSyncFailure(failure));
     scheduleNextSync();
     updateSocket();
     if (signOutReason) await signOut(signOutReason);
