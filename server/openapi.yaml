@@ -1793,7 +1793,7 @@ components:
         path: klarzeit/server/internal/calendar
     Name:
       type: string
-      pattern: \S
+      pattern: "[^\\p{Z}\\p{Cc}\\p{Cf}]"
       minLength: 1
       maxLength: 120
     Email:
@@ -3880,7 +3880,7 @@ components:
           description: Assignments left out because of an inactive employee or a deleted site.
     SiteAddress:
       type: string
-      pattern: \S
+      pattern: "[^\\p{Z}\\p{Cc}\\p{Cf}]"
       minLength: 1
       maxLength: 300
     SiteNotes:
@@ -4416,7 +4416,7 @@ components:
           $ref: "#/components/schemas/TimerEvent"
     CorrectionReason:
       type: string
-      pattern: \S
+      pattern: "[^\\p{Z}\\p{Cc}\\p{Cf}]"
       minLength: 1
       maxLength: 500
     ExpectedEntryVersion:

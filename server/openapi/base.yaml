@@ -95,7 +95,7 @@ components:
       x-go-type-import: { path: klarzeit/server/internal/calendar }
     Name:
       type: string
-      pattern: '\S'
+      pattern: '[^\p{Z}\p{Cc}\p{Cf}]'
       minLength: 1
       maxLength: 120
     Email:

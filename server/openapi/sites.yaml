@@ -115,7 +115,7 @@ paths:
         default: { $ref: '#/components/responses/Error' }
 components:
   schemas:
-    SiteAddress: { type: string, pattern: '\S', minLength: 1, maxLength: 300 }
+    SiteAddress: { type: string, pattern: '[^\p{Z}\p{Cc}\p{Cf}]', minLength: 1, maxLength: 300 }
     SiteNotes: { type: string, maxLength: 2000 }
     RadiusM: { type: integer, minimum: 50, maximum: 1000 }
     HourlyRateCents: { type: integer, minimum: 0, maximum: 100000 }

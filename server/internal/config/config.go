@@ -42,7 +42,7 @@ func Load(environ []string) (Config, error) {
 	if err != nil {
 		return Config{}, err
 	}
-	config.PublicURL = strings.ToLower(strings.TrimSuffix(config.PublicURL, "/"))
+	config.PublicURL = normalizeOrigin(config.PublicURL)
 	for index, proxy := range config.TrustedProxies {
 		config.TrustedProxies[index] = strings.TrimSpace(proxy)
 	}
@@ -57,6 +57,15 @@ func Load(environ []string) (Config, error) {
 		config.ConsoleDir = filepath.Join(filepath.Dir(executable), "console")
 	}
 	return config, nil
+}
+
+// normalizeOrigin spells publicURL as a browser does in the Origin header.
+func normalizeOrigin(publicURL string) string {
+	origin := strings.ToLower(strings.TrimSuffix(publicURL, "/"))
+	if strings.HasPrefix(origin, "https://") {
+		return strings.TrimSuffix(origin, ":443")
+	}
+	return strings.TrimSuffix(origin, ":80")
 }
 
 // DeriveKey returns a 32-byte key that is unique to APP_SECRET and purpose.

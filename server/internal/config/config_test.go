@@ -28,6 +28,20 @@ func TestRequiredVariablesAreEnough(t *testing.T) {
 	assert.Empty(t, settings.TrustedProxies)
 }
 
+func TestPublicURLLosesOnlyTheDefaultPortOfItsScheme(t *testing.T) {
+	for publicURL, expectedOrigin := range map[string]string{
+		"https://zeit.example.org:443/": "https://zeit.example.org",
+		"http://zeit.example.org:80":    "http://zeit.example.org",
+		"https://zeit.example.org:80":   "https://zeit.example.org:80",
+		"http://zeit.example.org:8080":  "http://zeit.example.org:8080",
+	} {
+		settings, err := config.Load(slices.Concat(requiredEnviron, []string{"PUBLIC_URL=" + publicURL}))
+
+		require.NoError(t, err)
+		assert.Equal(t, expectedOrigin, settings.PublicURL)
+	}
+}
+
 func TestMissingVariableIsNamed(t *testing.T) {
 	for index, assignment := range requiredEnviron {
 		name, _, _ := strings.Cut(assignment, "=")

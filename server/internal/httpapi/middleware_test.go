@@ -87,3 +87,12 @@ func TestHealthFailsWithoutTheDatabase(t *testing.T) {
 
 	server.NewClient().Get("/health").RequireError(http.StatusServiceUnavailable, "unavailable")
 }
+
+func TestInvisibleCharactersAloneAreNoName(t *testing.T) {
+	t.Parallel()
+	manager := apitest.NewServer(t).RegisterCompany()
+
+	for _, name := range []string{" \t", "\v", "\u00a0", "\u3000", "\u200b"} {
+		manager.Post("/employees", apitest.Object{"name": name, "language": "de"}).RequireInvalid("name", "invalid")
+	}
+}

@@ -118,8 +118,7 @@ func (m *merger) recordConflict(entry *timeentry.TimeEntry, coordinates *string,
 		CreatedAt:    m.now,
 	}
 	m.changes.History = append(m.changes.History, m.history[eventID])
-	entry.AddFlag(api.TimeEntryFlagSyncConflict)
-	entry.ReviewedAt = nil // also when an earlier conflict has set the flag
+	entry.RenewFlag(api.TimeEntryFlagSyncConflict)
 	m.markChanged(entry)
 }
 

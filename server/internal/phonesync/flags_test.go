@@ -211,6 +211,19 @@ func TestALatePauseOnAnInvoicedEntryIsFlagged(t *testing.T) {
 	assert.Equal(t, flags{"changed_after_invoice"}, day.Manager.GetTimeEntry(entryID).Flags)
 }
 
+func TestEachChangeOfAnInvoicedEntryNeedsItsOwnReview(t *testing.T) {
+	t.Parallel()
+	day := apitest.NewWorkday(t)
+	entryID := day.RecordSpan("08:00", "10:00").ID
+	require.NoError(t, day.Server.DB.Exec("UPDATE time_entries SET invoiced_at = now()").Error)
+	day.Phone.PushAccepted(apitest.NewPauseOp(entryID, parseTime("09:55")))
+	day.Manager.ReviewTimeEntry(entryID)
+
+	day.Phone.PushAccepted(apitest.NewPauseOp(entryID, parseTime("08:10")).With(object{"endedAt": parseTime("09:00")}))
+
+	assert.True(t, day.Manager.GetTimeEntry(entryID).NeedsReview)
+}
+
 func TestOnlyANewFlagClearsTheReviewMark(t *testing.T) {
 	t.Parallel()
 	day := apitest.NewWorkday(t)

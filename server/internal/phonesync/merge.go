@@ -129,7 +129,7 @@ func (m *merger) deriveEntries() {
 		previousSeconds := entry.WorkedSeconds
 		entry.Recalculate(m.now)
 		if entry.InvoicedAt != nil && entry.WorkedSeconds != previousSeconds {
-			entry.AddFlag(api.TimeEntryFlagChangedAfterInvoice)
+			entry.RenewFlag(api.TimeEntryFlagChangedAfterInvoice)
 		}
 		if !entry.Corrected && hasEventOutOfOrder(entry.GetTimes()) {
 			entry.AddFlag(api.TimeEntryFlagClockSkew)

@@ -5,6 +5,7 @@ import (
 	"gorm.io/gorm"
 
 	"klarzeit/server/internal/api"
+	"klarzeit/server/internal/entryreview"
 )
 
 // recordedEntry holds what the plan needs of a row of time_entries, whose package imports this one.
@@ -18,8 +19,8 @@ type recordedEntry struct {
 func (s scope) listEntries(condition string, arguments ...any) ([]recordedEntry, error) {
 	var entries []recordedEntry
 	err := s.filterByCompany().Table("time_entries").
-		Select(`id, assignment_id, employee_id, site_id, status, started_at, stopped_at, worked_seconds,
-			cardinality(flags) > 0 AND reviewed_at IS NULL AS needs_review`).
+		Select("id, assignment_id, employee_id, site_id, status, started_at, stopped_at, worked_seconds, ? AS needs_review",
+			entryreview.BuildCondition(s.now)).
 		Where("voided_at IS NULL").Where(gorm.Expr(condition, arguments...)).
 		Order("stopped_at IS NULL, started_at, id").Find(&entries).Error
 	return entries, err

@@ -150,3 +150,13 @@ func TestStaleSeriesEditIsRefused(t *testing.T) {
 
 	assert.EqualValues(t, "09:00", f.getOnlyAssignment("2027-01-20").PlannedStart)
 }
+
+func TestASeriesWhoseSiteWasDeletedContinuesAtAnotherSite(t *testing.T) {
+	f := newFixture(t)
+	series := f.createSeries()
+	f.Delete("/sites/" + f.siteID.String()).RequireSuccess()
+
+	f.updateSeries(series.ID, object{"siteId": f.CreateSite("Neubau").ID})
+
+	assert.Equal(t, []string{"2027-01-13", "2027-01-20"}, f.listDates("2027-01-11", "2027-01-24"))
+}

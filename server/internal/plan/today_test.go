@@ -78,3 +78,14 @@ func TestTodayShowsTheNextSixDaysThatNeedCover(t *testing.T) {
 
 	assert.Equal(t, []string{"2027-01-18"}, f.listTodayDates())
 }
+
+func TestAnEntryThatIsOpenForOver14HoursNeedsReview(t *testing.T) {
+	t.Parallel()
+	day := apitest.NewWorkday(t)
+	day.Record(day.NewStartOp("08:00"))
+
+	day.Server.Clock.Set(apitest.ParseWallTime("22:01"))
+
+	today := apitest.Decode[api.TodaySchedule](day.Manager.Get("/schedule/today"))
+	assert.True(t, today.Schedule.Assignments[0].TimeEntry.NeedsReview)
+}

@@ -12,6 +12,7 @@ import (
 	"klarzeit/server/internal/calendar"
 	"klarzeit/server/internal/company"
 	"klarzeit/server/internal/database"
+	"klarzeit/server/internal/patch"
 )
 
 // firstRateDate is the earliest date that the API accepts, so the first rate covers all the past.
@@ -49,12 +50,21 @@ func (t RateTable) GetRateCents(siteID uuid.UUID, date calendar.Date) int {
 	return rateCents
 }
 
-// setRate applies rateCents from validFrom until the next change. It records no change to the
-// rate that already applies.
-func setRate(tx *gorm.DB, siteID uuid.UUID, validFrom calendar.Date, rateCents int) error {
+// setRate applies rateCents from requestedDate until the next change. Without requestedDate it
+// applies from today, or to all dates if the site has never had a rate above zero. It records no
+// change to the rate that already applies.
+func setRate(tx *gorm.DB, siteID uuid.UUID, rateCents int, requestedDate *calendar.Date, today calendar.Date) error {
 	rates, err := LoadRates(tx, []uuid.UUID{siteID})
-	if err != nil || rates.GetRateCents(siteID, validFrom) == rateCents {
+	if err != nil {
 		return err
+	}
+	validFrom := today
+	if siteRates := rates[siteID]; len(siteRates) == 1 && siteRates[0].RateCents == 0 {
+		validFrom = firstRateDate
+	}
+	patch.SetValue(&validFrom, requestedDate)
+	if rates.GetRateCents(siteID, validFrom) == rateCents {
+		return nil
 	}
 	return tx.Clauses(clause.OnConflict{UpdateAll: true}).
 		Create(&siteRate{SiteID: siteID, ValidFrom: validFrom, RateCents: rateCents}).Error

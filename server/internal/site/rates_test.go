@@ -40,6 +40,16 @@ func TestARateChangeWithoutADateAppliesFromTheCompanysToday(t *testing.T) {
 	assert.Equal(t, []api.SiteRate{firstRate, {ValidFrom: "2027-01-13", RateCents: 2700}}, updated.Rates)
 }
 
+func TestTheFirstRateOfASiteThatHadNoneCoversEarlierDates(t *testing.T) {
+	t.Parallel()
+	manager := apitest.NewServer(t).RegisterCompany()
+	created := apitest.Decode[api.Site](manager.Post("/sites", apitest.Object{"name": "Büro", "clientName": "Weber", "address": "Ring 1"}))
+
+	updated := updateSite(manager, created.ID, apitest.Object{"hourlyRateCents": 2500})
+
+	assert.Equal(t, []api.SiteRate{firstRate}, updated.Rates)
+}
+
 func TestAnUnchangedRateAddsNoChange(t *testing.T) {
 	t.Parallel()
 	manager := apitest.NewServer(t).RegisterCompany()

@@ -47,11 +47,12 @@ func (s Site) ToPhoneAPI() api.PlanSite {
 }
 
 // incrementPlanVersions marks the plans that can show the site as changed, and returns the ids of
-// their employees. A phone pulls little more than three months of the past.
+// their employees. time_entries has no index on site_id, so it is read only for the months that
+// the phone app pulls.
 func (s Site) incrementPlanVersions(tx *gorm.DB, now time.Time) ([]uuid.UUID, error) {
 	var employeeIDs []uuid.UUID
 	err := tx.Raw(`
-		SELECT employee_id FROM assignments WHERE site_id = @siteID AND date >= @since
+		SELECT employee_id FROM assignments WHERE site_id = @siteID
 		UNION
 		SELECT employee_id FROM time_entries WHERE company_id = @companyID AND site_id = @siteID AND date >= @since`,
 		map[string]any{"companyID": s.CompanyID, "siteID": s.ID, "since": now.AddDate(0, -4, 0).Format(time.DateOnly)},

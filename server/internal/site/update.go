@@ -87,9 +87,7 @@ func (s *Service) updateRate(tx *gorm.DB, owner company.Company, siteID uuid.UUI
 		}
 		return nil
 	}
-	validFrom := owner.GetLocalDate(s.Now())
-	patch.SetValue(&validFrom, input.RateValidFrom)
-	return setRate(tx, siteID, validFrom, *input.HourlyRateCents)
+	return setRate(tx, siteID, *input.HourlyRateCents, input.RateValidFrom, owner.GetLocalDate(s.Now()))
 }
 
 // toPointer returns nil for a value that is null or absent.

@@ -103,11 +103,13 @@ func (e *edit) save(entry *TimeEntry, kind api.HistoryEventKind, reason string, 
 	entry.Corrected, entry.CorrectionReason = true, &reason
 	entry.Recalculate(e.now)
 	if entry.InvoicedAt != nil {
-		entry.AddFlag(api.TimeEntryFlagChangedAfterInvoice)
-		entry.ReviewedAt = nil // also when an earlier change has set the flag
+		entry.RenewFlag(api.TimeEntryFlagChangedAfterInvoice)
 	}
 	if err := e.updateOverlaps(entry); err != nil {
 		return err
+	}
+	if entry.Flags.Contains(api.TimeEntryFlagOverlap) { // a review covered the previous times only
+		entry.RenewFlag(api.TimeEntryFlagOverlap)
 	}
 	e.changes.Entries[entry.ID] = entry
 	e.changes.History = []HistoryEvent{{

@@ -7,14 +7,9 @@ import (
 	"strings"
 	"time"
 
-	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
-
 	"klarzeit/server/internal/api"
+	"klarzeit/server/internal/entryreview"
 )
-
-// maxDuration is the length, pauses included, above which an entry is flagged.
-const maxDuration = 14 * time.Hour
 
 // Flags is the column time_entries.flags.
 type Flags []api.TimeEntryFlag
@@ -54,6 +49,12 @@ func (e *TimeEntry) AddFlag(flag api.TimeEntryFlag) {
 	}
 }
 
+// RenewFlag sets flag for a new cause, which clears the review mark even if flag was set already.
+func (e *TimeEntry) RenewFlag(flag api.TimeEntryFlag) {
+	e.AddFlag(flag)
+	e.ReviewedAt = nil
+}
+
 // setFlag is for the flags that follow the entry's times, and so can also disappear.
 func (e *TimeEntry) setFlag(flag api.TimeEntryFlag, isSet bool) {
 	if isSet {
@@ -72,17 +73,10 @@ func (e *TimeEntry) FlagOverdue(now time.Time) {
 }
 
 func (e *TimeEntry) exceedsMaxDuration(now time.Time) bool {
-	return e.getEnd(now).Sub(e.StartedAt) > maxDuration
+	return e.getEnd(now).Sub(e.StartedAt) > entryreview.MaxDuration
 }
 
 // NeedsReview reports whether the entry has a flag and no review mark.
 func (e *TimeEntry) NeedsReview() bool {
 	return len(e.Flags) > 0 && e.ReviewedAt == nil
-}
-
-// BuildNeedsReviewCondition returns FlagOverdue and NeedsReview as a condition on time_entries.
-func BuildNeedsReviewCondition(now time.Time) clause.Expr {
-	return gorm.Expr(`(time_entries.flags <> '{}' AND time_entries.reviewed_at IS NULL
-		OR time_entries.stopped_at IS NULL AND time_entries.started_at < ?
-			AND NOT time_entries.flags && '{max_duration_exceeded}')`, now.Add(-maxDuration))
 }

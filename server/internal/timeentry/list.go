@@ -9,6 +9,7 @@ import (
 
 	"klarzeit/server/internal/api"
 	"klarzeit/server/internal/apperror"
+	"klarzeit/server/internal/entryreview"
 )
 
 // ListTimeEntries returns one page of the company's entries, newest first.
@@ -63,7 +64,7 @@ func filterEntries(db *gorm.DB, companyID uuid.UUID, params api.ListTimeEntriesP
 	if isTrue(params.NeedsReview) {
 		// The subquery uses the partial indexes. Inline, the planner may walk all dates in order.
 		query = query.Where("id = ANY(ARRAY(SELECT id FROM time_entries WHERE company_id = ? AND ?))",
-			companyID, BuildNeedsReviewCondition(now))
+			companyID, entryreview.BuildCondition(now))
 	}
 	return query
 }

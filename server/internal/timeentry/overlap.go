@@ -12,7 +12,7 @@ var EndOfTime = time.Date(2100, time.January, 1, 0, 0, 0, 0, time.UTC)
 
 // OverlapCandidatesSQL selects, from a relation input(employee_id, span_start, span_end), the
 // entries that UpdateOverlapFlags needs when entries within that span change: those that reach into
-// the span, and those that carry the flag and so may lose it. An entry of at most maxDuration that
+// the span, and those that carry the flag and so may lose it. An entry of at most 14 hours that
 // reaches into the span stops within a bounded range, so older history is never read.
 const OverlapCandidatesSQL = `
 	SELECT candidate.* FROM input JOIN time_entries candidate USING (employee_id)

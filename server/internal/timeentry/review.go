@@ -9,6 +9,7 @@ import (
 
 	"klarzeit/server/internal/api"
 	"klarzeit/server/internal/database"
+	"klarzeit/server/internal/entryreview"
 )
 
 // ReviewTimeEntry marks the flags that an entry has as reviewed. Phones don't see the mark.
@@ -46,6 +47,6 @@ func (s *Service) GetReviewCounts(ctx context.Context, companyID uuid.UUID) (cou
 		(SELECT count(*) FROM time_entries WHERE company_id = ? AND ?) AS time_entries,
 		(SELECT count(*) FROM correction_requests WHERE company_id = ? AND status = 'pending') AS correction_requests,
 		(SELECT count(*) FROM rejected_ops WHERE company_id = ? AND dismissed_at IS NULL) AS rejected_ops`,
-		companyID, BuildNeedsReviewCondition(s.Now()), companyID, companyID).Scan(&counts).Error
+		companyID, entryreview.BuildCondition(s.Now()), companyID, companyID).Scan(&counts).Error
 	return counts, err
 }

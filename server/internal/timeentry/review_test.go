@@ -98,3 +98,15 @@ func TestAnotherCompanyCannotSeeOrDismissARejectedOp(t *testing.T) {
 	assert.Empty(t, apitest.Decode[api.RejectedOpPage](stranger.Get("/rejected-ops")).Items)
 	assert.Equal(t, 1, getReviewCounts(day.Manager).RejectedOps)
 }
+
+func TestACorrectionThatLeavesAnOverlapNeedsANewReview(t *testing.T) {
+	t.Parallel()
+	day := apitest.NewWorkday(t)
+	day.RecordSpan("08:00", "10:00")
+	entryID := day.RecordSpan("09:59", "12:00").ID
+	day.Manager.ReviewTimeEntry(entryID)
+
+	corrected := day.Manager.CorrectTimeEntry(entryID, apitest.ParseWallTime("08:00"), apitest.ParseWallTime("12:00"))
+
+	assert.True(t, corrected.NeedsReview)
+}

@@ -126,7 +126,7 @@ func (p period) loadRecords(tx *gorm.DB, employeeID *uuid.UUID) (map[uuid.UUID]e
 		query = query.Where("employee_id = ?", *employeeID)
 	}
 	var entries []timeentry.TimeEntry
-	if err := query.Order("date, started_at, id").Find(&entries).Error; err != nil {
+	if err := query.Order("started_at, id").Find(&entries).Error; err != nil {
 		return nil, err
 	}
 	if err := timeentry.LoadPauses(tx, entries); err != nil {

@@ -80,3 +80,20 @@ func TestStatementCountIsIndependentOfTheRows(t *testing.T) {
 
 	assert.Equal(t, expectedCount, server.CountStatements(func() { listSummaries(manager, "2027-01") }))
 }
+
+func TestSharedTimeCountsOnceAfterAChangeOfTimeZone(t *testing.T) {
+	t.Parallel()
+	day := apitest.NewWorkday(t)
+	createEntry := func(start, stop string) {
+		day.Manager.CreateTimeEntry(day.EmployeeID, day.SiteID,
+			apitest.ParseInstant("2027-01-04T"+start+":00Z"), apitest.ParseInstant("2027-01-04T"+stop+":00Z"))
+	}
+	createEntry("23:10", "23:30") // 5 January in Berlin
+	day.Manager.Patch("/company", apitest.Object{"timeZone": "Europe/London"}).RequireSuccess()
+	createEntry("23:15", "23:25") // 4 January in London
+	createEntry("23:40", "23:50")
+
+	timesheet := apitest.Decode[api.Timesheet](day.Manager.Get("/employees/" + day.EmployeeID.String() + "/timesheet?month=2027-01"))
+
+	assert.Equal(t, 30*60, timesheet.Summary.Totals.WorkedSeconds)
+}

@@ -45,6 +45,15 @@ func (a Assignments) PreviewDeletion() (api.DeletionPreview, error) {
 }
 
 // Delete soft-deletes the assignments. The caller has incremented their employees' plan versions.
+// An occurrence that was not edited singly leaves its series, which can then create its date again
+// at another site.
 func (a Assignments) Delete() error {
-	return a.query.Updates(map[string]any{"deleted_at": a.now, "updated_at": a.now, "version": gorm.Expr("version + 1")}).Error
+	return a.query.Updates(map[string]any{
+		"deleted_at":         a.now,
+		"updated_at":         a.now,
+		"version":            gorm.Expr("version + 1"),
+		"series_id":          gorm.Expr("CASE WHEN detached THEN series_id END"),
+		"series_date":        gorm.Expr("CASE WHEN detached THEN series_date END"),
+		"series_employee_id": gorm.Expr("CASE WHEN detached THEN series_employee_id END"),
+	}).Error
 }
