@@ -61,11 +61,8 @@ func (s *Service) RemoveManager(ctx context.Context, principal Principal, manage
 	if managerID == principal.ManagerID {
 		return apperror.Conflict("cannot_remove_self", "a manager cannot remove their own account")
 	}
-	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		// Under the lock, two managers who remove each other can't leave the company without one.
-		if _, err := company.Lock(tx, principal.CompanyID); err != nil {
-			return err
-		}
+	// Under the lock, two managers who remove each other can't leave the company without one.
+	err := company.RunLocked(s.DB.WithContext(ctx), principal.CompanyID, func(tx *gorm.DB, _ company.Company) error {
 		if _, err := s.findPrincipal(tx, principal.SessionID); err != nil {
 			return err
 		}

@@ -4,6 +4,7 @@ import (
 	"bytes"
 	"encoding/json"
 	"io"
+	"maps"
 	"mime/multipart"
 	"net/http"
 	"testing"
@@ -15,6 +16,16 @@ import (
 
 // Object is a JSON object in a request.
 type Object = map[string]any
+
+// MergeObjects returns a new object with the fields of base, replaced by those of overrides.
+func MergeObjects(base Object, overrides ...Object) Object {
+	merged := Object{}
+	maps.Copy(merged, base)
+	for _, override := range overrides {
+		maps.Copy(merged, override)
+	}
+	return merged
+}
 
 // Client calls the API. Paths leave out /api.
 type Client struct {

@@ -1,8 +1,6 @@
 package apitest
 
 import (
-	"maps"
-
 	"github.com/google/uuid"
 
 	"klarzeit/server/internal/api"
@@ -13,10 +11,7 @@ import (
 func (m *Manager) CreateAssignment(employeeID, siteID uuid.UUID, overrides ...Object) api.Assignment {
 	m.Server.T.Helper()
 	body := Object{"employeeId": employeeID, "siteId": siteID, "date": "2027-01-12", "plannedStart": "08:00", "plannedEnd": "10:00"}
-	for _, override := range overrides {
-		maps.Copy(body, override)
-	}
-	return Decode[api.Assignment](m.Post("/assignments", body))
+	return Decode[api.Assignment](m.Post("/assignments", MergeObjects(body, overrides...)))
 }
 
 // CreateAbsence records an absence from firstDate to lastDate.

@@ -25,7 +25,7 @@ func NewOp(table api.SyncTable, recordID uuid.UUID, payload Object) Op {
 
 // With returns a new op for the same record, with fields of the payload replaced.
 func (o Op) With(overrides Object) Op {
-	return NewOp(o.Table, o.RecordID, mergeObjects(Object{}, []Object{o.Payload, overrides}))
+	return NewOp(o.Table, o.RecordID, MergeObjects(o.Payload, overrides))
 }
 
 // InitialTime is where the clock of a new server stands: 2027-01-12 08:00 in Berlin.

@@ -56,7 +56,7 @@ func NewServer(t testing.TB, options ...func(*config.Config)) *Server {
 	for _, option := range options {
 		option(&settings)
 	}
-	return startServer(t, settings, &Clock{now: ParseInstant("2027-01-12T08:00:00+01:00")})
+	return startServer(t, settings, &Clock{now: InitialTime})
 }
 
 // StartSecondInstance starts another server with the same database, configuration and clock.

@@ -1,8 +1,6 @@
 package apitest
 
 import (
-	"maps"
-
 	"github.com/google/uuid"
 
 	"klarzeit/server/internal/api"
@@ -25,21 +23,21 @@ type Phone struct {
 // CreateEmployee adds a German-speaking employee. overrides replace fields of the request.
 func (m *Manager) CreateEmployee(name string, overrides ...Object) api.Employee {
 	m.Server.T.Helper()
-	return Decode[api.Employee](m.Post("/employees", mergeObjects(Object{"name": name, "language": "de"}, overrides)))
+	return Decode[api.Employee](m.Post("/employees", MergeObjects(Object{"name": name, "language": "de"}, overrides...)))
 }
 
 // CreateSite adds a site of the client "Kanzlei Weber" at SiteLat and SiteLng, with a radius of
 // 200 m and a rate of 25.00. overrides replace fields of the request.
 func (m *Manager) CreateSite(name string, overrides ...Object) api.Site {
 	m.Server.T.Helper()
-	return Decode[api.Site](m.Post("/sites", mergeObjects(Object{
+	return Decode[api.Site](m.Post("/sites", MergeObjects(Object{
 		"name":            name,
 		"clientName":      "Kanzlei Weber",
 		"address":         "Hohe Straße 12, 50667 Köln",
 		"lat":             SiteLat,
 		"lng":             SiteLng,
 		"hourlyRateCents": 2500,
-	}, overrides)))
+	}, overrides...)))
 }
 
 // IssueCode returns a new sign-in code of the employee, which revokes the previous one.
@@ -60,11 +58,4 @@ func (m *Manager) SignInPhone(employeeID uuid.UUID) *Phone {
 func (s *Server) SubmitCode(code string) Response {
 	s.T.Helper()
 	return s.NewClient().Post("/auth/code", api.CodeCredentials{Code: code, DeviceID: uuid.NewString()})
-}
-
-func mergeObjects(defaults Object, overrides []Object) Object {
-	for _, override := range overrides {
-		maps.Copy(defaults, override)
-	}
-	return defaults
 }

@@ -6,7 +6,6 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"klarzeit/server/internal/api"
 	"klarzeit/server/internal/calendar"
@@ -56,10 +55,15 @@ func Get(db *gorm.DB, id uuid.UUID) (Company, error) {
 	return found, database.MapNotFound(err, "company")
 }
 
-// Lock returns the company and holds its row until tx ends. Rows that reference it can still be
-// inserted.
-func Lock(tx *gorm.DB, id uuid.UUID) (Company, error) {
-	return Get(tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}), id)
+// RunLocked runs write in a transaction that holds the company's row, the first in the lock order.
+func RunLocked(db *gorm.DB, id uuid.UUID, write func(tx *gorm.DB, locked Company) error) error {
+	return db.Transaction(func(tx *gorm.DB) error {
+		locked, err := Get(database.LockRows(tx), id)
+		if err != nil {
+			return err
+		}
+		return write(tx, locked)
+	})
 }
 
 // GetLocalDate returns the date of instant in the company's zone.

@@ -60,10 +60,8 @@ func (s *Service) DeleteLogo(ctx context.Context, id uuid.UUID) error {
 
 func (s *Service) replaceLogo(ctx context.Context, id uuid.UUID, logoID *uuid.UUID) error {
 	var previous Company
-	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
-		if previous, err = Lock(tx, id); err != nil {
-			return err
-		}
+	err := RunLocked(s.DB.WithContext(ctx), id, func(tx *gorm.DB, locked Company) error {
+		previous = locked
 		return tx.Model(&Company{ID: id}).Update("logo_id", logoID).Error
 	})
 	if err != nil {

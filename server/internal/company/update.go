@@ -16,11 +16,8 @@ import (
 func (s *Service) UpdateCompany(ctx context.Context, id uuid.UUID, input api.CompanyUpdate) (api.Company, error) {
 	var updated Company
 	var notifiedEmployeeIDs []uuid.UUID
-	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
-		if updated, err = Lock(tx, id); err != nil {
-			return err
-		}
-		previous := updated
+	err := RunLocked(s.DB.WithContext(ctx), id, func(tx *gorm.DB, previous Company) (err error) {
+		updated = previous
 		if err := updated.applyUpdate(input); err != nil {
 			return err
 		}

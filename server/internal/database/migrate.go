@@ -11,8 +11,8 @@ import (
 	"klarzeit/server/migrations"
 )
 
-// Migrate applies the pending migrations in one transaction. Instances that start together take
-// turns on an advisory lock. A schema from a later release is refused.
+// Migrate applies the pending migrations in one transaction. An advisory lock serialises
+// instances that start together. A schema from a later release is refused.
 func Migrate(ctx context.Context, db *gorm.DB) error {
 	steps, err := loadMigrations()
 	if err != nil {

@@ -16,6 +16,20 @@ type File struct {
 	Write       func(io.Writer) error
 }
 
+// The values of File.ContentType that several packages use.
+const (
+	ContentTypePDF  = "application/pdf"
+	ContentTypeXLSX = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
+)
+
+// NewFile returns a download of content that is already in memory.
+func NewFile(name, contentType string, content []byte) File {
+	return File{Name: name, ContentType: contentType, Write: func(output io.Writer) error {
+		_, err := output.Write(content)
+		return err
+	}}
+}
+
 // Archive adds files to a ZIP download.
 type Archive struct {
 	writer     *zip.Writer

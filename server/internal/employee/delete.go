@@ -8,6 +8,7 @@ import (
 
 	"klarzeit/server/internal/api"
 	"klarzeit/server/internal/company"
+	"klarzeit/server/internal/database"
 	"klarzeit/server/internal/upcoming"
 )
 
@@ -28,7 +29,7 @@ func (s *Service) PreviewDeletion(ctx context.Context, companyID, id uuid.UUID) 
 // plan as needing cover, because the sites must still be cleaned.
 func (s *Service) DeleteEmployee(ctx context.Context, companyID, id uuid.UUID) error {
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		deleted, err := Get(lockRows(tx), companyID, id)
+		deleted, err := Get(database.LockRows(tx), companyID, id)
 		if err != nil {
 			return err
 		}

@@ -5,7 +5,6 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"klarzeit/server/internal/api"
 	"klarzeit/server/internal/apperror"
@@ -43,11 +42,6 @@ func Get(db *gorm.DB, companyID, id uuid.UUID) (Employee, error) {
 // ToPhoneAPI returns the employee as their phone sees them.
 func (e Employee) ToPhoneAPI() api.PhoneEmployee {
 	return api.PhoneEmployee{ID: e.ID, Name: e.Name, Language: e.Language}
-}
-
-// lockRows makes the next query hold its rows until tx ends.
-func lockRows(tx *gorm.DB) *gorm.DB {
-	return tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"})
 }
 
 func mapTakenPersonnelNumber(err error) error {

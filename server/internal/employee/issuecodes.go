@@ -27,7 +27,7 @@ func (s *Service) IssueCodes(ctx context.Context, companyID uuid.UUID, employeeI
 		return nil, err
 	}
 	err = db.Transaction(func(tx *gorm.DB) error {
-		if err := requireActive(lockRows(tx), companyID, employeeIDs); err != nil {
+		if err := requireActive(database.LockRows(tx), companyID, employeeIDs); err != nil {
 			return err
 		}
 		if err := revokeCodes(tx, s.Now(), employeeIDs...); err != nil {

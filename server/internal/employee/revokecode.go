@@ -14,7 +14,7 @@ import (
 // RevokeCode ends the employee's code, if they have one, and with it their phones' tokens.
 func (s *Service) RevokeCode(ctx context.Context, companyID, id uuid.UUID) error {
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		if _, err := Get(lockRows(tx), companyID, id); err != nil {
+		if _, err := Get(database.LockRows(tx), companyID, id); err != nil {
 			return err
 		}
 		return revokeCodes(tx, s.Now(), id)

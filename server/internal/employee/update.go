@@ -7,6 +7,7 @@ import (
 	"gorm.io/gorm"
 
 	"klarzeit/server/internal/api"
+	"klarzeit/server/internal/database"
 	"klarzeit/server/internal/patch"
 	"klarzeit/server/internal/planversion"
 )
@@ -16,7 +17,7 @@ func (s *Service) UpdateEmployee(ctx context.Context, companyID, id uuid.UUID, i
 	var updated Employee
 	var notifiedEmployeeIDs []uuid.UUID
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
-		if updated, err = Get(lockRows(tx), companyID, id); err != nil {
+		if updated, err = Get(database.LockRows(tx), companyID, id); err != nil {
 			return err
 		}
 		previous := updated

@@ -34,7 +34,6 @@ type Services struct {
 
 // handler implements StrictServerInterface.
 type handler struct {
-	StrictServerInterface
 	Services
 	dependencies platform.Dependencies
 }

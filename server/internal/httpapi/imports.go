@@ -27,9 +27,6 @@ func (h *handler) RunImport(ctx context.Context, request RunImportRequestObject)
 }
 
 func (h *handler) GetImportTemplate(_ context.Context, request GetImportTemplateRequestObject) (GetImportTemplateResponseObject, error) {
-	fileName, content, err := importer.CreateTemplate(request.Kind, request.Params.Language)
-	return GetImportTemplate200ApplicationVndOpenxmlformatsOfficedocumentSpreadsheetmlSheetResponse{
-		Body:    content,
-		Headers: GetImportTemplate200ResponseHeaders{ContentDisposition: formatAttachment(fileName)},
-	}, err
+	file, err := importer.CreateTemplate(request.Kind, request.Params.Language)
+	return downloadResponse(file), err
 }

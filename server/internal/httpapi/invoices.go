@@ -1,9 +1,6 @@
 package httpapi
 
-import (
-	"bytes"
-	"context"
-)
+import "context"
 
 func (h *handler) ListInvoices(ctx context.Context, request ListInvoicesRequestObject) (ListInvoicesResponseObject, error) {
 	ctx, manager := getManagerScope(ctx)
@@ -84,27 +81,18 @@ func (h *handler) SendInvoice(ctx context.Context, request SendInvoiceRequestObj
 
 func (h *handler) GetInvoicePreview(ctx context.Context, request GetInvoicePreviewRequestObject) (GetInvoicePreviewResponseObject, error) {
 	ctx, manager := getManagerScope(ctx)
-	files, err := h.Invoices.RenderPreview(ctx, manager.CompanyID, request.ID)
-	return GetInvoicePreview200ApplicationPdfResponse{
-		Body:    bytes.NewReader(files.PDF),
-		Headers: GetInvoicePreview200ResponseHeaders{ContentDisposition: formatAttachment(files.BaseName + ".pdf")},
-	}, err
+	file, err := h.Invoices.RenderPreview(ctx, manager.CompanyID, request.ID)
+	return downloadResponse(file), err
 }
 
 func (h *handler) GetInvoicePdf(ctx context.Context, request GetInvoicePdfRequestObject) (GetInvoicePdfResponseObject, error) {
 	ctx, manager := getManagerScope(ctx)
-	files, err := h.Invoices.GetFiles(ctx, manager.CompanyID, request.ID)
-	return GetInvoicePdf200ApplicationPdfResponse{
-		Body:    bytes.NewReader(files.PDF),
-		Headers: GetInvoicePdf200ResponseHeaders{ContentDisposition: formatAttachment(files.BaseName + ".pdf")},
-	}, err
+	file, err := h.Invoices.GetPDF(ctx, manager.CompanyID, request.ID)
+	return downloadResponse(file), err
 }
 
 func (h *handler) GetInvoiceXRechnung(ctx context.Context, request GetInvoiceXRechnungRequestObject) (GetInvoiceXRechnungResponseObject, error) {
 	ctx, manager := getManagerScope(ctx)
-	files, err := h.Invoices.GetFiles(ctx, manager.CompanyID, request.ID)
-	return GetInvoiceXRechnung200ApplicationXMLResponse{
-		Body:    bytes.NewReader(files.XRechnung),
-		Headers: GetInvoiceXRechnung200ResponseHeaders{ContentDisposition: formatAttachment(files.BaseName + ".xml")},
-	}, err
+	file, err := h.Invoices.GetXRechnung(ctx, manager.CompanyID, request.ID)
+	return downloadResponse(file), err
 }

@@ -19,21 +19,13 @@ func (h *handler) GetTimesheet(ctx context.Context, request GetTimesheetRequestO
 }
 
 func (h *handler) GetTimesheetPdf(ctx context.Context, request GetTimesheetPdfRequestObject) (GetTimesheetPdfResponseObject, error) {
-	c := getGinContext(ctx)
 	ctx, manager := getManagerScope(ctx)
 	file, err := h.Timesheets.GetTimesheetPDF(ctx, manager.CompanyID, request.ID, request.Params.Month)
-	if err != nil {
-		return nil, err
-	}
-	return nil, sendDownload(c.Writer, file)
+	return downloadResponse(file), err
 }
 
 func (h *handler) ExportTimesheets(ctx context.Context, request ExportTimesheetsRequestObject) (ExportTimesheetsResponseObject, error) {
-	c := getGinContext(ctx)
 	ctx, manager := getManagerScope(ctx)
 	file, err := h.Timesheets.ExportTimesheets(ctx, manager.CompanyID, request.Params.Month, request.Params.Format)
-	if err != nil {
-		return nil, err
-	}
-	return nil, sendDownload(c.Writer, file)
+	return downloadResponse(file), err
 }

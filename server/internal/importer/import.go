@@ -19,12 +19,8 @@ func (s *Service) Import(ctx context.Context, companyID uuid.UUID, kind api.Impo
 	if err != nil {
 		return report, err
 	}
-	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		// The lock makes a concurrent import of the same file find its rows present.
-		owner, err := company.Lock(tx, companyID)
-		if err != nil {
-			return err
-		}
+	// The lock makes a concurrent import of the same file find its rows present.
+	err = company.RunLocked(s.DB.WithContext(ctx), companyID, func(tx *gorm.DB, owner company.Company) error {
 		if err := markExistingRows(tx, companyID, kind, report.Rows); err != nil {
 			return err
 		}

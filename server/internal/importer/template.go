@@ -1,12 +1,12 @@
 package importer
 
 import (
-	"bytes"
 	"errors"
 
 	"github.com/xuri/excelize/v2"
 
 	"klarzeit/server/internal/api"
+	"klarzeit/server/internal/download"
 )
 
 const (
@@ -33,7 +33,7 @@ var (
 
 // CreateTemplate returns an XLSX file with the header row, in German for that language and
 // otherwise in English. It has no example row, which could be imported by mistake.
-func CreateTemplate(kind api.ImportKind, language *api.Language) (fileName string, content *bytes.Buffer, err error) {
+func CreateTemplate(kind api.ImportKind, language *api.Language) (download.File, error) {
 	selected := englishTemplates[kind]
 	if language != nil && *language == api.LanguageDe {
 		selected = germanTemplates[kind]
@@ -47,7 +47,7 @@ func CreateTemplate(kind api.ImportKind, language *api.Language) (fileName strin
 	})
 	lastColumn, columnErr := excelize.ColumnNumberToName(len(selected.headers))
 	name := selected.sheetName
-	err = errors.Join(
+	err := errors.Join(
 		textErr, headerErr, columnErr,
 		workbook.SetSheetName(workbook.GetSheetName(0), name),
 		workbook.SetColStyle(name, "A:"+lastColumn, textStyle),
@@ -57,8 +57,11 @@ func CreateTemplate(kind api.ImportKind, language *api.Language) (fileName strin
 		workbook.SetPanes(name, &excelize.Panes{Freeze: true, YSplit: 1, TopLeftCell: "A2", ActivePane: "bottomLeft"}),
 	)
 	if err != nil {
-		return "", nil, err
+		return download.File{}, err
 	}
-	content, err = workbook.WriteToBuffer()
-	return name + ".xlsx", content, err
+	content, err := workbook.WriteToBuffer()
+	if err != nil {
+		return download.File{}, err
+	}
+	return download.NewFile(name+".xlsx", download.ContentTypeXLSX, content.Bytes()), nil
 }

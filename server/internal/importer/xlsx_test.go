@@ -105,8 +105,10 @@ func TestEveryHeaderOfEveryTemplateIsRecognised(t *testing.T) {
 	t.Parallel()
 	for kind, format := range layouts {
 		for _, language := range []api.Language{api.LanguageDe, api.LanguageEn} {
-			_, content, err := CreateTemplate(kind, &language)
+			file, err := CreateTemplate(kind, &language)
 			require.NoError(t, err)
+			var content bytes.Buffer
+			require.NoError(t, file.Write(&content))
 			sheets, err := readSheets(t.Context(), content.Bytes(), format)
 			require.NoError(t, err)
 

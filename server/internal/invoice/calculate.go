@@ -8,6 +8,7 @@ import (
 
 	"klarzeit/server/internal/api"
 	"klarzeit/server/internal/calendar"
+	"klarzeit/server/internal/collection"
 	"klarzeit/server/internal/german"
 	"klarzeit/server/internal/invoice/document"
 )
@@ -68,10 +69,7 @@ func divideBy100(value int) int {
 // hasSameCharges reports whether a and b bill the same times at the same rates and VAT. A renamed
 // site changes no charge, although it can reorder the lines.
 func hasSameCharges(a, b document.Content) bool {
-	entriesOfA := map[uuid.UUID]document.Entry{}
-	for _, entry := range a.Entries {
-		entriesOfA[entry.ID] = entry
-	}
+	entriesOfA := collection.IndexBy(a.Entries, getEntryID)
 	isDifferent := func(entry document.Entry) bool {
 		other, exists := entriesOfA[entry.ID]
 		return !exists || !other.HasTimes(entry.StartedAt, entry.StoppedAt, entry.WorkedSeconds) ||
@@ -79,6 +77,8 @@ func hasSameCharges(a, b document.Content) bool {
 	}
 	return a.VATMode == b.VATMode && len(a.Entries) == len(b.Entries) && !slices.ContainsFunc(b.Entries, isDifferent)
 }
+
+func getEntryID(entry document.Entry) uuid.UUID { return entry.ID }
 
 // negateContent returns the content of the cancellation invoice, which has no entries.
 func negateContent(content document.Content) document.Content {

@@ -10,6 +10,7 @@ import (
 
 	"klarzeit/server/internal/api"
 	"klarzeit/server/internal/calendar"
+	"klarzeit/server/internal/collection"
 	"klarzeit/server/internal/company"
 	"klarzeit/server/internal/database"
 	"klarzeit/server/internal/site"
@@ -45,7 +46,7 @@ func (s *Service) createDrafts(ctx context.Context, scope entryScope) ([]api.Inv
 		return nil, err
 	}
 	created := []api.Invoice{}
-	err := s.write(ctx, scope.companyID, func(tx *gorm.DB, seller company.Company) error {
+	err := s.runWrite(ctx, scope.companyID, func(tx *gorm.DB, seller company.Company) error {
 		entries, err := lockBillableEntries(tx, scope)
 		if err != nil {
 			return err
@@ -67,10 +68,7 @@ func (s *Service) createDrafts(ctx context.Context, scope entryScope) ([]api.Inv
 
 // buildDrafts returns one unsaved draft for each client of entries, by client name.
 func buildDrafts(db *gorm.DB, seller company.Company, scope entryScope, entries []billableEntry) ([]Invoice, error) {
-	entriesByClient := map[uuid.UUID][]billableEntry{}
-	for _, entry := range entries {
-		entriesByClient[entry.ClientID] = append(entriesByClient[entry.ClientID], entry)
-	}
+	entriesByClient := collection.GroupBy(entries, func(entry billableEntry) uuid.UUID { return entry.ClientID })
 	clientIDs := database.UUIDArray(slices.Collect(maps.Keys(entriesByClient)))
 	var clients []site.Client
 	if err := db.Find(&clients, "id = ANY(?)", clientIDs).Error; err != nil {

@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm/clause"
 
 	"klarzeit/server/internal/calendar"
+	"klarzeit/server/internal/collection"
 	"klarzeit/server/internal/database"
 	"klarzeit/server/internal/site"
 )
@@ -58,10 +59,7 @@ func listBillableEntries(db *gorm.DB, scope entryScope, locking ...clause.Expres
 	if err := query.Order("e.id").Clauses(locking...).Find(&entries).Error; err != nil {
 		return nil, err
 	}
-	siteIDs := make([]uuid.UUID, len(entries))
-	for index, entry := range entries {
-		siteIDs[index] = entry.SiteID
-	}
+	siteIDs := collection.CollectIDs(entries, func(entry billableEntry) uuid.UUID { return entry.SiteID })
 	rates, err := site.LoadRates(db, siteIDs)
 	if err != nil {
 		return nil, err

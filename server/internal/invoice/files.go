@@ -7,12 +7,12 @@ import (
 	"gorm.io/gorm"
 
 	"klarzeit/server/internal/company"
+	"klarzeit/server/internal/download"
 	"klarzeit/server/internal/invoice/document"
-	"klarzeit/server/internal/site"
 )
 
-// Files is a row of invoice_files.
-type Files struct {
+// storedFiles is a row of invoice_files.
+type storedFiles struct {
 	InvoiceID uuid.UUID
 	PDF       []byte
 	XRechnung []byte `gorm:"column:xrechnung"`
@@ -21,50 +21,34 @@ type Files struct {
 }
 
 // TableName implements GORM's Tabler.
-func (Files) TableName() string { return "invoice_files" }
+func (storedFiles) TableName() string { return "invoice_files" }
 
-// GetFiles returns the files that were stored when the invoice was issued.
-func (s *Service) GetFiles(ctx context.Context, companyID, id uuid.UUID) (Files, error) {
+// GetPDF returns the PDF that was stored when the invoice was issued.
+func (s *Service) GetPDF(ctx context.Context, companyID, id uuid.UUID) (download.File, error) {
+	files, err := s.getStoredFiles(ctx, companyID, id)
+	return download.NewFile(files.BaseName+".pdf", download.ContentTypePDF, files.PDF), err
+}
+
+// GetXRechnung returns the XRechnung that was stored when the invoice was issued.
+func (s *Service) GetXRechnung(ctx context.Context, companyID, id uuid.UUID) (download.File, error) {
+	files, err := s.getStoredFiles(ctx, companyID, id)
+	return download.NewFile(files.BaseName+".xml", "application/xml", files.XRechnung), err
+}
+
+func (s *Service) getStoredFiles(ctx context.Context, companyID, id uuid.UUID) (storedFiles, error) {
 	db := s.DB.WithContext(ctx)
 	invoice, err := findInvoice(db.Omit("entries"), companyID, id)
 	if err != nil {
-		return Files{}, err
+		return storedFiles{}, err
 	}
 	if err := invoice.checkIssued(); err != nil {
-		return Files{}, err
+		return storedFiles{}, err
 	}
 	issued, err := loadDocument(db, &invoice)
 	if err != nil {
-		return Files{}, err
+		return storedFiles{}, err
 	}
 	return loadFiles(db, id, issued)
-}
-
-// RenderPreview returns the draft as a PDF with the current names and addresses, and no number.
-func (s *Service) RenderPreview(ctx context.Context, companyID, id uuid.UUID) (Files, error) {
-	db := s.DB.WithContext(ctx)
-	draft, err := findInvoice(db, companyID, id)
-	if err != nil {
-		return Files{}, err
-	}
-	if err := draft.checkDraft(); err != nil {
-		return Files{}, err
-	}
-	seller, err := company.Get(db, companyID)
-	if err != nil {
-		return Files{}, err
-	}
-	client, err := site.FindClient(db, companyID, draft.ClientID)
-	if err != nil {
-		return Files{}, err
-	}
-	today := seller.GetLocalDate(s.Now())
-	preview := document.Document{
-		Content: draft.Content, Parties: *getParties(seller, client),
-		IssueDate: today, DueDate: new(today.AddDays(seller.PaymentTermDays)),
-	}
-	file, err := s.renderPDF(preview, seller)
-	return Files{PDF: file, BaseName: preview.GetFileBaseName()}, err
 }
 
 func (s *Service) storeFiles(tx *gorm.DB, seller company.Company, invoice *Invoice) error {
@@ -72,7 +56,7 @@ func (s *Service) storeFiles(tx *gorm.DB, seller company.Company, invoice *Invoi
 	if err != nil {
 		return err
 	}
-	files := Files{InvoiceID: invoice.ID}
+	files := storedFiles{InvoiceID: invoice.ID}
 	if files.PDF, err = s.renderPDF(issued, seller); err != nil {
 		return err
 	}
@@ -90,8 +74,8 @@ func (s *Service) renderPDF(source document.Document, seller company.Company) ([
 	return source.RenderPDF(document.PDFOptions{Logo: logo, Zone: seller.Zone, CreatedAt: s.Now()})
 }
 
-func loadFiles(db *gorm.DB, invoiceID uuid.UUID, issued document.Document) (Files, error) {
-	files := Files{BaseName: issued.GetFileBaseName()}
+func loadFiles(db *gorm.DB, invoiceID uuid.UUID, issued document.Document) (storedFiles, error) {
+	files := storedFiles{BaseName: issued.GetFileBaseName()}
 	err := db.Take(&files, "invoice_id = ?", invoiceID).Error
 	return files, err
 }

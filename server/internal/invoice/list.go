@@ -10,10 +10,9 @@ import (
 	"gorm.io/gorm"
 
 	"klarzeit/server/internal/api"
-	"klarzeit/server/internal/apperror"
 	"klarzeit/server/internal/calendar"
 	"klarzeit/server/internal/company"
-	"klarzeit/server/internal/patch"
+	"klarzeit/server/internal/paging"
 )
 
 const defaultPageSize = 50
@@ -30,18 +29,16 @@ func (s *Service) ListInvoices(ctx context.Context, companyID uuid.UUID, params 
 	if err != nil {
 		return api.InvoiceList{}, err
 	}
-	pageSize := defaultPageSize
-	patch.SetValue(&pageSize, params.Limit)
+	pageSize := paging.GetSize(params.Limit, defaultPageSize)
 	var rows []summary
 	if err := query.Order("i.sort_key DESC, i.id DESC").Limit(pageSize + 1).Find(&rows).Error; err != nil {
 		return api.InvoiceList{}, err
 	}
 
 	list := api.InvoiceList{Items: []api.Invoice{}}
-	if len(rows) > pageSize {
-		rows = rows[:pageSize]
-		list.NextCursor = new(fmt.Sprintf("%d_%s", rows[pageSize-1].SortKey, rows[pageSize-1].ID))
-	}
+	rows, list.NextCursor = paging.TruncateRows(rows, pageSize, func(row summary) string {
+		return fmt.Sprintf("%d_%s", row.SortKey, row.ID)
+	})
 	for _, row := range rows {
 		list.Items = append(list.Items, row.toAPI())
 	}
@@ -70,7 +67,7 @@ func applyListParams(query *gorm.DB, params api.ListInvoicesParams, today calend
 		sortKey, sortKeyErr := strconv.ParseInt(sortKeyText, 10, 32)
 		id, idErr := uuid.Parse(idText)
 		if sortKeyErr != nil || idErr != nil {
-			return nil, apperror.Invalid("cursor", "invalid", "cursor must be the nextCursor of an earlier reply")
+			return nil, paging.ErrInvalidCursor
 		}
 		query = query.Where("(i.sort_key, i.id) < (?, ?)", sortKey, id)
 	}

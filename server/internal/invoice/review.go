@@ -8,7 +8,7 @@ import (
 	"gorm.io/gorm"
 
 	"klarzeit/server/internal/api"
-	"klarzeit/server/internal/database"
+	"klarzeit/server/internal/collection"
 	"klarzeit/server/internal/invoice/document"
 )
 
@@ -46,21 +46,14 @@ func (s *Service) GetReview(ctx context.Context, companyID, id uuid.UUID) (api.I
 }
 
 func loadCurrentEntries(db *gorm.DB, billed []document.Entry) (map[uuid.UUID]currentEntry, error) {
-	ids := make(database.UUIDArray, len(billed))
-	for index, entry := range billed {
-		ids[index] = entry.ID
-	}
+	ids := collection.CollectIDs(billed, getEntryID)
 	var rows []currentEntry
 	err := db.Table("time_entries e").Joins("JOIN employees ON employees.id = e.employee_id").
 		Select(`e.id, employees.name AS employee_name, e.started_at, e.stopped_at, e.worked_seconds,
 			e.voided_at IS NOT NULL AS is_voided, (e.flags <> '{}' AND e.reviewed_at IS NULL) AS needs_review, `+
 			unreviewedOverlapColumn).
 		Find(&rows, "e.id = ANY(?)", ids).Error
-	entriesByID := make(map[uuid.UUID]currentEntry, len(rows))
-	for _, row := range rows {
-		entriesByID[row.ID] = row
-	}
-	return entriesByID, err
+	return collection.IndexBy(rows, func(row currentEntry) uuid.UUID { return row.ID }), err
 }
 
 func compareEntry(billed document.Entry, current currentEntry) api.InvoiceEntry {

@@ -11,16 +11,10 @@ import (
 )
 
 // write runs action in a transaction that holds the company's row. Every change of an invoice goes
-// through it, so one company's changes take turns: that keeps numbers consecutive, and an entry on
+// through it, so one company's changes are serialised: that keeps numbers consecutive, and an entry on
 // one invoice.
-func (s *Service) write(ctx context.Context, companyID uuid.UUID, action func(tx *gorm.DB, seller company.Company) error) error {
-	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		seller, err := company.Lock(tx, companyID)
-		if err != nil {
-			return err
-		}
-		return action(tx, seller)
-	})
+func (s *Service) runWrite(ctx context.Context, companyID uuid.UUID, action func(tx *gorm.DB, seller company.Company) error) error {
+	err := company.RunLocked(s.DB.WithContext(ctx), companyID, action)
 	if err == nil {
 		s.Events.NotifyManagers(companyID, api.LiveEventTypeInvoicesChanged)
 	}
@@ -29,9 +23,9 @@ func (s *Service) write(ctx context.Context, companyID uuid.UUID, action func(tx
 
 type invoiceAction func(tx *gorm.DB, seller company.Company, invoice *Invoice) error
 
-// writeInvoice is write for one stored invoice.
+// writeInvoice is runWrite for one stored invoice.
 func (s *Service) writeInvoice(ctx context.Context, companyID, id uuid.UUID, action invoiceAction) error {
-	return s.write(ctx, companyID, func(tx *gorm.DB, seller company.Company) error {
+	return s.runWrite(ctx, companyID, func(tx *gorm.DB, seller company.Company) error {
 		invoice, err := findInvoice(tx, companyID, id)
 		if err != nil {
 			return err

@@ -31,7 +31,6 @@ type Color struct{ Red, Green, Blue uint8 }
 // The colours of the product's light theme. Text without a colour is black.
 var (
 	ColorSecondary = Color{0x5B, 0x64, 0x70}
-	ColorPrimary   = Color{0x04, 0x78, 0x57}
 	ColorWarning   = Color{0x92, 0x40, 0x0E}
 	ColorBorder    = Color{0xD5, 0xD9, 0xDE}
 	ColorFill      = Color{0xF1, 0xF5, 0xF2}
@@ -43,7 +42,6 @@ type Options struct {
 	Title     string
 	Author    string
 	CreatedAt time.Time
-	Landscape bool
 }
 
 // Document is a PDF in the making. Its methods return no errors: Finish returns the first one.
@@ -55,7 +53,6 @@ type Document struct {
 
 	writer        gopdf.GoPdf
 	title         string
-	width, height float64
 	fonts         *gopdf.FontContainer
 	embeddedFonts map[string]bool
 	err           error
@@ -68,13 +65,10 @@ func NewDocument(options Options) (*Document, error) {
 		return nil, err
 	}
 	d := &Document{
-		MarginBottom: defaultMarginBottom, title: options.Title, width: a4Width, height: a4Height,
+		MarginBottom: defaultMarginBottom, title: options.Title,
 		fonts: fonts, embeddedFonts: map[string]bool{},
 	}
-	if options.Landscape {
-		d.width, d.height = a4Height, a4Width
-	}
-	d.writer.Start(gopdf.Config{Unit: gopdf.UnitMM, PageSize: gopdf.Rect{W: d.width, H: d.height}})
+	d.writer.Start(gopdf.Config{Unit: gopdf.UnitMM, PageSize: gopdf.Rect{W: a4Width, H: a4Height}})
 	d.writer.SetInfo(gopdf.PdfInfo{
 		Title: options.Title, Author: options.Author, Creator: "Klarzeit", CreationDate: options.CreatedAt,
 	})
@@ -82,14 +76,14 @@ func NewDocument(options Options) (*Document, error) {
 	return d, nil
 }
 
-// ContentWidth is 165 in portrait and 252 in landscape.
+// ContentWidth is the width between the margins.
 func (d *Document) ContentWidth() float64 {
-	return d.width - MarginLeft - MarginRight
+	return a4Width - MarginLeft - MarginRight
 }
 
 // ContentBottom is the lowest Y that paragraphs and tables reach.
 func (d *Document) ContentBottom() float64 {
-	return d.height - d.MarginBottom
+	return a4Height - d.MarginBottom
 }
 
 // AddPage continues at the top of a new page.
@@ -142,7 +136,7 @@ func (d *Document) DrawPNG(content []byte, right, top, maxWidth, maxHeight float
 func (d *Document) Finish(decoratePage func(pageNumber int)) ([]byte, error) {
 	pageCount := d.writer.GetNumberOfPages()
 	style := Style{Size: 7.5, Color: ColorSecondary}
-	y := d.height - pageLabelOffset
+	y := a4Height - pageLabelOffset
 	for pageNumber := 1; pageNumber <= pageCount; pageNumber++ {
 		d.recordError(d.writer.SetPage(pageNumber))
 		if decoratePage != nil {

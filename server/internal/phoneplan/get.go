@@ -13,6 +13,7 @@ import (
 	"klarzeit/server/internal/api"
 	"klarzeit/server/internal/apperror"
 	"klarzeit/server/internal/calendar"
+	"klarzeit/server/internal/database"
 	"klarzeit/server/internal/phonetoken"
 	"klarzeit/server/internal/timeentry"
 )
@@ -42,10 +43,10 @@ func (s *Service) GetPlan(ctx context.Context, phone phonetoken.Identity, params
 	}
 	// A proxy may weaken the ETag with the prefix W/, and the header may list several.
 	if params.IfNoneMatch == nil || !strings.Contains(*params.IfNoneMatch, formatETag(phone, state.planVersion, params)) {
-		err = db.Transaction(func(tx *gorm.DB) (err error) {
+		err = database.ReadSnapshot(db, func(tx *gorm.DB) (err error) {
 			pulled, err = readPlan(tx, phone, params.From, params.To)
 			return err
-		}, &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true})
+		})
 		if err != nil {
 			return nil, "", err
 		}

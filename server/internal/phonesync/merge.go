@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 
 	"klarzeit/server/internal/api"
+	"klarzeit/server/internal/collection"
 	"klarzeit/server/internal/timeentry"
 )
 
@@ -71,13 +72,13 @@ func newMerger(received batch, stored *snapshot, now time.Time) *merger {
 		batch:            received,
 		stored:           stored,
 		now:              now,
-		assignments:      indexByID(stored.Assignments, func(row assignment) uuid.UUID { return row.ID }),
-		sites:            indexByID(stored.Sites, func(row site) uuid.UUID { return row.ID }),
-		entries:          indexByID(stored.Entries, func(row *timeentry.TimeEntry) uuid.UUID { return row.ID }),
-		pauses:           indexByID(stored.Pauses, func(row timeentry.Pause) uuid.UUID { return row.ID }),
-		fixes:            indexByID(stored.GpsFixes, func(row timeentry.GpsFix) uuid.UUID { return row.ID }),
-		requests:         indexByID(stored.Requests, func(row timeentry.CorrectionRequest) uuid.UUID { return row.ID }),
-		history:          indexByID(stored.History, func(row timeentry.HistoryEvent) uuid.UUID { return row.ID }),
+		assignments:      collection.IndexBy(stored.Assignments, func(row assignment) uuid.UUID { return row.ID }),
+		sites:            collection.IndexBy(stored.Sites, func(row site) uuid.UUID { return row.ID }),
+		entries:          collection.IndexBy(stored.Entries, func(row *timeentry.TimeEntry) uuid.UUID { return row.ID }),
+		pauses:           collection.IndexBy(stored.Pauses, func(row timeentry.Pause) uuid.UUID { return row.ID }),
+		fixes:            collection.IndexBy(stored.GpsFixes, func(row timeentry.GpsFix) uuid.UUID { return row.ID }),
+		requests:         collection.IndexBy(stored.Requests, func(row timeentry.CorrectionRequest) uuid.UUID { return row.ID }),
+		history:          collection.IndexBy(stored.History, func(row timeentry.HistoryEvent) uuid.UUID { return row.ID }),
 		rejectedEntryIDs: map[uuid.UUID]bool{},
 		changes: timeentry.ChangeSet{
 			EmployeeID:  received.phone.EmployeeID,
@@ -141,12 +142,4 @@ func (m *merger) deriveEntries() {
 	for _, entry := range timeentry.UpdateOverlapFlags(ownEntries, m.now) {
 		m.changes.Entries[entry.ID] = entry
 	}
-}
-
-func indexByID[T any](rows []T, getID func(T) uuid.UUID) map[uuid.UUID]T {
-	rowsByID := make(map[uuid.UUID]T, len(rows))
-	for _, row := range rows {
-		rowsByID[getID(row)] = row
-	}
-	return rowsByID
 }

@@ -6,6 +6,7 @@ import (
 	"github.com/google/uuid"
 
 	"klarzeit/server/internal/api"
+	"klarzeit/server/internal/collection"
 	"klarzeit/server/internal/timeentry"
 )
 
@@ -50,7 +51,7 @@ func (m *merger) isPauseKnown(entry *timeentry.TimeEntry, id uuid.UUID, payload 
 
 // collectPauses gives each changed entry its pauses, and queues those that differ from the stored.
 func (m *merger) collectPauses() {
-	storedPauses := indexByID(m.stored.Pauses, func(row timeentry.Pause) uuid.UUID { return row.ID })
+	storedPauses := collection.IndexBy(m.stored.Pauses, func(row timeentry.Pause) uuid.UUID { return row.ID })
 	for id, pause := range m.pauses {
 		entry := m.changes.Entries[pause.TimeEntryID]
 		if entry == nil {

@@ -37,7 +37,7 @@ func (s *Service) PushOps(ctx context.Context, phone phonetoken.Identity, reques
 	}
 
 	// The first attempt takes no lock and needs two round trips. Only after a concurrent write does
-	// the batch queue up behind the employee's row. ctx's timeout ends the loop.
+	// the batch lock the employee's row. ctx's timeout ends the loop.
 	db := s.DB.WithContext(ctx)
 	response, hasRecords, err := s.applyBatch(db, received)
 	for errors.Is(err, timeentry.ErrStaleRead) {

@@ -12,7 +12,7 @@ import (
 )
 
 func (f fixture) newAbsenceBody(overrides ...object) object {
-	return merge(object{"employeeId": f.ayseID, "kind": "sick", "firstDate": "2027-01-12", "lastDate": "2027-01-13"}, overrides...)
+	return apitest.MergeObjects(object{"employeeId": f.ayseID, "kind": "sick", "firstDate": "2027-01-12", "lastDate": "2027-01-13"}, overrides...)
 }
 
 func (f fixture) createAbsence(overrides ...object) api.Absence {

@@ -46,7 +46,7 @@ func TestCreateAssignmentRefusals(t *testing.T) {
 	f.deactivateEmployee(f.marekID)
 	post := func(overrides object) apitest.Response {
 		body := object{"employeeId": f.ayseID, "siteId": f.siteID, "date": "2027-01-12", "plannedStart": "08:00", "plannedEnd": "10:00"}
-		return f.Post("/assignments", merge(body, overrides))
+		return f.Post("/assignments", apitest.MergeObjects(body, overrides))
 	}
 
 	post(object{"plannedEnd": "08:00"}).RequireInvalid("plannedEnd", "equals_start")

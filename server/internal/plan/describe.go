@@ -9,6 +9,7 @@ import (
 
 	"klarzeit/server/internal/api"
 	"klarzeit/server/internal/calendar"
+	"klarzeit/server/internal/collection"
 )
 
 // describeAssignments returns the assignments that query finds, with their derived fields, ordered
@@ -18,15 +19,15 @@ func (s scope) describeAssignments(query *gorm.DB, from, to calendar.Date) ([]ap
 	if err := query.Order("id").Find(&rows).Error; err != nil {
 		return nil, err
 	}
-	entries, entriesErr := s.listEntries("assignment_id = ANY(?)", collectIDs(rows, getAssignmentID))
-	employees, employeesErr := s.listEmployees(collectIDs(rows, getEmployeeID))
+	entries, entriesErr := s.listEntries("assignment_id = ANY(?)", collection.CollectIDs(rows, getAssignmentID))
+	employees, employeesErr := s.listEmployees(collection.CollectIDs(rows, getEmployeeID))
 	absences, absencesErr := ListAbsences(s.db, s.company.ID, from, to)
 	if err := cmp.Or(entriesErr, employeesErr, absencesErr); err != nil {
 		return nil, err
 	}
-	entriesByAssignment := groupBy(entries, getEntryAssignmentID)
-	employeesByID := indexBy(employees, func(employee plannedEmployee) uuid.UUID { return employee.ID })
-	absencesByEmployee := groupBy(absences, getAbsentEmployeeID)
+	entriesByAssignment := collection.GroupBy(entries, getEntryAssignmentID)
+	employeesByID := collection.IndexBy(employees, func(employee plannedEmployee) uuid.UUID { return employee.ID })
+	absencesByEmployee := collection.GroupBy(absences, getAbsentEmployeeID)
 
 	assignments := make([]api.Assignment, len(rows))
 	for index, row := range rows {

@@ -2,7 +2,6 @@ package plan_test
 
 import (
 	"fmt"
-	"maps"
 	"testing"
 
 	"github.com/google/uuid"
@@ -36,13 +35,6 @@ func addFixture(server *apitest.Server) fixture {
 	}
 }
 
-func merge(base object, overrides ...object) object {
-	for _, override := range overrides {
-		maps.Copy(base, override)
-	}
-	return base
-}
-
 // createAssignment plans Ayşe at the site, by default today from 08:00 to 10:00.
 func (f fixture) createAssignment(overrides ...object) api.Assignment {
 	return f.CreateAssignment(f.ayseID, f.siteID, overrides...)
@@ -54,7 +46,7 @@ func (f fixture) updateAssignment(id uuid.UUID, changes object) api.Assignment {
 
 // newSeriesBody repeats Ayşe every Wednesday from 2027-01-13, 08:00 to 10:00.
 func (f fixture) newSeriesBody(overrides ...object) object {
-	return merge(object{
+	return apitest.MergeObjects(object{
 		"employeeIds": []uuid.UUID{f.ayseID}, "siteId": f.siteID, "firstDate": "2027-01-13",
 		"weekdays": []int{3}, "intervalWeeks": 1, "plannedStart": "08:00", "plannedEnd": "10:00",
 	}, overrides...)

@@ -7,6 +7,7 @@ import (
 	"gorm.io/gorm/clause"
 
 	"klarzeit/server/internal/calendar"
+	"klarzeit/server/internal/collection"
 	"klarzeit/server/internal/database"
 )
 
@@ -36,18 +37,18 @@ func (tx *transaction) materialize(materializations []materialization) error {
 	var occurrences []occurrence
 	err := tx.db.Table("assignments a").
 		Select("a.*, EXISTS (SELECT 1 FROM time_entries e WHERE e.assignment_id = a.id AND e.voided_at IS NULL) AS has_entry").
-		Where("series_id = ANY(?) AND series_date >= ?", collectIDs(allSeries, func(series AssignmentSeries) uuid.UUID { return series.ID }), from).
+		Where("series_id = ANY(?) AND series_date >= ?", collection.CollectIDs(allSeries, func(series AssignmentSeries) uuid.UUID { return series.ID }), from).
 		Order("id").Find(&occurrences).Error
 	if err != nil {
 		return err
 	}
-	occurrencesBySeries := groupBy(occurrences, func(item occurrence) uuid.UUID { return *item.SeriesID })
+	occurrencesBySeries := collection.GroupBy(occurrences, func(item occurrence) uuid.UUID { return *item.SeriesID })
 	holidays := tx.company.ListHolidays(from, until)
 
 	var changed []Assignment
 	for _, item := range materializations {
 		series := item.series
-		occurrencesByDate := groupBy(occurrencesBySeries[series.ID], func(item occurrence) calendar.Date { return *item.SeriesDate })
+		occurrencesByDate := collection.GroupBy(occurrencesBySeries[series.ID], func(item occurrence) calendar.Date { return *item.SeriesDate })
 		for date := item.from; date <= series.MaterializedUntil; date = date.AddDays(1) {
 			var crew []uuid.UUID
 			if _, isHoliday := holidays[date]; series.matchesDate(date) && (!isHoliday || !series.SkipHolidays) {

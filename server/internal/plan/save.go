@@ -5,6 +5,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"klarzeit/server/internal/collection"
 	"klarzeit/server/internal/database"
 	"klarzeit/server/internal/planversion"
 )
@@ -15,13 +16,13 @@ func (tx *transaction) saveAssignments(assignments ...Assignment) error {
 	if len(assignments) == 0 {
 		return nil
 	}
-	assignmentsByID := indexBy(assignments, getAssignmentID)
+	assignmentsByID := collection.IndexBy(assignments, getAssignmentID)
 	var storedRows []Assignment
-	err := tx.db.Where("id = ANY(?)", collectIDs(assignments, getAssignmentID)).Find(&storedRows).Error
+	err := tx.db.Where("id = ANY(?)", collection.CollectIDs(assignments, getAssignmentID)).Find(&storedRows).Error
 	if err != nil {
 		return err
 	}
-	employeeIDs := append(collectIDs(assignments, getEmployeeID), collectIDs(storedRows, getEmployeeID)...)
+	employeeIDs := append(collection.CollectIDs(assignments, getEmployeeID), collection.CollectIDs(storedRows, getEmployeeID)...)
 	if tx.notifiedEmployeeIDs, err = planversion.Increment(tx.db, tx.company.ID, employeeIDs...); err != nil {
 		return err
 	}

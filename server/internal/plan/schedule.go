@@ -10,6 +10,7 @@ import (
 
 	"klarzeit/server/internal/api"
 	"klarzeit/server/internal/calendar"
+	"klarzeit/server/internal/collection"
 	"klarzeit/server/internal/database"
 )
 
@@ -51,7 +52,7 @@ func (s scope) buildSchedule(assignments []api.Assignment, entries []api.Schedul
 		return schedule, err
 	}
 	employeeIDs, siteIDs := collectReferences(assignments, entries)
-	employees, employeesErr := s.listEmployees(append(employeeIDs, collectIDs(absences, getAbsentEmployeeID)...))
+	employees, employeesErr := s.listEmployees(append(employeeIDs, collection.CollectIDs(absences, getAbsentEmployeeID)...))
 	sitesErr := s.filterByCompany().Table("sites").Select("id, name, address").
 		Where("id = ANY(?)", siteIDs).Order("name, id").Find(&schedule.Sites).Error
 	for _, employee := range employees {

@@ -46,11 +46,7 @@ func (s *Service) openScope(ctx context.Context, companyID uuid.UUID) (scope, er
 // apply may read, decide and write without further locks.
 func (s *Service) changePlan(ctx context.Context, companyID uuid.UUID, apply func(tx *transaction) error) error {
 	var tx transaction
-	err := s.DB.WithContext(ctx).Transaction(func(db *gorm.DB) error {
-		owner, err := company.Lock(db, companyID)
-		if err != nil {
-			return err
-		}
+	err := company.RunLocked(s.DB.WithContext(ctx), companyID, func(db *gorm.DB, owner company.Company) error {
 		tx.scope = newScope(db, owner, s.Now())
 		return apply(&tx)
 	})

@@ -58,7 +58,7 @@ func TestEditLeavesThePastAlone(t *testing.T) {
 	pattern := object{"firstDate": "2027-01-05", "lastDate": "2027-01-19", "weekdays": []int{2}}
 	series := f.createSeries(pattern)
 
-	f.updateSeries(series.ID, merge(pattern, object{"plannedStart": "09:00", "weekdays": []int{1, 2}}))
+	f.updateSeries(series.ID, apitest.MergeObjects(pattern, object{"plannedStart": "09:00", "weekdays": []int{1, 2}}))
 
 	assert.Equal(t,
 		[]string{"01-05 08:00 Ayşe Demir", "01-12 08:00 Ayşe Demir", "01-18 09:00 Ayşe Demir", "01-19 09:00 Ayşe Demir"},
@@ -71,7 +71,7 @@ func TestOccurrenceThatWasStartedEarlyNeverChanges(t *testing.T) {
 	series := f.createSeries(pattern)
 	f.SignInPhone(f.ayseID).PushAccepted(apitest.NewStartOp(f.getOnlyAssignment("2027-01-12").ID, apitest.InitialTime))
 
-	f.updateSeries(series.ID, merge(pattern, object{"employeeIds": []uuid.UUID{f.marekID}}))
+	f.updateSeries(series.ID, apitest.MergeObjects(pattern, object{"employeeIds": []uuid.UUID{f.marekID}}))
 	f.Delete(getSeriesPath(series.ID) + "?from=2027-01-12").RequireSuccess()
 
 	assert.Equal(t, []string{"01-12 08:30 Ayşe Demir"}, f.summarizeJanuary())

@@ -7,7 +7,7 @@ import (
 )
 
 // RefreshSeriesJob names the job that keeps the occurrences of every series ahead of today.
-const RefreshSeriesJob = "refresh-series"
+const RefreshSeriesJob = "refresh_series"
 
 // Service implements the package's operations.
 type Service struct {

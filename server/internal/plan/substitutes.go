@@ -10,6 +10,7 @@ import (
 
 	"klarzeit/server/internal/api"
 	"klarzeit/server/internal/calendar"
+	"klarzeit/server/internal/collection"
 )
 
 // siteHistoryDays is how far back an assignment counts as knowing its site.
@@ -37,7 +38,7 @@ func (s *Service) FindSubstitutes(ctx context.Context, companyID, assignmentID u
 		return list, err
 	}
 
-	assignmentsByEmployee, absencesByEmployee := groupBy(assignments, getEmployeeID), groupBy(absences, getAbsentEmployeeID)
+	assignmentsByEmployee, absencesByEmployee := collection.GroupBy(assignments, getEmployeeID), collection.GroupBy(absences, getAbsentEmployeeID)
 	for _, employee := range employees {
 		planned := assignmentsByEmployee[employee.ID]
 		if employee.ID == target.EmployeeID || len(absencesByEmployee[employee.ID]) > 0 || plan.hasOverlap(planned, target) {

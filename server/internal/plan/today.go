@@ -8,6 +8,7 @@ import (
 
 	"klarzeit/server/internal/api"
 	"klarzeit/server/internal/calendar"
+	"klarzeit/server/internal/collection"
 )
 
 // coverLookaheadDays is how many days after today the Today page shows cover for.
@@ -25,7 +26,7 @@ func (s *Service) GetTodaySchedule(ctx context.Context, companyID uuid.UUID) (ap
 	}
 	from, to := plan.today.AddDays(-1), plan.today.AddDays(coverLookaheadDays)
 	query := plan.filterByCompany().Where("deleted_at IS NULL").
-		Where("date BETWEEN ? AND ? OR id = ANY(?)", from, to, collectIDs(openEntries, getEntryAssignmentID))
+		Where("date BETWEEN ? AND ? OR id = ANY(?)", from, to, collection.CollectIDs(openEntries, getEntryAssignmentID))
 	assignments, err := plan.describeAssignments(query, from, to)
 	if err != nil {
 		return api.TodaySchedule{}, err

@@ -3,7 +3,6 @@ package privacy
 import (
 	"bytes"
 	"context"
-	"database/sql"
 	"encoding/json"
 	"io"
 	"strings"
@@ -11,11 +10,12 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"klarzeit/server/internal/database"
 	"klarzeit/server/internal/download"
 	"klarzeit/server/internal/employee"
 )
 
-const ofOwnEntries = "time_entry_id IN (SELECT id FROM time_entries WHERE employee_id = @id)"
+const ownEntryCondition = "time_entry_id IN (SELECT id FROM time_entries WHERE employee_id = @id)"
 
 // exportQueries selects each table's rows about the employee @id, as JSON. Whole rows are taken, so
 // a new column is exported by default. Left out are code hashes and what concerns colleagues.
@@ -31,9 +31,9 @@ var exportQueries = []struct{ tableName, query string }{
 		ORDER BY date, planned_start`},
 	{"absences", `SELECT to_jsonb(r) FROM absences AS r WHERE employee_id = @id ORDER BY first_date`},
 	{"time_entries", `SELECT to_jsonb(r) FROM time_entries AS r WHERE employee_id = @id ORDER BY started_at`},
-	{"pauses", `SELECT to_jsonb(r) FROM pauses AS r WHERE ` + ofOwnEntries + ` ORDER BY started_at`},
-	{"gps_fixes", `SELECT to_jsonb(r) FROM gps_fixes AS r WHERE ` + ofOwnEntries + ` ORDER BY captured_at`},
-	{"history_events", `SELECT to_jsonb(r) FROM history_events AS r WHERE ` + ofOwnEntries + ` ORDER BY sequence`},
+	{"pauses", `SELECT to_jsonb(r) FROM pauses AS r WHERE ` + ownEntryCondition + ` ORDER BY started_at`},
+	{"gps_fixes", `SELECT to_jsonb(r) FROM gps_fixes AS r WHERE ` + ownEntryCondition + ` ORDER BY captured_at`},
+	{"history_events", `SELECT to_jsonb(r) FROM history_events AS r WHERE ` + ownEntryCondition + ` ORDER BY sequence`},
 	{"correction_requests", `SELECT to_jsonb(r) FROM correction_requests AS r WHERE employee_id = @id ORDER BY created_at`},
 	{"rejected_ops", `SELECT to_jsonb(r) FROM rejected_ops AS r WHERE employee_id = @id ORDER BY received_at`},
 	{"sites", `SELECT jsonb_build_object('id', id, 'name', name, 'address', address) FROM sites
@@ -51,7 +51,7 @@ func (s *Service) ExportEmployeeData(ctx context.Context, companyID, employeeID 
 	parameters := map[string]any{"id": employeeID, "idText": employeeID.String(), "companyID": companyID}
 	name := "Datenauskunft-" + download.ToNamePart(subject.Name) + ".zip"
 	return download.NewArchive(name, s.Now(), func(archive download.Archive) error {
-		return db.Transaction(func(tx *gorm.DB) error {
+		return database.ReadSnapshot(db, func(tx *gorm.DB) error {
 			for _, export := range exportQueries {
 				err := archive.AddFile(download.File{Name: export.tableName + ".json", Write: func(output io.Writer) error {
 					return writeJSONArray(output, tx.Raw(export.query, parameters))
@@ -61,7 +61,7 @@ func (s *Service) ExportEmployeeData(ctx context.Context, companyID, employeeID 
 				}
 			}
 			return nil
-		}, &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true})
+		})
 	}), nil
 }
 

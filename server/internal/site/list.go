@@ -8,6 +8,7 @@ import (
 
 	"klarzeit/server/internal/api"
 	"klarzeit/server/internal/apperror"
+	"klarzeit/server/internal/collection"
 	"klarzeit/server/internal/company"
 	"klarzeit/server/internal/textkey"
 )
@@ -56,10 +57,7 @@ func (s *Service) loadSites(ctx context.Context, companyID uuid.UUID, condition 
 	if err != nil {
 		return nil, err
 	}
-	siteIDs := make([]uuid.UUID, len(sites))
-	for index, found := range sites {
-		siteIDs[index] = found.ID
-	}
+	siteIDs := collection.CollectIDs(sites, func(found SiteWithClient) uuid.UUID { return found.ID })
 	rates, err := LoadRates(db, siteIDs)
 	if err != nil {
 		return nil, err

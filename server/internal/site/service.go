@@ -45,13 +45,7 @@ func (s *Service) StartGeocoding() {
 
 // runWrite runs write in a transaction that holds the company's row, and then notifies its managers.
 func (s *Service) runWrite(ctx context.Context, companyID uuid.UUID, write func(tx *gorm.DB, owner company.Company) error) error {
-	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		owner, err := company.Lock(tx, companyID)
-		if err != nil {
-			return err
-		}
-		return write(tx, owner)
-	})
+	err := company.RunLocked(s.DB.WithContext(ctx), companyID, write)
 	if err == nil {
 		s.Events.NotifyManagers(companyID, api.LiveEventTypeSitesChanged)
 	}

@@ -1,7 +1,6 @@
 package timeentry_test
 
 import (
-	"maps"
 	"net/http"
 	"testing"
 
@@ -14,8 +13,7 @@ import (
 func postEntry(day *apitest.Workday, overrides object) apitest.Response {
 	body := newCorrection("08:00", "10:00", "09:00", "09:15")
 	body["employeeId"], body["siteId"] = day.EmployeeID, day.SiteID
-	maps.Copy(body, overrides)
-	return day.Manager.Post("/time-entries", body)
+	return day.Manager.Post("/time-entries", apitest.MergeObjects(body, overrides))
 }
 
 func TestAManagerCreatesAForgottenEntry(t *testing.T) {

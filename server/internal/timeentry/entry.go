@@ -9,6 +9,7 @@ import (
 
 	"klarzeit/server/internal/api"
 	"klarzeit/server/internal/calendar"
+	"klarzeit/server/internal/collection"
 	"klarzeit/server/internal/database"
 )
 
@@ -58,10 +59,7 @@ func LoadPauses(db *gorm.DB, entries []TimeEntry) error {
 	if err := db.Order("started_at, id").Find(&pauses, "time_entry_id = ANY(?)", ListIDs(entries)).Error; err != nil {
 		return err
 	}
-	pausesByEntryID := map[uuid.UUID][]Pause{}
-	for _, pause := range pauses {
-		pausesByEntryID[pause.TimeEntryID] = append(pausesByEntryID[pause.TimeEntryID], pause)
-	}
+	pausesByEntryID := collection.GroupBy(pauses, func(pause Pause) uuid.UUID { return pause.TimeEntryID })
 	for index := range entries {
 		entries[index].Pauses = pausesByEntryID[entries[index].ID]
 	}

@@ -10,6 +10,7 @@ import (
 	"klarzeit/server/internal/api"
 	"klarzeit/server/internal/apperror"
 	"klarzeit/server/internal/entryreview"
+	"klarzeit/server/internal/paging"
 )
 
 // ListTimeEntries returns one page of the company's entries, newest first.
@@ -18,7 +19,7 @@ func (s *Service) ListTimeEntries(ctx context.Context, companyID uuid.UUID, para
 	if hasRange && *params.To < *params.From {
 		return page, apperror.Invalid("to", "before_start", "to is before from")
 	}
-	db, now, pageSize := s.DB.WithContext(ctx), s.Now(), getPageSize(params.Limit)
+	db, now, pageSize := s.DB.WithContext(ctx), s.Now(), paging.GetSize(params.Limit, defaultPageSize)
 	selection := filterEntries(db, companyID, params, now).Order("date DESC, started_at DESC, id DESC").Limit(pageSize + 1)
 	if params.Cursor != nil {
 		last, err := parseCursor(*params.Cursor)
@@ -31,8 +32,8 @@ func (s *Service) ListTimeEntries(ctx context.Context, companyID uuid.UUID, para
 	if err != nil {
 		return page, err
 	}
-	page.Items, page.NextCursor = cutPage(summaries, pageSize, func(entry api.TimeEntrySummary) cursor {
-		return cursor{date: entry.Date, instant: entry.StartedAt, id: entry.ID}
+	page.Items, page.NextCursor = paging.TruncateRows(summaries, pageSize, func(entry api.TimeEntrySummary) string {
+		return cursor{date: entry.Date, instant: entry.StartedAt, id: entry.ID}.format()
 	})
 
 	// Totals of an unbounded list would read the company's whole history.

@@ -8,6 +8,7 @@ import (
 
 	"klarzeit/server/internal/api"
 	"klarzeit/server/internal/database"
+	"klarzeit/server/internal/paging"
 )
 
 type requestRow struct {
@@ -18,7 +19,7 @@ type requestRow struct {
 
 // ListCorrectionRequests returns one page of the company's requests with one status, newest first.
 func (s *Service) ListCorrectionRequests(ctx context.Context, companyID uuid.UUID, params api.ListCorrectionRequestsParams) (page api.CorrectionRequestPage, err error) {
-	db, pageSize := s.DB.WithContext(ctx), getPageSize(params.Limit)
+	db, pageSize := s.DB.WithContext(ctx), paging.GetSize(params.Limit, defaultPageSize)
 	query := db.Table("correction_requests request").
 		Select("request.*, employees.name AS employee_name, sites.name AS site_name").
 		Joins("JOIN employees ON employees.id = employee_id JOIN sites ON sites.id = site_id").
@@ -27,7 +28,7 @@ func (s *Service) ListCorrectionRequests(ctx context.Context, companyID uuid.UUI
 	if err := findNewestFirst(query, "request.created_at", "request.id", params.Cursor, pageSize, &rows); err != nil {
 		return page, err
 	}
-	rows, page.NextCursor = cutPage(rows, pageSize, func(row requestRow) cursor { return newCursor(row.CreatedAt, row.ID) })
+	rows, page.NextCursor = paging.TruncateRows(rows, pageSize, func(row requestRow) string { return newCursor(row.CreatedAt, row.ID).format() })
 
 	var entryIDs database.UUIDArray
 	for _, row := range rows {

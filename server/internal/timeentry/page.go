@@ -8,8 +8,8 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
-	"klarzeit/server/internal/apperror"
 	"klarzeit/server/internal/calendar"
+	"klarzeit/server/internal/paging"
 )
 
 const defaultPageSize = 100
@@ -36,19 +36,12 @@ func parseCursor(text string) (cursor, error) {
 	microseconds, microsecondsErr := strconv.ParseUint(microsecondsText, 10, 55)
 	id, idErr := uuid.Parse(idText)
 	if dateErr != nil || date.Year() < 1 || microsecondsErr != nil || idErr != nil {
-		return cursor{}, apperror.Invalid("cursor", "invalid", "cursor must be the nextCursor of a previous page")
+		return cursor{}, paging.ErrInvalidCursor
 	}
 	return cursor{date: calendar.Date(dateText), instant: time.UnixMicro(int64(microseconds)), id: id}, nil
 }
 
-func getPageSize(limit *int) int {
-	if limit == nil {
-		return defaultPageSize
-	}
-	return *limit
-}
-
-// findNewestFirst reads the rows after cursorText for cutPage, ordered by two columns.
+// findNewestFirst reads the rows after cursorText for paging.TruncateRows, ordered by two columns.
 func findNewestFirst(query *gorm.DB, instantColumn, idColumn string, cursorText *string, pageSize int, rows any) error {
 	if cursorText != nil {
 		last, err := parseCursor(*cursorText)
@@ -58,12 +51,4 @@ func findNewestFirst(query *gorm.DB, instantColumn, idColumn string, cursorText 
 		query = query.Where("("+instantColumn+", "+idColumn+") < (?, ?)", last.instant, last.id)
 	}
 	return query.Order(instantColumn + " DESC, " + idColumn + " DESC").Limit(pageSize + 1).Find(rows).Error
-}
-
-// cutPage takes rows that were read with a limit of pageSize + 1.
-func cutPage[T any](rows []T, pageSize int, getCursor func(T) cursor) (page []T, nextCursor *string) {
-	if len(rows) <= pageSize {
-		return rows, nil
-	}
-	return rows[:pageSize], new(getCursor(rows[pageSize-1]).format())
 }

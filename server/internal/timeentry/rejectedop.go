@@ -11,6 +11,7 @@ import (
 
 	"klarzeit/server/internal/api"
 	"klarzeit/server/internal/database"
+	"klarzeit/server/internal/paging"
 )
 
 // RejectedOp is a row of rejected_ops: a sync op that can never be applied.
@@ -35,12 +36,12 @@ type rejectedOpRow struct {
 
 // ListRejectedOps returns one page of the company's rejected ops that are not dismissed.
 func (s *Service) ListRejectedOps(ctx context.Context, companyID uuid.UUID, params api.ListRejectedOpsParams) (page api.RejectedOpPage, err error) {
-	pageSize := getPageSize(params.Limit)
+	pageSize := paging.GetSize(params.Limit, defaultPageSize)
 	query := s.DB.WithContext(ctx).Table("rejected_ops op").Select("op.*, employees.name AS employee_name").
 		Joins("JOIN employees ON employees.id = employee_id").Where("op.company_id = ? AND dismissed_at IS NULL", companyID)
 	var rows []rejectedOpRow
 	err = findNewestFirst(query, "received_at", "op.id", params.Cursor, pageSize, &rows)
-	rows, page.NextCursor = cutPage(rows, pageSize, func(row rejectedOpRow) cursor { return newCursor(row.ReceivedAt, row.ID) })
+	rows, page.NextCursor = paging.TruncateRows(rows, pageSize, func(row rejectedOpRow) string { return newCursor(row.ReceivedAt, row.ID).format() })
 	page.Items = make([]api.RejectedOp, len(rows))
 	for index, row := range rows {
 		page.Items[index] = row.toAPI()

@@ -5,7 +5,6 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"klarzeit/server/internal/api"
 	"klarzeit/server/internal/database"
@@ -15,7 +14,7 @@ import (
 // ReviewTimeEntry marks the flags that an entry has as reviewed. Phones don't see the mark.
 func (s *Service) ReviewTimeEntry(ctx context.Context, author Author, id uuid.UUID, input api.TimeEntryReview) (api.TimeEntry, error) {
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		entry, err := findEntry(tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}), author.CompanyID, id, input.Version)
+		entry, err := findEntry(database.LockRows(tx), author.CompanyID, id, input.Version)
 		if err != nil {
 			return err
 		}

@@ -5,6 +5,7 @@ import (
 
 	"klarzeit/server/internal/api"
 	"klarzeit/server/internal/calendar"
+	"klarzeit/server/internal/collection"
 	"klarzeit/server/internal/plan"
 	"klarzeit/server/internal/timeentry"
 )
@@ -39,10 +40,7 @@ func countEntries(entries []timeentry.TimeEntry) []countedEntry {
 func (p period) buildTimesheet(employee api.TimesheetEmployee, records employeeRecords) api.Timesheet {
 	entries := countEntries(records.entries)
 	warningsByDate := findWarnings(entries)
-	entriesByDate := map[calendar.Date][]countedEntry{}
-	for _, entry := range entries {
-		entriesByDate[entry.Date] = append(entriesByDate[entry.Date], entry)
-	}
+	entriesByDate := collection.GroupBy(entries, func(entry countedEntry) calendar.Date { return entry.Date })
 
 	timesheet := api.Timesheet{Summary: api.TimesheetSummary{Employee: employee}, Days: []api.TimesheetDay{}}
 	for date := p.from; date <= p.to; date = date.AddDays(1) {

@@ -18,15 +18,15 @@ func countSharedSeconds(first, second []timeentry.Interval) int {
 // subtractIntervals returns the parts of intervals that lie outside removed.
 func subtractIntervals(intervals, removed []timeentry.Interval) []timeentry.Interval {
 	var remaining []timeentry.Interval
-	for _, rest := range intervals {
-		for _, hole := range removed {
-			if !hole.End.After(rest.Start) || !hole.Start.Before(rest.End) {
+	for _, remainder := range intervals {
+		for _, excluded := range removed {
+			if !excluded.End.After(remainder.Start) || !excluded.Start.Before(remainder.End) {
 				continue
 			}
-			remaining = append(remaining, timeentry.Interval{Start: rest.Start, End: hole.Start})
-			rest.Start = hole.End
+			remaining = append(remaining, timeentry.Interval{Start: remainder.Start, End: excluded.Start})
+			remainder.Start = excluded.End
 		}
-		remaining = append(remaining, rest)
+		remaining = append(remaining, remainder)
 	}
 	return timeentry.MergeIntervals(remaining) // drops the empty and reversed ones
 }

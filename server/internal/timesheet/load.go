@@ -2,7 +2,6 @@ package timesheet
 
 import (
 	"context"
-	"database/sql"
 	"time"
 
 	"github.com/google/uuid"
@@ -11,6 +10,7 @@ import (
 	"klarzeit/server/internal/api"
 	"klarzeit/server/internal/calendar"
 	"klarzeit/server/internal/company"
+	"klarzeit/server/internal/database"
 	"klarzeit/server/internal/plan"
 	"klarzeit/server/internal/textkey"
 	"klarzeit/server/internal/timeentry"
@@ -47,7 +47,7 @@ type employeeRecords struct {
 
 // loadReport reads one snapshot. A nil employeeID selects all employees.
 func (s *Service) loadReport(ctx context.Context, companyID uuid.UUID, month string, employeeID *uuid.UUID) (loaded report, err error) {
-	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	err = database.ReadSnapshot(s.DB.WithContext(ctx), func(tx *gorm.DB) error {
 		if loaded.period, err = loadPeriod(tx, companyID, month, s.Now()); err != nil {
 			return err
 		}
@@ -66,7 +66,7 @@ func (s *Service) loadReport(ctx context.Context, companyID uuid.UUID, month str
 			}
 		}
 		return nil
-	}, &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true})
+	})
 	return loaded, err
 }
 

@@ -44,7 +44,7 @@ func (r report) createPDFArchive() download.File {
 
 func (p period) createPDF(timesheet api.Timesheet) download.File {
 	name := fmt.Sprintf("Stundenzettel-%s-%s.pdf", p.month, download.ToNamePart(timesheet.Summary.Employee.Name))
-	return download.File{Name: name, ContentType: "application/pdf", Write: func(output io.Writer) error {
+	return download.File{Name: name, ContentType: download.ContentTypePDF, Write: func(output io.Writer) error {
 		content, err := p.renderPDF(timesheet)
 		if err != nil {
 			return err

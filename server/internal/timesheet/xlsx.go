@@ -12,7 +12,6 @@ import (
 )
 
 const (
-	xlsxContentType  = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
 	defaultSheetName = "Sheet1"
 	secondsPerHour   = 3600
 )
@@ -25,7 +24,7 @@ type workbook struct {
 
 // createXLSX stores hours unrounded, so that a sum in the spreadsheet is exact.
 func (r report) createXLSX() download.File {
-	return download.File{Name: "Stundenzettel-" + r.month + ".xlsx", ContentType: xlsxContentType, Write: func(output io.Writer) error {
+	return download.File{Name: "Stundenzettel-" + r.month + ".xlsx", ContentType: download.ContentTypeXLSX, Write: func(output io.Writer) error {
 		book := workbook{file: excelize.NewFile()}
 		defer book.file.Close()
 		err := errors.Join(

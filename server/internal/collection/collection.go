@@ -1,4 +1,5 @@
-package plan
+// Package collection indexes and groups slices.
+package collection
 
 import (
 	"github.com/google/uuid"
@@ -6,7 +7,8 @@ import (
 	"klarzeit/server/internal/database"
 )
 
-func indexBy[Key comparable, Item any](items []Item, getKey func(Item) Key) map[Key]Item {
+// IndexBy maps each key to the last item that has it.
+func IndexBy[Key comparable, Item any](items []Item, getKey func(Item) Key) map[Key]Item {
 	itemsByKey := make(map[Key]Item, len(items))
 	for _, item := range items {
 		itemsByKey[getKey(item)] = item
@@ -14,7 +16,8 @@ func indexBy[Key comparable, Item any](items []Item, getKey func(Item) Key) map[
 	return itemsByKey
 }
 
-func groupBy[Key comparable, Item any](items []Item, getKey func(Item) Key) map[Key][]Item {
+// GroupBy maps each key to its items, in their order.
+func GroupBy[Key comparable, Item any](items []Item, getKey func(Item) Key) map[Key][]Item {
 	itemsByKey := map[Key][]Item{}
 	for _, item := range items {
 		itemsByKey[getKey(item)] = append(itemsByKey[getKey(item)], item)
@@ -22,8 +25,8 @@ func groupBy[Key comparable, Item any](items []Item, getKey func(Item) Key) map[
 	return itemsByKey
 }
 
-// collectIDs returns the distinct ids that getID yields.
-func collectIDs[Item any](items []Item, getID func(Item) uuid.UUID) database.UUIDArray {
+// CollectIDs returns the distinct ids that getID yields.
+func CollectIDs[Item any](items []Item, getID func(Item) uuid.UUID) database.UUIDArray {
 	var ids database.UUIDArray
 	isCollected := map[uuid.UUID]bool{}
 	for _, item := range items {
