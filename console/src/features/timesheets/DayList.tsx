@@ -1,16 +1,15 @@
 import { formatDuration, type Schemas } from '@klarzeit/common';
 import { Group, Text } from '@mantine/core';
-import { Scale, Thermometer, TreePalm } from 'lucide-react';
+import { Scale } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { StatusChip } from '../../components/StatusChip';
 import { useFormatter } from '../../hooks/useFormatter';
+import { absenceIcons } from '../plan/appearance';
 import classes from './DayList.module.css';
 import { extraDurationKinds } from './durationKinds';
 import { EntryRow } from './EntryRow';
 
 type Day = Schemas['TimesheetDay'];
-
-const absenceIcons = { sick: Thermometer, holiday: TreePalm };
 
 function DayChips({ day }: { day: Day }) {
   const { t } = useTranslation('timesheets');

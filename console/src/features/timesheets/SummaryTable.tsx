@@ -1,19 +1,25 @@
 import { formatDuration } from '@klarzeit/common';
 import { Group } from '@mantine/core';
-import { Scale, Thermometer, TreePalm } from 'lucide-react';
+import { Scale } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
-import { DataTable, type Column } from '../../components/DataTable';
+import type { Column } from '../../components/DataTable';
 import { PersonLabel } from '../../components/PersonLabel';
+import { RecordTable } from '../../components/RecordTable';
 import { StatusChip } from '../../components/StatusChip';
+import { absenceIcons } from '../plan/appearance';
 import { extraDurationKinds } from './durationKinds';
 import type { Summary } from './sumSummaries';
 import { useEmployeeDetail } from './useEmployeeDetail';
 
-type SummaryTableProps = { summaries: Summary[]; onOpen: (summary: Summary) => void };
+type SummaryTableProps = {
+  summaries: Summary[];
+  onOpen: (summary: Summary) => void;
+  onResetFilters: () => void;
+};
 
-export function SummaryTable({ summaries, onOpen }: SummaryTableProps) {
+export function SummaryTable({ summaries, onOpen, onResetFilters }: SummaryTableProps) {
   const { t } = useTranslation(['timesheets', 'common']);
-  const describeEmployee = useEmployeeDetail();
+  const formatEmployeeDetail = useEmployeeDetail();
 
   function renderRemarks({ sickDayCount, holidayDayCount, warningCount }: Summary) {
     if (sickDayCount + holidayDayCount + warningCount === 0) return null;
@@ -25,12 +31,12 @@ export function SummaryTable({ summaries, onOpen }: SummaryTableProps) {
           </StatusChip>
         )}
         {sickDayCount > 0 && (
-          <StatusChip tone="planned" icon={Thermometer}>
+          <StatusChip tone="planned" icon={absenceIcons.sick}>
             {t('counts.sick', { number: sickDayCount })}
           </StatusChip>
         )}
         {holidayDayCount > 0 && (
-          <StatusChip tone="planned" icon={TreePalm}>
+          <StatusChip tone="planned" icon={absenceIcons.holiday}>
             {t('counts.holiday', { number: holidayDayCount })}
           </StatusChip>
         )}
@@ -44,7 +50,7 @@ export function SummaryTable({ summaries, onOpen }: SummaryTableProps) {
       header: t('common:navigation.staff'),
       role: 'title',
       render: ({ employee }) => (
-        <PersonLabel name={employee.name} detail={describeEmployee(employee)} />
+        <PersonLabel name={employee.name} detail={formatEmployeeDetail(employee)} />
       ),
     },
     {
@@ -64,12 +70,13 @@ export function SummaryTable({ summaries, onOpen }: SummaryTableProps) {
   ];
 
   return (
-    <DataTable
+    <RecordTable
       label={t('common:navigation.timesheets')}
       columns={columns}
       rows={summaries}
       getRowKey={({ employee }) => employee.id}
       onRowClick={onOpen}
+      onResetFilters={onResetFilters}
     />
   );
 }

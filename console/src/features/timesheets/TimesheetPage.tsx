@@ -13,6 +13,7 @@ import { QueryState } from '../../components/QueryState';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useIsPhone } from '../../hooks/useIsPhone';
 import { useMonthParam } from '../../hooks/useUrlState';
+import { getNewEntryPath } from '../timeEntries/paths';
 import { DayList } from './DayList';
 import { TotalsOverview } from './TotalsOverview';
 import { UnfinishedNotice } from './UnfinishedNotice';
@@ -25,7 +26,7 @@ export function TimesheetPage() {
   const { nightStart, nightEnd } = useCompany();
   const { isolateLtr } = useFormatter();
   const isPhone = useIsPhone();
-  const describeEmployee = useEmployeeDetail();
+  const formatEmployeeDetail = useEmployeeDetail();
   const { downloadFile, isDownloading } = useDownload();
   const query = useQuery({
     queryKey: ['timesheets', month, employeeId],
@@ -51,7 +52,7 @@ export function TimesheetPage() {
       action={
         <Button
           component={Link}
-          to={`/time-entries?new=1&employeeId=${employeeId}`}
+          to={getNewEntryPath({ employeeId, date: `${month}-01` })}
           variant="default"
         >
           {t('emptyMonth.action')}
@@ -64,7 +65,7 @@ export function TimesheetPage() {
     <>
       <PageHeader
         title={employee?.name ?? t('common:navigation.timesheets')}
-        subtitle={employee && describeEmployee(employee)}
+        subtitle={employee && formatEmployeeDetail(employee)}
         backTo={`/timesheets?month=${month}`}
         controls={<MonthPicker value={month} onChange={setMonth} />}
         actions={

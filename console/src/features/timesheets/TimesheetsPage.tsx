@@ -1,7 +1,7 @@
 import type { Schemas } from '@klarzeit/common';
 import { Button, Stack } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
-import { Search, Sheet } from 'lucide-react';
+import { Sheet } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { Link, useNavigate } from 'react-router';
 import { api } from '../../api/client';
@@ -56,14 +56,11 @@ export function TimesheetsPage() {
           value={search}
           onChange={q => updateUrlState({ q })}
         />
-        {matches.length === 0 ? (
-          <EmptyState icon={Search} tone="planned" title={t('common:states.noMatches')} />
-        ) : (
-          <SummaryTable
-            summaries={matches}
-            onOpen={({ employee }) => navigate(`/timesheets/${employee.id}?month=${month}`)}
-          />
-        )}
+        <SummaryTable
+          summaries={matches}
+          onOpen={({ employee }) => navigate(`/timesheets/${employee.id}?month=${month}`)}
+          onResetFilters={() => updateUrlState({ q: null })}
+        />
       </Stack>
     );
   }

@@ -1,27 +1,22 @@
 import type { Schemas } from '@klarzeit/common';
 import { Button, Group, SimpleGrid, Text } from '@mantine/core';
-import { queryOptions, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { CalendarDays, Check } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../api/client';
+import { useEmployees } from '../../../api/lists';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { FormModal } from '../../../components/FormModal';
 import { notifySuccess } from '../../../components/notifications';
 import { EmployeeSelect, SiteSelect } from '../../../components/RecordSelect';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { getScheduleOptions } from '../../plan/queries';
 import { TimesFields } from './TimesFields';
 import { useEntryForm } from './useEntryForm';
 import { createMoment } from './wallClock';
 
 type Assignment = Schemas['Assignment'];
-
-export function createScheduleQuery(from: string, to: string) {
-  return queryOptions({
-    queryKey: ['timeEntries', 'schedule', from, to],
-    queryFn: () => api.get('/schedule', { query: { from, to } }),
-  });
-}
 
 function getPlannedValues({ employeeId, siteId, date, plannedStart, plannedEnd }: Assignment) {
   return {
@@ -58,7 +53,8 @@ export function NewEntryForm(props: NewEntryFormProps) {
   });
   const { form } = entryForm;
   const { employeeId, siteId, date } = form.values;
-  const { data: schedule } = useQuery({ ...createScheduleQuery(date, date), enabled: date !== '' });
+  const { data: schedule } = useQuery({ ...getScheduleOptions(date, date), enabled: date !== '' });
+  const { data: allEmployees } = useEmployees({ includeDeleted: true });
   const findSite = (id: string) => schedule?.sites.find(site => site.id === id);
 
   const unrecordedAssignments = (schedule?.assignments ?? []).filter(
@@ -93,7 +89,7 @@ export function NewEntryForm(props: NewEntryFormProps) {
       <SimpleGrid cols={{ base: 1, xs: 2 }} spacing="sm">
         <EmployeeSelect
           label={t('common:inputs.employee')}
-          extraRecord={schedule?.employees.find(employee => employee.id === employeeId)}
+          extraRecord={allEmployees?.find(employee => employee.id === employeeId)}
           {...form.getInputProps('employeeId')}
         />
         <SiteSelect

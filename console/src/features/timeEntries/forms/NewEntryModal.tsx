@@ -4,30 +4,21 @@ import { useTranslation } from 'react-i18next';
 import { Dialog } from '../../../components/Dialog';
 import { QueryState } from '../../../components/QueryState';
 import { useToday } from '../../../hooks/useNow';
-import { addDays, isDate } from '../../../lib/calendar';
-import { createScheduleQuery, NewEntryForm } from './NewEntryForm';
+import { isDate } from '../../../lib/calendar';
+import { getScheduleOptions } from '../../plan/queries';
+import type { NewEntryParams } from '../paths';
+import { NewEntryForm } from './NewEntryForm';
 
-/** The longest range that GET /schedule serves. */
-const maxScheduleDayCount = 42;
-
-type NewEntryModalProps = {
-  /** The assignment whose entry was forgotten, or ''. */
-  assignmentId: string;
-  /** The employee to preselect when there is no assignment, or ''. */
-  employeeId: string;
-  /** The assignment's date; without it, the last weeks are searched. */
-  date: string;
-  onClose: () => void;
-};
+/** A parameter that is absent from the URL is ''. */
+type NewEntryModalProps = Required<NewEntryParams> & { onClose: () => void };
 
 export function NewEntryModal({ assignmentId, employeeId, date, onClose }: NewEntryModalProps) {
   const { t } = useTranslation('timeEntries');
   // Fixed, so that midnight does not change the query and unmount the form.
   const [today] = useState(useToday());
+  const initialDate = isDate(date) ? date : today;
   const query = useQuery({
-    ...(isDate(date)
-      ? createScheduleQuery(date, date)
-      : createScheduleQuery(addDays(today, 1 - maxScheduleDayCount), today)),
+    ...getScheduleOptions(initialDate, initialDate),
     enabled: assignmentId !== '',
   });
 
@@ -42,7 +33,7 @@ export function NewEntryModal({ assignmentId, employeeId, date, onClose }: NewEn
     <NewEntryForm
       initialAssignment={query.data?.assignments.find(({ id }) => id === assignmentId)}
       initialEmployeeId={employeeId}
-      initialDate={isDate(date) ? date : today}
+      initialDate={initialDate}
       onClose={onClose}
     />
   );
