@@ -135,7 +135,8 @@ components:
       type: object
       description: >-
         lat and lng go together; null removes them. hourlyRateCents applies from rateValidFrom
-        (default today) until the next change. 2000-01-01 replaces the first rate.
+        until the next change. 2000-01-01 replaces the first rate. rateValidFrom defaults to today,
+        or to 2000-01-01 for a site that has never had a rate above zero.
       properties:
         name: { $ref: '#/components/schemas/Name' }
         clientName: { $ref: '#/components/schemas/Name' }

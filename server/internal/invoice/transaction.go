@@ -10,9 +10,9 @@ import (
 	"klarzeit/server/internal/company"
 )
 
-// write runs action in a transaction that holds the company's row. Every change of an invoice goes
-// through it, so one company's changes are serialised: that keeps numbers consecutive, and an entry on
-// one invoice.
+// runWrite runs action in a transaction that holds the company's row. Every change of an invoice
+// goes through it, so one company's changes are serialised: that keeps numbers consecutive, and an
+// entry on one invoice.
 func (s *Service) runWrite(ctx context.Context, companyID uuid.UUID, action func(tx *gorm.DB, seller company.Company) error) error {
 	err := company.RunLocked(s.DB.WithContext(ctx), companyID, action)
 	if err == nil {
