@@ -98,6 +98,42 @@ for (const [linkName, fieldLabel] of [
   });
 }
 
+test("saving a client's missing detail leads back to the draft", async ({
+  company,
+  consolePage: page,
+}) => {
+  const { url } = await createDraft(company, { hasDetails: false });
+  await page.goto(url);
+  await page.getByRole('link', { name: 'City' }).last().click();
+
+  await page.getByRole('textbox', { name: 'City' }).fill('Bonn');
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page).toHaveURL(url);
+});
+
+test("the company's settings link back to the draft", async ({ company, consolePage: page }) => {
+  const { url } = await createDraft(company, { hasDetails: false });
+  await page.goto(url);
+  await page.getByRole('link', { name: 'Tax number or VAT ID' }).click();
+  await expect(page.getByRole('heading', { name: 'Company', exact: true })).toBeVisible();
+
+  await page.getByRole('link', { name: 'Back' }).click();
+
+  await expect(page).toHaveURL(url);
+});
+
+test('closing an entry leads back to its invoice', async ({ company, consolePage: page }) => {
+  const { url } = await createDraft(company);
+  await page.goto(url);
+  await page.getByRole('button', { name: /Praxis am Park/ }).click();
+  await page.getByRole('cell', { name: 'Ayşe Demir' }).click();
+
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+
+  await expect(page).toHaveURL(url);
+});
+
 test('issuing can mail the stored files to the client', async ({ company, consolePage: page }) => {
   const { url, clientEmail } = await createDraft(company);
   await page.goto(url);

@@ -2,6 +2,7 @@ import { Box, Tabs } from '@mantine/core';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PageHeader } from '../../components/PageHeader';
+import { useReturnPath } from '../../hooks/useReturnPath';
 import { useUrlState } from '../../hooks/useUrlState';
 import { BillingFields } from './BillingFields';
 import { CompanyForm } from './CompanyForm';
@@ -24,6 +25,7 @@ export function CompanyPage() {
   const { t } = useTranslation(['company', 'common']);
   const [{ section, field }, updateUrl] = useUrlState({ section: 'general', field: '' });
   const activeSection = resolveSection(section, field);
+  const returnPath = useReturnPath();
   const panelRef = useRef<HTMLDivElement>(null);
 
   useEffect(() => {
@@ -34,7 +36,7 @@ export function CompanyPage() {
 
   return (
     <>
-      <PageHeader title={t('common:navigation.company')} />
+      <PageHeader title={t('common:navigation.company')} backTo={returnPath} />
       <Tabs
         value={activeSection}
         onChange={nextSection => updateUrl({ section: nextSection, field: null })}

@@ -5,6 +5,7 @@ import { useNavigate } from 'react-router';
 import { DataTable, type Column } from '../../components/DataTable';
 import { StatusChip } from '../../components/StatusChip';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useReturnState } from '../../hooks/useReturnPath';
 import { getTimeEntryPath } from '../timeEntries/paths';
 import type { InvoiceEntry } from './queries';
 
@@ -31,6 +32,7 @@ export function EntryTable({ label, entries }: { label: string; entries: Invoice
   const { t } = useTranslation(['invoices', 'common']);
   const { formatDate, formatTimeRange } = useFormatter();
   const navigate = useNavigate();
+  const returnState = useReturnState();
 
   const columns: Column<InvoiceEntry>[] = [
     {
@@ -66,7 +68,7 @@ export function EntryTable({ label, entries }: { label: string; entries: Invoice
       columns={columns}
       rows={entries}
       getRowKey={entry => entry.id}
-      onRowClick={entry => navigate(getTimeEntryPath(entry.id))}
+      onRowClick={entry => navigate(getTimeEntryPath(entry.id), { state: returnState })}
     />
   );
 }

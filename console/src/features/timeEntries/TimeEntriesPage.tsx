@@ -1,9 +1,11 @@
 import { Button, Tabs } from '@mantine/core';
 import { Plus } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
+import { useNavigate } from 'react-router';
 import { CountBadge } from '../../components/CountBadge';
 import { PageHeader } from '../../components/PageHeader';
 import { WeekPicker } from '../../components/PeriodPicker';
+import { useReturnPath } from '../../hooks/useReturnPath';
 import { useUrlState, useWeekParam } from '../../hooks/useUrlState';
 import { EntryPanel } from './detail/EntryPanel';
 import { EntryList } from './EntryList';
@@ -26,6 +28,8 @@ export function TimeEntriesPage() {
     date: '',
   });
   const view = views.find(name => name === params.view) ?? 'week';
+  const navigate = useNavigate();
+  const returnPath = useReturnPath();
   const reviewCounts = useReviewCounts();
   const counts = {
     week: 0,
@@ -37,6 +41,17 @@ export function TimeEntriesPage() {
     name => name !== 'rejected' || counts.rejected > 0 || view === name,
   );
   const openEntry = (id: string) => updateParams({ entry: id });
+
+  function closeEntry() {
+    // Going back, unlike opening `returnPath`, restores that page's scroll position.
+    if (returnPath) void navigate(-1);
+    else openEntry('');
+  }
+
+  function closeNewEntry() {
+    if (returnPath) void navigate(returnPath, { replace: true });
+    else updateParams({ new: null, assignmentId: null, date: null });
+  }
 
   return (
     <>
@@ -69,13 +84,13 @@ export function TimeEntriesPage() {
           {view === 'rejected' && <RejectedOpList />}
         </Tabs.Panel>
       </Tabs>
-      {params.entry && <EntryPanel id={params.entry} onClose={() => openEntry('')} />}
+      {params.entry && <EntryPanel id={params.entry} onClose={closeEntry} />}
       {params.new && (
         <NewEntryModal
           assignmentId={params.assignmentId}
           employeeId={params.employeeId}
           date={params.date}
-          onClose={() => updateParams({ new: null, assignmentId: null, date: null })}
+          onClose={closeNewEntry}
         />
       )}
     </>

@@ -5,15 +5,17 @@ import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { StatusChip } from '../../components/StatusChip';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useReturnState } from '../../hooks/useReturnPath';
 import { getTimeEntryPath } from '../timeEntries/paths';
 import classes from './EntryRow.module.css';
 
 export function EntryRow({ entry }: { entry: Schemas['TimesheetEntry'] }) {
   const { t } = useTranslation('timesheets');
   const { formatTimeRange } = useFormatter();
+  const returnState = useReturnState();
   const pauseRanges = entry.pauses.map(pause => formatTimeRange(pause.startedAt, pause.endedAt));
   return (
-    <Link to={getTimeEntryPath(entry.id)} className={classes.row}>
+    <Link to={getTimeEntryPath(entry.id)} state={returnState} className={classes.row}>
       <span className={`${classes.times} kz-numeric`}>
         {formatTimeRange(entry.startedAt, entry.stoppedAt)}
       </span>
@@ -29,7 +31,7 @@ export function EntryRow({ entry }: { entry: Schemas['TimesheetEntry'] }) {
           )}
           {!entry.stoppedAt && <StatusChip tone="running">{t('entry.open')}</StatusChip>}
           {entry.correctionReason && (
-            <StatusChip tone="running" icon={Pencil}>
+            <StatusChip tone="planned" icon={Pencil}>
               {t('entry.corrected')}
             </StatusChip>
           )}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { LoadOnClick } from '../../components/LoadOnClick';
 import { useIsPhone } from '../../hooks/useIsPhone';
+import { useReturnState } from '../../hooks/useReturnPath';
 import { CallButton } from '../plan/cover/CallButton';
 import type { OpenDialog } from '../plan/planDialog';
 import { getTimeEntryPath } from '../timeEntries/paths';
@@ -15,6 +16,7 @@ const AssignmentMenu = lazy(() => import('./AssignmentMenu'));
 export function ItemActions({ item, openDialog }: { item: TodayItem; openDialog: OpenDialog }) {
   const { t } = useTranslation(['plan', 'common']);
   const size = useIsPhone() ? 44 : 36;
+  const returnState = useReturnState();
   const { group, employee, assignment, entry } = item;
 
   if (entry) {
@@ -24,6 +26,7 @@ export function ItemActions({ item, openDialog }: { item: TodayItem; openDialog:
         <ActionIcon
           component={Link}
           to={getTimeEntryPath(entry.id)}
+          state={returnState}
           size={size}
           title={t('openEntry')}
           aria-label={`${t('openEntry')}: ${employee.name}`}

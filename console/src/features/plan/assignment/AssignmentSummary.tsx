@@ -3,6 +3,7 @@ import { ArrowLeftRight, TriangleAlert } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { StatusChip } from '../../../components/StatusChip';
+import { useReturnState } from '../../../hooks/useReturnPath';
 import { getNewEntryPath, getTimeEntryPath } from '../../timeEntries/paths';
 import { getAppearance } from '../appearance';
 import type { OpenDialog } from '../planDialog';
@@ -13,6 +14,7 @@ type AssignmentSummaryProps = { assignment: Assignment; openDialog: OpenDialog }
 /** The state of an assignment, with the action that this state calls for. */
 export function AssignmentSummary({ assignment, openDialog }: AssignmentSummaryProps) {
   const { t } = useTranslation(['plan', 'common']);
+  const returnState = useReturnState();
   const { tone, icon, labelKey } = getAppearance(assignment);
   const { timeEntry, substitutedEmployee, status, date, employeeId } = assignment;
 
@@ -29,6 +31,7 @@ export function AssignmentSummary({ assignment, openDialog }: AssignmentSummaryP
     return (
       <Anchor
         component={Link}
+        state={returnState}
         to={
           timeEntry
             ? getTimeEntryPath(timeEntry.id)
