@@ -27,11 +27,13 @@ func (r report) createXLSX() download.File {
 	return download.File{Name: "Stundenzettel-" + r.month + ".xlsx", ContentType: download.ContentTypeXLSX, Write: func(output io.Writer) error {
 		book := workbook{file: excelize.NewFile()}
 		defer book.file.Close()
+		summaries := r.createSummaryTable()
 		err := errors.Join(
+			// Deleting the default sheet instead would parse every streamed sheet back into memory.
+			book.file.SetSheetName(defaultSheetName, summaries.name),
 			book.addStyles(),
-			book.addSheet(r.createSummaryTable()),
+			book.addSheet(summaries),
 			book.addSheet(r.createEntryTable()),
-			book.file.DeleteSheet(defaultSheetName),
 		)
 		if err != nil {
 			return err
