@@ -51,6 +51,18 @@ func collectKeys(phone phonetoken.Identity, ops []op) snapshotKeys {
 	return keys
 }
 
+// startsAllItsEntries reports whether the batch holds the Start of every entry that it names, and
+// no correction request.
+func startsAllItsEntries(ops []op, keys snapshotKeys) bool {
+	startedIDs := map[uuid.UUID]bool{}
+	for _, op := range ops {
+		if op.entry != nil && op.entry.StoppedAt == nil {
+			startedIDs[op.recordID] = true
+		}
+	}
+	return len(startedIDs) == len(keys.EntryIDs) && len(keys.RequestIDs) == 0
+}
+
 // findEntrySpan returns an interval that holds every entry that the batch can create. A stored
 // entry can only get shorter, which gives it no new overlap.
 func findEntrySpan(ops []op) timeentry.Interval {

@@ -113,12 +113,13 @@ func (m *merger) answerOp(op op) api.SyncResult {
 }
 
 // findParent returns the employee's entry entryID, or else the answer to an op that names it.
+// Another company's entry answers as an unknown one does.
 func (m *merger) findParent(entryID uuid.UUID) (*timeentry.TimeEntry, outcome) {
 	entry := m.entries[entryID]
 	switch {
 	case entry != nil && entry.EmployeeID == m.phone.EmployeeID:
 		return entry, accepted
-	case entry != nil || m.rejectedEntryIDs[entryID]:
+	case entry != nil && entry.CompanyID == m.phone.CompanyID, m.rejectedEntryIDs[entryID]:
 		return nil, reject(api.RejectionCodeEntryRejected)
 	}
 	return nil, retry

@@ -39,11 +39,11 @@ func (s *Service) PushOps(ctx context.Context, phone phonetoken.Identity, reques
 	// The first attempt takes no lock and needs two round trips. Only after a concurrent write does
 	// the batch lock the employee's row. ctx's timeout ends the loop.
 	db := s.DB.WithContext(ctx)
-	response, hasRecords, err := s.applyBatch(db, received)
+	response, hasRecords, err := s.applyBatch(db, received, false)
 	for errors.Is(err, timeentry.ErrStaleRead) {
 		err = db.Transaction(func(tx *gorm.DB) (err error) {
 			if _, err = timeentry.LockEmployee(tx, phone.CompanyID, phone.EmployeeID); err == nil {
-				response, hasRecords, err = s.applyBatch(tx, received)
+				response, hasRecords, err = s.applyBatch(tx, received, true)
 			}
 			return err
 		})
@@ -66,8 +66,8 @@ func validateRequest(request api.SyncRequest) error {
 	return nil
 }
 
-func (s *Service) applyBatch(db *gorm.DB, received batch) (response api.SyncResponse, hasRecords bool, err error) {
-	stored, err := readSnapshot(db, received.phone, received.ops)
+func (s *Service) applyBatch(db *gorm.DB, received batch, isRetry bool) (response api.SyncResponse, hasRecords bool, err error) {
+	stored, err := readSnapshot(db, received, isRetry)
 	if err != nil {
 		return response, false, err
 	}

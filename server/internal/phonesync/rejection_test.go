@@ -143,6 +143,47 @@ func TestARejectedPositionIsKeptInTheErasableColumnOnly(t *testing.T) {
 	assert.JSONEq(t, `{"lat": 50.9375, "lng": 6.9603}`, *kept.Coordinates)
 }
 
+func createChildOps(entryID uuid.UUID) []apitest.Op {
+	return []apitest.Op{
+		apitest.NewPauseOp(entryID, parseTime("08:30")),
+		apitest.NewFixOp(entryID, "stop", parseTime("08:30")),
+		apitest.NewRequestOp(object{"timeEntryId": entryID}, "08:00", "09:00"),
+	}
+}
+
+func TestAnOpOnAColleaguesEntryIsRejected(t *testing.T) {
+	t.Parallel()
+	owner := apitest.NewWorkday(t)
+	colleague := owner.Manager.AddWorkday("Marek Nowak")
+
+	for _, op := range createChildOps(owner.RecordSpan("08:00", "10:00").ID) {
+		assert.Equal(t, "entry_rejected", pushRejected(t, colleague.Phone, op))
+	}
+}
+
+func TestAnOpOnAnotherCompanysEntryIsAnsweredAsForAnUnknownEntry(t *testing.T) {
+	t.Parallel()
+	owner := apitest.NewWorkday(t)
+	stranger := owner.Server.RegisterCompany().AddWorkday("Olena Koval")
+
+	for _, op := range createChildOps(owner.RecordSpan("08:00", "10:00").ID) {
+		assert.Equal(t, api.SyncStatusRetry, stranger.Phone.Push(op).Results[0].Status)
+	}
+}
+
+func TestATakenFixIDInANewShiftRejectsOnlyThatFix(t *testing.T) {
+	t.Parallel()
+	day := apitest.NewWorkday(t)
+	firstStart, secondStart := day.NewStartOp("08:00"), day.NewStartOp("11:00")
+	fix := apitest.NewFixOp(firstStart.RecordID, "start", parseTime("08:00"))
+	day.Phone.PushAccepted(firstStart, fix)
+
+	results := day.Phone.Push(secondStart, fix.With(object{"timeEntryId": secondStart.RecordID})).Results
+
+	assert.Equal(t, api.SyncStatusAccepted, results[0].Status)
+	assert.Equal(t, new("id_conflict"), results[1].Code)
+}
+
 func TestAPhoneCannotTouchAnotherEmployeesRecords(t *testing.T) {
 	t.Parallel()
 	owner := apitest.NewWorkday(t)
@@ -158,9 +199,6 @@ func TestAPhoneCannotTouchAnotherEmployeesRecords(t *testing.T) {
 		}{
 			{owner.NewStartOp("11:00"), "unknown_assignment"},
 			{other.NewStartOp("11:00").With(object{"siteId": owner.SiteID}), "unknown_site"},
-			{apitest.NewPauseOp(before.ID, parseTime("08:30")), "entry_rejected"},
-			{apitest.NewFixOp(before.ID, "stop", parseTime("08:30")), "entry_rejected"},
-			{apitest.NewRequestOp(object{"timeEntryId": before.ID}, "08:00", "09:00"), "entry_rejected"},
 			{ops[0].With(object{"assignmentId": other.AssignmentID, "stoppedAt": parseTime("09:00")}), "id_conflict"},
 			{ops[1].With(object{"timeEntryId": ownEntryID}), "id_conflict"},
 			{ops[2].With(object{"timeEntryId": ownEntryID, "endedAt": parseTime("09:30")}), "id_conflict"},

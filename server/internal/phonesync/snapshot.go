@@ -5,6 +5,7 @@ import (
 	"encoding/json"
 	"errors"
 	"fmt"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -12,7 +13,6 @@ import (
 
 	"klarzeit/server/internal/apperror"
 	"klarzeit/server/internal/calendar"
-	"klarzeit/server/internal/phonetoken"
 	"klarzeit/server/internal/timeentry"
 )
 
@@ -54,9 +54,25 @@ type site struct {
 	RadiusM  int       `json:"radius_m"`
 }
 
-// snapshotSQL is one statement, so its parts are consistent without a lock. Its only parameter is
-// snapshotKeys as JSON, which the planner can't look into and so has no reason to plan again for.
-var snapshotSQL = `
+var (
+	// newEntriesSnapshotSQL leaves out the records that can only belong to a stored entry.
+	newEntriesSnapshotSQL = buildSnapshotSQL("")
+	fullSnapshotSQL       = buildSnapshotSQL(`,
+		(SELECT json_agg(found) FROM (
+			SELECT found.* FROM ` + buildLookup("pauses", "id", "pause_ids") + ` UNION ALL
+			SELECT found.* FROM ` + buildLookup("pauses", "time_entry_id", "entry_ids") + `) found) AS pauses,
+		(SELECT json_agg(found) FROM ` + buildLookup("gps_fixes", "id", "fix_ids") + `) AS gps_fixes,
+		(SELECT json_agg(found ORDER BY sequence) FROM ` + buildLookup("history_events", "time_entry_id", "entry_ids") + `) AS history,
+		(SELECT json_agg(found) FROM ` + buildLookup("correction_requests", "id", "request_ids") + `) AS requests,
+		(SELECT json_agg(record_id) FROM rejected_ops
+			WHERE employee_id = input.employee_id AND record_id = ANY(entry_ids) AND sync_table = 'time_entries') AS rejected_entry_ids`)
+)
+
+// buildSnapshotSQL returns one statement, so its parts are consistent without a lock. Its only
+// parameter is snapshotKeys as JSON, which the planner can't look into and so has no reason to plan
+// again for.
+func buildSnapshotSQL(extraColumnsSQL string) string {
+	return `
 	WITH input AS (
 		SELECT * FROM json_to_record(?) AS keys (code_id uuid, employee_id uuid, span_start timestamptz, span_end timestamptz,
 			assignment_ids uuid[], entry_ids uuid[], pause_ids uuid[], fix_ids uuid[], request_ids uuid[])),
@@ -69,24 +85,17 @@ var snapshotSQL = `
 		UNION ALL ` + timeentry.OverlapCandidatesSQL + `),
 	site AS (
 		SELECT id, client_id, lat, lng, radius_m FROM ` + buildLookup("sites", "id",
-	"ARRAY(SELECT unnest(previous_site_ids || site_id) FROM assignment UNION SELECT site_id FROM entry)") + `)
+		"ARRAY(SELECT unnest(previous_site_ids || site_id) FROM assignment UNION SELECT site_id FROM entry)") + `)
 	SELECT row_to_json(snapshot) FROM (
 		SELECT plan_version, least(revoked_at, employees.deleted_at) AS revoked_at, last_contact_at, time_zone,
 			(SELECT json_agg(assignment) FROM assignment) AS assignments,
 			(SELECT json_agg(site) FROM site) AS sites,
-			(SELECT json_agg(entry) FROM entry) AS entries,
-			(SELECT json_agg(found) FROM (
-				SELECT found.* FROM ` + buildLookup("pauses", "id", "pause_ids") + ` UNION ALL
-				SELECT found.* FROM ` + buildLookup("pauses", "time_entry_id", "entry_ids") + `) found) AS pauses,
-			(SELECT json_agg(found) FROM ` + buildLookup("gps_fixes", "id", "fix_ids") + `) AS gps_fixes,
-			(SELECT json_agg(found ORDER BY sequence) FROM ` + buildLookup("history_events", "time_entry_id", "entry_ids") + `) AS history,
-			(SELECT json_agg(found) FROM ` + buildLookup("correction_requests", "id", "request_ids") + `) AS requests,
-			(SELECT json_agg(record_id) FROM rejected_ops
-				WHERE employee_id = input.employee_id AND record_id = ANY(entry_ids) AND sync_table = 'time_entries') AS rejected_entry_ids
+			(SELECT json_agg(entry) FROM entry) AS entries` + extraColumnsSQL + `
 		FROM input
 		JOIN sign_in_codes ON sign_in_codes.id = code_id
 		JOIN employees ON employees.id = input.employee_id
 		JOIN companies ON companies.id = employees.company_id) snapshot`
+}
 
 // buildLookup returns FROM items that name "found" the rows of table whose column is in the SQL
 // array keys. OFFSET 0 keeps it one index lookup per key. With `= ANY(keys)`, a plan that was cached
@@ -95,9 +104,24 @@ func buildLookup(table, column, keys string) string {
 	return fmt.Sprintf("unnest(%s) key, LATERAL (SELECT * FROM %s WHERE %s = key OFFSET 0) found", keys, table, column)
 }
 
-func readSnapshot(db *gorm.DB, phone phonetoken.Identity, ops []op) (*snapshot, error) {
+// readSnapshot tries the cheaper statement for a batch that only starts entries. If the id of one
+// of its pauses or fixes is taken after all, the write fails with ErrStaleRead; the next attempt
+// then sets isRetry.
+func readSnapshot(db *gorm.DB, received batch, isRetry bool) (*snapshot, error) {
+	keys := collectKeys(received.phone, received.ops)
+	if !isRetry && startsAllItsEntries(received.ops, keys) {
+		stored, err := querySnapshot(db, newEntriesSnapshotSQL, keys)
+		isReplayed := func(entry *timeentry.TimeEntry) bool { return slices.Contains(keys.EntryIDs, entry.ID) }
+		if err != nil || !slices.ContainsFunc(stored.Entries, isReplayed) {
+			return stored, err
+		}
+	}
+	return querySnapshot(db, fullSnapshotSQL, keys)
+}
+
+func querySnapshot(db *gorm.DB, statement string, keys snapshotKeys) (*snapshot, error) {
 	var encoded []byte
-	err := db.Raw(snapshotSQL, formatJSON(collectKeys(phone, ops))).Row().Scan(&encoded)
+	err := db.Raw(statement, formatJSON(keys)).Row().Scan(&encoded)
 	if errors.Is(err, sql.ErrNoRows) {
 		return nil, apperror.Unauthenticated()
 	}

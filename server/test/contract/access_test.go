@@ -44,7 +44,7 @@ func TestEveryOperationRefusesAMissingOrWrongCredential(t *testing.T) {
 		managerScheme: {server.NewClient(), own.phone.Client},
 		phoneScheme:   {server.NewClient(), own.Client},
 	}
-	expectedRows := hashRows(server)
+	expectedRows := server.HashRows()
 
 	for _, operation := range listOperations(t) {
 		for _, client := range wrongClientsByScheme[operation.securityScheme] {
@@ -52,7 +52,7 @@ func TestEveryOperationRefusesAMissingOrWrongCredential(t *testing.T) {
 		}
 	}
 
-	assert.Equal(t, expectedRows, hashRows(server))
+	assert.Equal(t, expectedRows, server.HashRows())
 }
 
 func TestEveryConsoleOperationRefusesAnotherOrigin(t *testing.T) {
@@ -71,7 +71,7 @@ func TestAnotherCompanysIDAnswersAsAnUnknownID(t *testing.T) {
 	t.Parallel()
 	server, own, foreign := createTwoTenants(t)
 	unknown := foreign.withUnknownIDs()
-	expectedRows := hashRows(server)
+	expectedRows := server.HashRows()
 
 	for _, operation := range listOperations(t) {
 		schemasByName, _ := operation.listInputs()
@@ -91,7 +91,7 @@ func TestAnotherCompanysIDAnswersAsAnUnknownID(t *testing.T) {
 		}
 	}
 
-	assert.Equal(t, expectedRows, hashRows(server))
+	assert.Equal(t, expectedRows, server.HashRows())
 }
 
 // isAboutID guards against a sample request that is refused before its id is looked at.

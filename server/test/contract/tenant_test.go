@@ -1,7 +1,6 @@
 package contract_test
 
 import (
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -83,19 +82,4 @@ func createTenant(server *apitest.Server, marker string) tenant {
 			"weekdays": []int{5}, "intervalWeeks": 1, "plannedStart": "18:00", "plannedEnd": "19:00",
 		}),
 	}}
-}
-
-// hashRows returns a hash of every row, except the counted attempts.
-func hashRows(server *apitest.Server) []string {
-	tableNames, err := server.DB.Migrator().GetTables()
-	require.NoError(server.T, err)
-	var selects []string
-	for _, tableName := range tableNames {
-		if tableName != "rate_limit_attempts" {
-			selects = append(selects, "SELECT md5(r::text) || ' in "+tableName+"' FROM "+tableName+" AS r")
-		}
-	}
-	var rows []string
-	require.NoError(server.T, server.DB.Raw(strings.Join(selects, " UNION ALL ")+" ORDER BY 1").Scan(&rows).Error)
-	return rows
 }
