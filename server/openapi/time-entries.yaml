@@ -297,7 +297,8 @@ components:
         assignmentId: { type: string, format: uuid }
         siteId: { type: string, format: uuid }
         event: { $ref: '#/components/schemas/TimerEvent' }
-    CorrectionReason: { type: string, pattern: '[^\p{Z}\p{Cc}\p{Cf}]', minLength: 1, maxLength: 500 }
+    CorrectionReason:
+      { type: string, pattern: '[^\p{Z}\p{Cc}\p{Cf}]', minLength: 1, maxLength: 500 }
     ExpectedEntryVersion:
       type: integer
       description: The version that the manager saw. The request is refused if the entry has another.
