@@ -18,7 +18,7 @@ class FakeWebSocket {
 }
 
 function connectWithSpies() {
-  const handlers = { onChanges: vi.fn(), onReconnect: vi.fn() };
+  const handlers = { onChanges: vi.fn(), onReconnect: vi.fn(), onRetryFailure: vi.fn() };
   const disconnect = connectLiveEvents(handlers);
   sockets[0].onopen();
   return { ...handlers, disconnect };
@@ -60,4 +60,14 @@ test('stays closed after disconnecting', () => {
   vi.runOnlyPendingTimers();
 
   expect(sockets).toHaveLength(1);
+});
+
+test('reports a failed retry, but not the first close', () => {
+  const { onRetryFailure } = connectWithSpies();
+
+  sockets[0].close();
+  vi.runOnlyPendingTimers();
+  sockets[1].close();
+
+  expect(onRetryFailure).toHaveBeenCalledOnce();
 });

@@ -10,10 +10,13 @@ type LiveHandlers = {
   onChanges: (changes: ChangeType[]) => void;
   /** Called when the socket opens after an interruption, during which events were lost. */
   onReconnect: () => void;
+  /** Called each time an attempt to reopen the socket fails. */
+  onRetryFailure: () => void;
 };
 
 /** Keeps a WebSocket to /api/live open until the returned function is called. */
-export function connectLiveEvents({ onChanges, onReconnect }: LiveHandlers): () => void {
+export function connectLiveEvents(handlers: LiveHandlers): () => void {
+  const { onChanges, onReconnect, onRetryFailure } = handlers;
   const pendingChanges = new Set<ChangeType>();
   let socket: WebSocket;
   let failureCount = 0;
@@ -38,6 +41,7 @@ export function connectLiveEvents({ onChanges, onReconnect }: LiveHandlers): () 
       pendingChanges.add((JSON.parse(message.data) as Schemas['LiveEvent']).type);
     };
     socket.onclose = () => {
+      if (failureCount > 0) onRetryFailure();
       const retryDelayMs = Math.min(initialRetryDelayMs * 2 ** failureCount, maxRetryDelayMs);
       failureCount += 1;
       retryTimer = window.setTimeout(openSocket, retryDelayMs);

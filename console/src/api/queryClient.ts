@@ -1,14 +1,18 @@
-import { getApiError } from '@klarzeit/common';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryCache, QueryClient } from '@tanstack/react-query';
+import { isServerFailure, probeServer } from './serverStatus';
 
 function shouldRetryQuery(failureCount: number, error: unknown): boolean {
-  const isRefusal = (getApiError(error)?.status ?? 500) < 500;
-  return !isRefusal && failureCount < 1;
+  return isServerFailure(error) && failureCount < 1;
 }
 
 export function createQueryClient(): QueryClient {
   // With networkMode 'always', an offline request fails with a message instead of pausing.
-  return new QueryClient({
+  const queryClient: QueryClient = new QueryClient({
+    queryCache: new QueryCache({
+      onError(error, query) {
+        if (isServerFailure(error) && query.queryKey[0] !== 'session') probeServer(queryClient);
+      },
+    }),
     defaultOptions: {
       queries: {
         networkMode: 'always',
@@ -19,4 +23,5 @@ export function createQueryClient(): QueryClient {
       mutations: { networkMode: 'always' },
     },
   });
+  return queryClient;
 }

@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { connectLiveEvents } from './liveConnection';
 import { invalidateChanges } from './queryKeys';
+import { probeServer } from './serverStatus';
 
 /** Refetches on the live events of `companyId`. Without it, no socket is open. */
 export function useLiveUpdates(companyId: string | undefined) {
@@ -11,6 +12,7 @@ export function useLiveUpdates(companyId: string | undefined) {
     return connectLiveEvents({
       onChanges: changes => void invalidateChanges(queryClient, changes),
       onReconnect: () => void queryClient.invalidateQueries(),
+      onRetryFailure: () => probeServer(queryClient),
     });
   }, [companyId, queryClient]);
 }

@@ -1,6 +1,6 @@
 import { ActionIcon, Text } from '@mantine/core';
-import { useDisclosure, useNetwork } from '@mantine/hooks';
-import { CloudOff, Menu as MenuIcon } from 'lucide-react';
+import { useDisclosure } from '@mantine/hooks';
+import { Menu as MenuIcon } from 'lucide-react';
 import { lazy, Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Outlet, useNavigation } from 'react-router';
@@ -8,8 +8,8 @@ import { useCompany } from '../api/session';
 import { LazyBoundary } from '../components/LazyBoundary';
 import { LoadingSkeleton } from '../components/LoadingSkeleton';
 import { Logo } from '../components/Logo';
-import { Notice } from '../components/Notice';
 import { AccountMenu } from './AccountMenu';
+import { ConnectionNotice } from './ConnectionNotice';
 import { Navigation } from './Navigation';
 import classes from './Shell.module.css';
 
@@ -34,7 +34,6 @@ function Brand() {
 export function Shell() {
   const { t } = useTranslation();
   const [isDrawerOpen, drawer] = useDisclosure();
-  const { online } = useNetwork();
   const isNavigating = useNavigation().state === 'loading';
   return (
     <div className={classes.shell}>
@@ -56,11 +55,7 @@ export function Shell() {
       </header>
       <LazyBoundary>{isDrawerOpen && <NavigationDrawer onClose={drawer.close} />}</LazyBoundary>
       <main id="main" className={classes.main}>
-        {!online && (
-          <Notice tone="paused" icon={CloudOff} mb="md">
-            {t('states.offline')}
-          </Notice>
-        )}
+        <ConnectionNotice />
         <Suspense fallback={<LoadingSkeleton />}>
           <Outlet />
         </Suspense>
