@@ -17,6 +17,8 @@ type FormModalProps<Values> = FormSubmitOptions<Values> & {
   size?: number;
   /** Shown at the start of the footer, such as a Delete button. */
   secondaryAction?: ReactNode;
+  /** Set when the form holds links, so that they too ask before dropping unsaved input. */
+  hasLinks?: boolean;
   children: ReactNode;
 };
 
@@ -65,7 +67,7 @@ export function FormModal<Values>(props: FormModalProps<Values>) {
           </Button>
         </DialogFooter>
       </form>
-      {form.isDirty() && <LeaveGuard shouldBlock={isHistoryNavigation} />}
+      {form.isDirty() && <LeaveGuard shouldBlock={props.hasLinks || isHistoryNavigation} />}
       {isConfirmingDiscard && (
         <DiscardDialog onDiscard={onClose} onClose={() => setIsConfirmingDiscard(false)} />
       )}

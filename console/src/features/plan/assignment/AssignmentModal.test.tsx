@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react';
+import { t } from 'i18next';
 import { expect, test, vi } from 'vitest';
 import { renderWithProviders } from '../../../testing/renderWithProviders';
-import { stubApi } from '../../../testing/stubApi';
+import { Refusal, stubApi } from '../../../testing/stubApi';
 import { AssignmentModal } from './AssignmentModal';
 
 const employee = { id: 'ayse', name: 'Ayşe Demir', active: true };
@@ -36,20 +37,22 @@ const assignment = {
   status: 'planned',
 };
 
-function renderModal() {
+function renderModal(overrides = {}, replies = {}) {
   const requests = stubApi({
     'GET /employees': { items: [employee] },
     'GET /sites': { items: [site] },
     'GET /assignment-series/series': series,
     'PUT /assignment-series/series': series,
     'PATCH /assignments/occurrence': assignment,
+    ...replies,
   });
   const onClose = vi.fn();
-  const { user } = renderWithProviders(
+  const openDialog = vi.fn();
+  const { user, router } = renderWithProviders(
     <AssignmentModal
       defaults={assignment}
-      assignment={assignment}
-      openDialog={vi.fn()}
+      assignment={{ ...assignment, ...overrides }}
+      openDialog={openDialog}
       onClose={onClose}
     />,
   );
@@ -62,10 +65,15 @@ function renderModal() {
   async function submitForm() {
     await user.click(screen.getByText('Save'));
     await waitFor(() => expect(onClose).toHaveBeenCalled());
-    return requests.find(request => request.body)?.body;
+    return requests.findLast(request => request.body)?.body;
   }
 
-  return { user, selectFollowing, submitForm };
+  async function editEnd() {
+    await user.clear(screen.getByLabelText('End'));
+    await user.paste('11');
+  }
+
+  return { user, router, openDialog, editEnd, selectFollowing, submitForm };
 }
 
 test("an occurrence's own values do not spread to the following ones", async () => {
@@ -77,9 +85,8 @@ test("an occurrence's own values do not spread to the following ones", async () 
 });
 
 test('a value typed before choosing the following ones applies to them', async () => {
-  const { user, selectFollowing, submitForm } = renderModal();
-  await user.clear(screen.getByLabelText('End'));
-  await user.paste('11');
+  const { editEnd, selectFollowing, submitForm } = renderModal();
+  await editEnd();
 
   await selectFollowing();
 
@@ -93,4 +100,55 @@ test("returning to this one restores the occurrence's own values", async () => {
   await user.click(screen.getByRole('radio', { checked: false }));
 
   expect(await submitForm()).toMatchObject({ plannedStart: '06:00', notes: 'Bring the ladder' });
+});
+
+test('Find cover opens at once without edits', async () => {
+  const { user, openDialog } = renderModal({ needsCover: true });
+
+  await user.click(screen.getByText('Find cover'));
+
+  expect(openDialog).toHaveBeenCalledOnce();
+});
+
+test('Find cover asks before dropping edits', async () => {
+  const { user, openDialog, editEnd } = renderModal({ needsCover: true });
+  await editEnd();
+
+  await user.click(screen.getByText('Find cover'));
+  expect(openDialog).not.toHaveBeenCalled();
+
+  await user.click(await screen.findByText(t('discard.confirm')));
+  expect(openDialog).toHaveBeenCalledOnce();
+});
+
+test('the entry link asks before dropping edits', async () => {
+  const { user, router, editEnd } = renderModal({ status: 'missed' });
+  await editEnd();
+
+  await user.click(screen.getByText(t('plan:addEntry')));
+  expect(router.state.location.pathname).toBe('/');
+
+  await user.click(await screen.findByText(t('discard.confirm')));
+  expect(router.state.location.pathname).not.toBe('/');
+});
+
+test.each([
+  ['Keep my input', '11:00'],
+  ['Use their version', '12:00'],
+])('after a stale series edit, "%s" saves the end %s', async (choice, plannedEnd) => {
+  let stored = { ...series, version: 1 };
+  const replies = {
+    'GET /assignment-series/series': () => stored,
+    'PUT /assignment-series/series': ({ body }) =>
+      body.version === stored.version ? stored : new Refusal(409, { code: 'stale_version' }),
+  };
+  const { user, editEnd, selectFollowing, submitForm } = renderModal({}, replies);
+  await selectFollowing();
+  await editEnd();
+  stored = { ...series, plannedEnd: '12:00', version: 2 };
+
+  await user.click(screen.getByText('Save'));
+  await user.click(await screen.findByText(choice));
+
+  expect(await submitForm()).toMatchObject({ plannedEnd, version: 2 });
 });

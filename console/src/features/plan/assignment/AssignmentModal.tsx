@@ -1,4 +1,4 @@
-import { getApiError } from '@klarzeit/common';
+import { getApiError, type Schemas } from '@klarzeit/common';
 import { SegmentedControl, Switch, Text, Textarea } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import { useMutation } from '@tanstack/react-query';
@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../api/client';
 import { useErrorText } from '../../../api/useErrorText';
+import { DiscardDialog } from '../../../components/DiscardDialog';
 import { FormModal } from '../../../components/FormModal';
 import { Notice } from '../../../components/Notice';
 import { notifyError } from '../../../components/notifications';
@@ -14,17 +15,18 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useNow';
 import { useValidators } from '../../../hooks/useValidators';
 import { CrewField, EmployeeField } from '../employeeFields';
-import type { OpenDialog } from '../planDialog';
+import type { OpenDialog, PlanDialog } from '../planDialog';
 import type { Assignment } from '../schedule';
 import {
   getInitialValues,
   getRepeatChanges,
   getSeriesValues,
+  getSharedFields,
   rebaseSharedFields,
 } from './assignmentForm';
 import type { AssignmentDefaults, AssignmentValues } from './assignmentForm';
 import { AssignmentSummary } from './AssignmentSummary';
-import { ConflictNotice } from './ConflictNotice';
+import { AssignmentConflict, SeriesConflict } from './conflicts';
 import { DeleteAssignmentButton } from './DeleteAssignmentButton';
 import { RepeatFields, ScheduleFields } from './fields';
 import { useSaveAssignment } from './useSaveAssignment';
@@ -48,6 +50,8 @@ export function AssignmentModal(props: AssignmentModalProps) {
   const { validateRequired } = useValidators();
   const today = useToday();
   const [assignment, setAssignment] = useState(props.assignment);
+  const [series, setSeries] = useState<Schemas['AssignmentSeries']>();
+  const [pendingDialog, setPendingDialog] = useState<PlanDialog>();
   const form = useForm<AssignmentValues>({
     initialValues: getInitialValues(defaults),
     validate: {
@@ -65,15 +69,16 @@ export function AssignmentModal(props: AssignmentModalProps) {
   const seriesRequest = useMutation({
     mutationFn: ({ seriesId = '' }: Assignment) =>
       api.get('/assignment-series/{id}', { path: { id: seriesId } }),
-    onSuccess: (loadedSeries, occurrence) =>
+    onSuccess: (loadedSeries, occurrence) => {
+      setSeries(loadedSeries);
       form.setValues({
         ...getSeriesValues(loadedSeries),
         ...rebaseSharedFields(form.getValues(), occurrence, loadedSeries),
         date: occurrence.seriesDate ?? occurrence.date,
-      }),
+      });
+    },
     onError: error => notifyError(getErrorMessage(error)),
   });
-  const series = seriesRequest.data;
   const saving = useSaveAssignment(assignment, series);
   const isStale = getApiError(saving.error)?.code === 'stale_version';
 
@@ -84,11 +89,17 @@ export function AssignmentModal(props: AssignmentModalProps) {
     form.setValues({ ...sharedFields, repeats: false, date: occurrence.date });
   }
 
+  function requestDialog(dialog: PlanDialog) {
+    if (form.isDirty()) setPendingDialog(dialog);
+    else openDialog(dialog);
+  }
+
   return (
     <FormModal
       title={t(assignment ? 'form.editTitle' : 'form.newTitle')}
       form={form}
       namespace="plan"
+      hasLinks
       mapFieldPath={path => (path === 'firstDate' ? 'date' : path)}
       submitDisabled={seriesRequest.isPending}
       onSubmit={saving.mutateAsync}
@@ -104,16 +115,33 @@ export function AssignmentModal(props: AssignmentModalProps) {
       }
     >
       {assignment && (
-        <AssignmentSummary assignment={latest ?? assignment} openDialog={openDialog} />
+        <AssignmentSummary assignment={latest ?? assignment} openDialog={requestDialog} />
+      )}
+      {pendingDialog && (
+        <DiscardDialog
+          onDiscard={() => openDialog(pendingDialog)}
+          onClose={() => setPendingDialog(undefined)}
+        />
       )}
       {isStale && !repeats && latest && latest.version !== assignment?.version && (
-        <ConflictNotice
+        <AssignmentConflict
           latest={latest}
           onKeep={() => setAssignment(latest)}
           onLoad={() => {
             setAssignment(latest);
             form.setValues(getInitialValues(latest));
             form.resetDirty(getInitialValues(latest));
+          }}
+        />
+      )}
+      {isStale && repeats && series && (
+        <SeriesConflict
+          series={series}
+          onKeep={setSeries}
+          onLoad={latestSeries => {
+            setSeries(latestSeries);
+            form.setValues({ ...getSeriesValues(latestSeries), ...getSharedFields(latestSeries) });
+            form.resetDirty();
           }}
         />
       )}

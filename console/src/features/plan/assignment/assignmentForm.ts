@@ -54,7 +54,8 @@ export function getRepeatChanges(values: AssignmentValues, repeats: boolean) {
   };
 }
 
-function getSharedFields({ siteId, plannedStart, plannedEnd, notes }: SharedFields): SharedFields {
+export function getSharedFields(source: SharedFields): SharedFields {
+  const { siteId, plannedStart, plannedEnd, notes } = source;
   return { siteId, plannedStart, plannedEnd, notes };
 }
 

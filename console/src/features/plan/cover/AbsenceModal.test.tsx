@@ -1,7 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react';
+import { fireEvent, screen, waitFor } from '@testing-library/react';
 import { expect, test, vi } from 'vitest';
 import { renderWithProviders } from '../../../testing/renderWithProviders';
-import { stubApi } from '../../../testing/stubApi';
+import { Refusal, stubApi } from '../../../testing/stubApi';
 import { AbsenceModal } from './AbsenceModal';
 
 function getLastDayAfterEdits(firstDayTexts: string[]): string {
@@ -21,4 +21,50 @@ test('the last day follows a later first day', () => {
 
 test('an intermediate first day does not extend the absence', () => {
   expect(getLastDayAfterEdits(['31.01.2027', '13.01.2027'])).toBe('13.01.2027');
+});
+
+const absence = {
+  id: 'absence',
+  employeeId: 'ayse',
+  kind: 'sick',
+  firstDate: '2027-01-11',
+  lastDate: '2027-01-12',
+  version: 1,
+};
+const newerAbsence = { ...absence, lastDate: '2027-01-15', version: 2 };
+
+/** Saves a stale edit, picks `choice` in the conflict notice, and returns the second save's body. */
+async function resolveConflict(choice: string, absences = [newerAbsence]) {
+  const requests = stubApi({
+    'GET /employees': { items: [] },
+    'GET /schedule': { employees: [], absences },
+    'PUT /absences/absence': ({ body }) =>
+      body.version === 1 ? new Refusal(409, { code: 'stale_version' }) : newerAbsence,
+  });
+  const onClose = vi.fn();
+  const { user } = renderWithProviders(
+    <AbsenceModal absence={absence} openDialog={vi.fn()} onClose={onClose} />,
+  );
+  await user.click(screen.getByText('Holiday'));
+  await user.click(screen.getByText('Save'));
+  await user.click(await screen.findByText(choice));
+  await user.click(screen.getByText('Save'));
+  await waitFor(() => expect(onClose).toHaveBeenCalled());
+  return requests.findLast(request => request.body).body;
+}
+
+test('a stale edit can be saved over the newer version', async () => {
+  const expected = { kind: 'holiday', lastDate: '2027-01-12', version: 2 };
+
+  expect(await resolveConflict('Keep my input')).toMatchObject(expected);
+});
+
+test('a stale edit can be replaced by the newer version', async () => {
+  const expected = { kind: 'sick', lastDate: '2027-01-15', version: 2 };
+
+  expect(await resolveConflict('Use their version')).toMatchObject(expected);
+});
+
+test('a stale edit can be saved when the newer version has other dates', async () => {
+  expect(await resolveConflict('Keep my input', [])).toMatchObject({ kind: 'holiday' });
 });

@@ -1,4 +1,4 @@
-import type { Schemas } from '@klarzeit/common';
+import { getApiError, type Schemas } from '@klarzeit/common';
 import { Group, SegmentedControl, SimpleGrid, Text } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import { useState } from 'react';
@@ -18,6 +18,7 @@ import { EmployeeField } from '../employeeFields';
 import type { OpenDialog } from '../planDialog';
 import { maxScheduleDays } from '../queries';
 import type { Absence, CellPosition } from '../schedule';
+import { AbsenceConflict } from './AbsenceConflict';
 
 type AbsenceInput = Schemas['AbsenceInput'];
 
@@ -69,6 +70,19 @@ export function AbsenceModal({ absence, defaults, openDialog, onClose }: Absence
     form.setFieldValue('lastDate', lastDate);
   }
 
+  function keepInput(latest?: Absence) {
+    form.setFieldValue('version', latest?.version);
+    update.reset();
+  }
+
+  function loadLatest({ employeeId, kind, firstDate, lastDate, version }: Absence) {
+    const values = { employeeId, kind, firstDate, lastDate, version };
+    form.setValues(values);
+    form.resetDirty(values);
+    setEnteredLastDate(lastDate);
+    update.reset();
+  }
+
   async function saveAbsence(values: AbsenceInput) {
     const saved = await (absence ? update : creation).mutateAsync(values);
     if (saved.lastDate < today) return notifySuccess(t('absence.saved'));
@@ -110,6 +124,9 @@ export function AbsenceModal({ absence, defaults, openDialog, onClose }: Absence
       onClose={onClose}
       secondaryAction={absence && <DeleteButton onClick={() => void deleteAbsence(absence)} />}
     >
+      {absence && getApiError(update.error)?.code === 'stale_version' && (
+        <AbsenceConflict absence={absence} onLoad={loadLatest} onKeep={keepInput} />
+      )}
       <EmployeeField {...form.getInputProps('employeeId')} />
       <SegmentedControl
         aria-label={t('absence.kind')}
