@@ -64,6 +64,34 @@ test('changing the date keeps the worked seconds', () => {
   );
 });
 
+test.each([
+  ['2027-01-13T07:00:00Z', '2027-01-12T07:00:00.000Z'],
+  ['2027-01-13T09:00:41Z', '2027-01-12T09:00:41.000Z'],
+  ['2027-01-15T05:00:00Z', '2027-01-14T05:00:00.000Z'],
+])('changing the date moves the multi-day end %s to %s', (stoppedAt, expected) => {
+  const { times } = resolveEdit('2027-01-12T07:00:00Z', stoppedAt, { date: '2027-01-11' });
+
+  expect(times.stoppedAt).toBe(expected);
+});
+
+test("changing the date and the start keeps a multi-day end's day offset", () => {
+  const edits = { date: '2027-01-11', start: createMoment('08:30') };
+
+  expect(resolveEdit('2027-01-12T07:00:00Z', '2027-01-14T07:10:00Z', edits).times.stoppedAt).toBe(
+    '2027-01-13T07:10:00.000Z',
+  );
+});
+
+test('changing the date keeps a pause on the second day', () => {
+  const pauses = [{ startedAt: '2027-01-13T08:00:00Z', endedAt: '2027-01-13T08:30:00Z' }];
+  const recorded = { startedAt: '2027-01-12T07:00:00Z', stoppedAt: '2027-01-13T09:00:00Z', pauses };
+  const values = { ...createTimesValues(recorded, timeZone), date: '2027-01-11' };
+
+  expect(resolveTimes(values, timeZone).times.pauses).toEqual([
+    { startedAt: '2027-01-12T08:00:00.000Z', endedAt: '2027-01-12T08:30:00.000Z' },
+  ]);
+});
+
 test('a start after the unedited end does not move the end to the next day', () => {
   const edits = { start: createMoment('11:00') };
 

@@ -17,8 +17,8 @@ export type RecordedTimes = {
 /** `date` is the day of `start`; the other moments follow it, across midnight too. */
 export type TimesValues = {
   date: string;
-  /** The stored date of an existing entry. */
-  recordedDate?: string;
+  /** The stored start of an existing entry. */
+  recordedStart?: { date: string; instantMs: number };
   start: Moment;
   end: Moment;
   pauses: { start: Moment; end: Moment }[];
@@ -41,13 +41,17 @@ export type ResolvedTimes = {
   workedSeconds: number;
 };
 
+const hourMs = 60 * minuteMs;
+/** The length of the day on which DST begins. */
+const shortestDayMs = 23 * hourMs;
+
 type Interval = { path: string; startMs: number; endMs: number };
 
 export function createTimesValues(times: RecordedTimes, timeZone: string): TimesValues {
   const date = getLocalDate(times.startedAt, timeZone);
   return {
     date,
-    recordedDate: date,
+    recordedStart: { date, instantMs: Date.parse(times.startedAt) },
     start: createRecordedMoment(times.startedAt, timeZone),
     end: createRecordedMoment(times.stoppedAt, timeZone),
     pauses: times.pauses.map(pause => ({
@@ -78,6 +82,17 @@ function formatInstant(instantMs: number): string {
 }
 
 /**
+ * Returns the instant from which to search for the wall time of `moment`. A wall time recurs daily,
+ * so for a moment recorded a day or more after the start, the search covers the 24 hours around its
+ * recorded offset from `startMs`.
+ */
+function getSearchStartMs(moment: Moment, { recordedStart }: TimesValues, startMs: number): number {
+  if (!moment.recordedAt || !recordedStart) return startMs;
+  const offsetMs = Date.parse(moment.recordedAt) - recordedStart.instantMs;
+  return offsetMs < shortestDayMs ? startMs : startMs + offsetMs - 12 * hourMs;
+}
+
+/**
  * Returns the instant of `moment`, or null if DST skips it. An unedited moment keeps its stored
  * instant or, after a change of `values.date`, its seconds.
  */
@@ -88,7 +103,7 @@ function resolveInstant(
   earliestMs?: number,
 ): number | null {
   const recordedMs = moment.recordedAt === null ? null : Date.parse(moment.recordedAt);
-  if (recordedMs !== null && values.date === values.recordedDate) return recordedMs;
+  if (recordedMs !== null && values.date === values.recordedStart?.date) return recordedMs;
   const typedMs =
     earliestMs === undefined
       ? resolveOnDate(moment, values.date, timeZone)
@@ -106,7 +121,10 @@ export function resolveTimes(values: TimesValues, timeZone: string): ResolvedTim
   function resolveMoment(path: string, moment: Moment, earliestMs?: number | null): number | null {
     if (!moment.time) problems[`${path}.time`] = 'required';
     if (!moment.time || !values.date || earliestMs === null) return null;
-    const instantMs = resolveInstant(moment, values, timeZone, earliestMs);
+    const searchStartMs =
+      earliestMs &&
+      Math.max(earliestMs, getSearchStartMs(moment, values, instants.start ?? earliestMs));
+    const instantMs = resolveInstant(moment, values, timeZone, searchStartMs);
     if (instantMs === null) problems[`${path}.time`] = 'skipped_time';
     else instants[path] = instantMs;
     return instantMs;
