@@ -4,6 +4,14 @@ import { initReactI18next, useTranslation } from 'react-i18next';
 
 const languageStorageKey = 'klarzeit.language';
 
+/**
+ * i18next loads its fallback language with every namespace. This code, distinct from `en`, starts
+ * with empty bundles, which `loadFallback` fills with English once a key is missing.
+ */
+const fallbackLanguage = 'en-US';
+const fallbackLoadedEvent = 'fallbackLoaded';
+const requestedFallbackNamespaces = new Set<string>();
+
 const dayjsLocaleLoaders: Record<Language, () => Promise<unknown>> = {
   ar: () => import('dayjs/locale/ar'),
   bg: () => import('dayjs/locale/bg'),
@@ -27,12 +35,26 @@ const importBackend: BackendModule = {
   type: 'backend',
   init() {},
   read(language, namespace, callback) {
+    if (language === fallbackLanguage) return callback(null, {});
     importTranslations(language, namespace).then(
       translations => callback(null, translations),
       (error: Error) => callback(error, false),
     );
   },
 };
+
+async function loadFallback(namespace: string) {
+  if (requestedFallbackNamespaces.has(namespace)) return;
+  requestedFallbackNamespaces.add(namespace);
+  try {
+    const translations = await importTranslations('en', namespace);
+    i18next.addResourceBundle(fallbackLanguage, namespace, translations);
+    i18next.emit(fallbackLoadedEvent);
+  } catch {
+    // The next lookup of a missing key retries the download.
+    requestedFallbackNamespaces.delete(namespace);
+  }
+}
 
 async function prepareLanguage(language: Language) {
   await dayjsLocaleLoaders[language]();
@@ -52,8 +74,11 @@ export async function initI18n(language: Language) {
       .use(initReactI18next)
       .init({
         lng: language,
-        // A fallback would download a second language; locales.test.ts proves each one complete.
-        fallbackLng: false,
+        fallbackLng: fallbackLanguage,
+        // i18next calls missingKeyHandler only with saveMissing.
+        saveMissing: true,
+        missingKeyHandler: (_languages, namespace) => void loadFallback(namespace),
+        react: { bindI18n: `languageChanged ${fallbackLoadedEvent}` },
         ns: ['common'],
         defaultNS: 'common',
         // React escapes text when it renders.
