@@ -35,7 +35,10 @@ export function getCommand(
     server: {
       directory: 'server',
       command: 'go run ./cmd/server',
-      env: getServerEnvironment(settings, `${serverHost}:${ports.server}`),
+      env: {
+        ...getServerEnvironment(settings, `${serverHost}:${ports.server}`),
+        LOG_LEVEL: 'warn',
+      },
     },
     console: { directory: 'console', ...viteCommand },
     preview: { directory: 'dev/preview', ...viteCommand },

@@ -20,15 +20,16 @@ import (
 
 func main() {
 	logging.Disable() // go-redis would print a line for every refused connection
-	logger := slog.New(slog.NewJSONHandler(os.Stderr, nil))
+	var logLevel slog.LevelVar
+	logger := slog.New(slog.NewJSONHandler(os.Stderr, &slog.HandlerOptions{Level: &logLevel}))
 	slog.SetDefault(logger)
-	if err := runServer(logger); err != nil {
+	if err := runServer(logger, &logLevel); err != nil {
 		logger.Error("server stopped", "error", err)
 		os.Exit(1)
 	}
 }
 
-func runServer(logger *slog.Logger) error {
+func runServer(logger *slog.Logger, logLevel *slog.LevelVar) error {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
 
@@ -36,6 +37,11 @@ func runServer(logger *slog.Logger) error {
 	if err != nil {
 		return err
 	}
+	level, err := settings.GetLogLevel()
+	if err != nil {
+		return err
+	}
+	logLevel.Set(level)
 	instance, err := app.New(ctx, app.Options{
 		Config:     settings,
 		Logger:     logger,

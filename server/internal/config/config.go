@@ -5,6 +5,7 @@ import (
 	"crypto/hmac"
 	"crypto/sha256"
 	"fmt"
+	"log/slog"
 	"os"
 	"path/filepath"
 	"strings"
@@ -23,6 +24,7 @@ type Config struct {
 	ConsoleDir     string   `env:"CONSOLE_DIR"`
 	TrustedProxies []string `env:"TRUSTED_PROXIES"`
 	GeocoderURL    string   `env:"GEOCODER_URL"`
+	LogLevel       string   `env:"LOG_LEVEL" envDefault:"info"`
 	SMTP           SMTP     `envPrefix:"SMTP_"`
 }
 
@@ -73,6 +75,12 @@ func (c Config) DeriveKey(purpose string) []byte {
 	mac := hmac.New(sha256.New, []byte(c.AppSecret))
 	mac.Write([]byte(purpose))
 	return mac.Sum(nil)
+}
+
+// GetLogLevel parses LOG_LEVEL.
+func (c Config) GetLogLevel() (level slog.Level, err error) {
+	err = level.UnmarshalText([]byte(c.LogLevel))
+	return level, err
 }
 
 // UsesHTTPS reports whether users reach the server over TLS.

@@ -55,7 +55,7 @@ func TestMissingVariableIsNamed(t *testing.T) {
 func TestInvalidVariableIsNamedWithoutItsValue(t *testing.T) {
 	for _, name := range []string{
 		"DATABASE_URL", "REDIS_URL", "HTTP_ADDR", "PUBLIC_URL", "APP_SECRET",
-		"TRUSTED_PROXIES", "GEOCODER_URL", "SMTP_PORT", "SMTP_FROM", "SMTP_TLS",
+		"TRUSTED_PROXIES", "GEOCODER_URL", "LOG_LEVEL", "SMTP_PORT", "SMTP_FROM", "SMTP_TLS",
 	} {
 		environ := slices.Concat(requiredEnviron, []string{"SMTP_HOST=localhost", "SMTP_FROM=a@example.org", name + "=hunter2"})
 

@@ -33,6 +33,8 @@ func (c Config) validate() error {
 	check(len(c.AppSecret) >= minSecretBytes, "APP_SECRET must have at least 32 bytes")
 	check(c.GeocoderURL == "" || parseHTTPURL(c.GeocoderURL) != nil,
 		"GEOCODER_URL must be an http or https URL")
+	_, err = c.GetLogLevel()
+	check(err == nil, "LOG_LEVEL must be info, warn or error")
 	for _, proxy := range c.TrustedProxies {
 		_, _, err = net.ParseCIDR(proxy)
 		check(err == nil || net.ParseIP(proxy) != nil,
