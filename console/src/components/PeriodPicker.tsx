@@ -77,16 +77,21 @@ type PeriodPickerProps = { value: string; onChange: (value: string) => void };
 /** The value is the Monday of an ISO week. */
 export function WeekPicker({ value, onChange }: PeriodPickerProps) {
   const { t } = useTranslation();
-  const { formatDateRange } = useFormatter();
+  const { formatDate, formatDateRange } = useFormatter();
   const today = useToday();
   const isPhone = useIsPhone();
   const currentYearStyle = isPhone ? 'dayMonthShort' : 'dayMonth';
   const style = value.startsWith(today.slice(0, 4)) ? currentYearStyle : 'medium';
+  const sunday = addDays(value, 6);
+  // Across New Year, Intl names both years, which is too wide for the header.
+  const dates = sunday.startsWith(value.slice(0, 4))
+    ? formatDateRange(value, sunday, style)
+    : `${formatDate(value, 'dayMonthShort')} – ${formatDate(sunday, 'medium')}`;
   const weekName = t('period.week.name', { number: getIsoWeekNumber(value) });
   return (
     <PeriodStepper
       unit="week"
-      label={`${weekName} · ${formatDateRange(value, addDays(value, 6), style)}`}
+      label={`${weekName} · ${dates}`}
       firstDate={value}
       isCurrent={value === getWeekStart(today)}
       onStep={stepCount => onChange(addDays(value, 7 * stepCount))}

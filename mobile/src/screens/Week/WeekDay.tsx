@@ -13,6 +13,10 @@ import type { AssignmentView, WeekDayView } from '../../hooks';
 import { useStyles } from '../../theme';
 import { createStyles } from './WeekScreen.styles';
 
+function keepPostalCodeWithCity(address: string): string {
+  return address.replace(/(\d{5}) /, '$1\u00A0');
+}
+
 export function WeekDay({ day }: { day: WeekDayView }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
@@ -47,7 +51,7 @@ function AssignmentRow({ view }: { view: AssignmentView }) {
             {site.name}
           </Text>
           <Text variant="meta" content="user" isSecondary>
-            {site.address}
+            {keepPostalCodeWithCity(site.address)}
           </Text>
         </View>
         <StatusChip status={view.status} />
