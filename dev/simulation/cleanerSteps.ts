@@ -151,15 +151,14 @@ export async function requestCorrection(
     session.requestCorrection(view, input),
   );
 
-  // A request also stops an open entry, and a fault can come between the two.
   const records = recordsAfterKill ?? (await phone.loadRecords());
-  const stopTap = describeTap('stop', at, view);
-  const wasOpen = /running|paused/.test(view.status);
-  if (wasOpen && (result === 'ok' || showsTap(records, stopTap))) model.taps.push(stopTap);
   const isRecorded = result
     ? result === 'ok'
     : records.correctionRequests.some(request => request.note === note);
   if (isRecorded) model.requests.set(note, { start, stop });
+  // A request also stops an open entry: both are stored, or neither.
+  const wasOpen = /running|paused/.test(view.status);
+  if (isRecorded && wasOpen) model.taps.push(describeTap('stop', at, view));
   world.trace.push(`${phone.name}: ${note}: ${result ?? 'killed'}, recorded: ${isRecorded}`);
 }
 

@@ -71,6 +71,20 @@ test('a full disk is reported, and stores no request', async () => {
   expect((await loadAssignment()).correctionRequests).toEqual([]);
 });
 
+test('a request that cannot be stored leaves the timer running', async () => {
+  const { device, controls, startEntry, advanceTo, requestCorrection, loadAssignment, assignment } =
+    await setUp();
+  await startEntry(assignment.id);
+  advanceTo('15:00');
+  const connection = await device.sqlite.open(controls.listFiles()[0]);
+  await connection.execute(
+    "CREATE TRIGGER fail BEFORE INSERT ON correction_requests BEGIN SELECT RAISE(ABORT, 'disk I/O error'); END",
+  );
+
+  expect(await requestCorrection({ ...forgotStart, reason: 'forgot_stop' })).toBe('storage_failed');
+  expect((await loadAssignment()).status).toBe('running');
+});
+
 test("the manager's reason for declining reaches the hours", async () => {
   const { session, advanceTo, requestCorrection, api } = await setUp();
   advanceTo('11:00');

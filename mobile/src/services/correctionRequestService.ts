@@ -1,4 +1,5 @@
 import { describeCorrectionRequest } from '../api/syncPayloads';
+import type { Transaction } from '../db/database';
 import { insertCorrectionRequest, loadViewRecords } from '../db/recordRepository';
 import { buildAssignmentView, hasOpenEntry } from '../domain/assignmentViews';
 import { toLocalDate } from '../domain/companyTime';
@@ -46,19 +47,21 @@ export function createCorrectionRequestService(
   }
 
   /** Returns false if the stored view no longer allows the request, as after a double tap. */
-  function storeRequest(viewId: string, request: CorrectionRequest): Promise<boolean> {
-    return database.runTransaction(async tx => {
-      const records = await loadViewRecords(tx, [viewId]);
-      const view = buildAssignmentView(viewId, records, getViewContext(context));
-      if (!view?.correctionReasons.includes(request.reason)) return false;
-      await insertCorrectionRequest(tx, request);
-      await enqueueChanges(tx, device, [describeCorrectionRequest(request)]);
-      return true;
-    });
+  async function storeRequest(
+    tx: Transaction,
+    viewId: string,
+    request: CorrectionRequest,
+  ): Promise<boolean> {
+    const records = await loadViewRecords(tx, [viewId]);
+    const view = buildAssignmentView(viewId, records, getViewContext(context));
+    if (!view?.correctionReasons.includes(request.reason)) return false;
+    await insertCorrectionRequest(tx, request);
+    await enqueueChanges(tx, device, [describeCorrectionRequest(request)]);
+    return true;
   }
 
   return {
-    /** Stops an open entry first, so that the next assignment can be started. */
+    /** Also stops an open entry, so that the next assignment can be started. */
     async requestCorrection(
       view: AssignmentView,
       input: CorrectionRequestInput,
@@ -66,11 +69,16 @@ export function createCorrectionRequestService(
       const request = context.isClosed() ? null : buildRequest(view, input);
       if (!request || !view.correctionReasons.includes(input.reason)) return 'invalid';
       if (view.timeEntry && hasOpenEntry(view)) {
-        const { status } = await timer.stopTimeEntry(view.timeEntry.id);
+        let isStored = false;
+        const { status } = await timer.stopTimeEntry(view.timeEntry.id, '', async tx => {
+          isStored = await storeRequest(tx, view.id, request);
+        });
         if (status === 'storage_failed') return status;
+        if (status === 'ok') return isStored ? 'ok' : 'invalid';
       }
       try {
-        if (!(await storeRequest(view.id, request))) return 'invalid';
+        if (!(await database.runTransaction(tx => storeRequest(tx, view.id, request))))
+          return 'invalid';
       } catch (error) {
         reportError(context, error);
         return 'storage_failed';

@@ -32,6 +32,9 @@ type Transition = { before: TimeEntry | null; after: TimeEntry };
 
 type GetTransition = (tx: Transaction, time: ViewContext) => Promise<Transition | TimerResult>;
 
+/** Writes further records in the event's transaction, so that both are stored or neither. */
+type WriteRelated = (tx: Transaction) => Promise<void>;
+
 export type TimerService = ReturnType<typeof createTimerService>;
 
 /** Each method resolves once its event is committed, and waits for neither GPS nor network. */
@@ -105,10 +108,12 @@ export function createTimerService(
     event: TimerEvent,
     timeEntryId: string,
     getChanges: (entry: TimeEntry, now: Instant) => Partial<TimeEntry>,
+    writeRelated?: WriteRelated,
   ): Promise<TimerResult> {
     return recordEvent(event, async (tx, { now }) => {
       const entry = await findTimeEntry(tx, timeEntryId);
       if (!entry || !isEventAllowed(entry, event)) return { status: 'ignored' };
+      await writeRelated?.(tx);
       return { before: entry, after: { ...entry, ...getChanges(entry, now) } };
     });
   }
@@ -154,11 +159,16 @@ export function createTimerService(
         pauses: endOpenPauses(pauses, now),
       })),
 
-    stopTimeEntry: (timeEntryId: string, note = '') =>
-      changeEntry('stop', timeEntryId, ({ pauses }, now) => ({
-        stoppedAt: now,
-        note: normalizeNote(note),
-        pauses: endOpenPauses(pauses, now),
-      })),
+    stopTimeEntry: (timeEntryId: string, note = '', writeRelated?: WriteRelated) =>
+      changeEntry(
+        'stop',
+        timeEntryId,
+        ({ pauses }, now) => ({
+          stoppedAt: now,
+          note: normalizeNote(note),
+          pauses: endOpenPauses(pauses, now),
+        }),
+        writeRelated,
+      ),
   };
 }
