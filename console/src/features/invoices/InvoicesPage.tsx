@@ -1,10 +1,11 @@
 import type { Schemas } from '@klarzeit/common';
-import { Button, Center, Group, Tabs } from '@mantine/core';
+import { Button, Group, Tabs } from '@mantine/core';
 import { Plus, ReceiptEuro } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { NoMatches } from '../../components/NoMatches';
+import { NextPageButton } from '../../components/NextPageButton';
 import { PageHeader } from '../../components/PageHeader';
 import { QueryState } from '../../components/QueryState';
 import { SearchInput } from '../../components/SearchInput';
@@ -81,17 +82,7 @@ export function InvoicesPage() {
             )}
           </Tabs.Panel>
         </Tabs>
-        {query.hasNextPage && (
-          <Center mt="md">
-            <Button
-              variant="default"
-              loading={query.isFetchingNextPage}
-              onClick={() => query.fetchNextPage()}
-            >
-              {t('common:actions.loadMore')}
-            </Button>
-          </Center>
-        )}
+        <NextPageButton query={query} />
       </>
     );
   }

@@ -1,9 +1,6 @@
-import { Button, Center } from '@mantine/core';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useErrorText } from '../../api/useErrorText';
-import { Notice } from '../../components/Notice';
+import { NextPageButton } from '../../components/NextPageButton';
 import { QueryState } from '../../components/QueryState';
 
 type CursorPage = { items: unknown[]; nextCursor?: string };
@@ -17,8 +14,6 @@ type PagedListProps<Page extends CursorPage> = {
 
 /** A cursor-paged list in each of its states, with a button for the next page. */
 export function PagedList<Page extends CursorPage>(props: PagedListProps<Page>) {
-  const { t } = useTranslation();
-  const { getErrorMessage } = useErrorText();
   const query = useInfiniteQuery({
     queryKey: props.queryKey,
     queryFn: ({ pageParam }) => props.fetchPage(pageParam),
@@ -33,22 +28,7 @@ export function PagedList<Page extends CursorPage>(props: PagedListProps<Page>) 
     return (
       <>
         {props.children(items, firstPage)}
-        {query.isFetchNextPageError && (
-          <Notice tone="missed" mt="md">
-            {getErrorMessage(query.error)}
-          </Notice>
-        )}
-        {query.hasNextPage && (
-          <Center mt="md">
-            <Button
-              variant="default"
-              loading={query.isFetchingNextPage}
-              onClick={() => query.fetchNextPage()}
-            >
-              {t('actions.loadMore')}
-            </Button>
-          </Center>
-        )}
+        <NextPageButton query={query} />
       </>
     );
   }
