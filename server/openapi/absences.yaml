@@ -19,6 +19,15 @@ paths:
         default: { $ref: '#/components/responses/Error' }
   /absences/{id}:
     parameters: [{ $ref: '#/components/parameters/Id' }]
+    get:
+      operationId: getAbsence
+      responses:
+        '200':
+          description: The absence.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Absence' }
+        default: { $ref: '#/components/responses/Error' }
     put:
       operationId: updateAbsence
       description: Refuses with stale_version, and as createAbsence does.

@@ -60,6 +60,12 @@ func (h *handler) CreateAbsence(ctx context.Context, request CreateAbsenceReques
 	return CreateAbsence201JSONResponse(absence), err
 }
 
+func (h *handler) GetAbsence(ctx context.Context, request GetAbsenceRequestObject) (GetAbsenceResponseObject, error) {
+	ctx, manager := getManagerScope(ctx)
+	absence, err := h.Plans.GetAbsence(ctx, manager.CompanyID, request.ID)
+	return GetAbsence200JSONResponse(absence), err
+}
+
 func (h *handler) UpdateAbsence(ctx context.Context, request UpdateAbsenceRequestObject) (UpdateAbsenceResponseObject, error) {
 	ctx, manager := getManagerScope(ctx)
 	absence, err := h.Plans.UpdateAbsence(ctx, manager.CompanyID, request.ID, *request.Body)

@@ -1,11 +1,14 @@
 package plan
 
 import (
+	"context"
+
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"klarzeit/server/internal/api"
 	"klarzeit/server/internal/calendar"
+	"klarzeit/server/internal/database"
 )
 
 // Absence is a row of absences. One employee's absences never overlap.
@@ -17,6 +20,18 @@ type Absence struct {
 	FirstDate  calendar.Date
 	LastDate   calendar.Date
 	Version    int
+}
+
+// GetAbsence returns the absence.
+func (s *Service) GetAbsence(ctx context.Context, companyID, id uuid.UUID) (api.Absence, error) {
+	absence, err := findAbsence(s.DB.WithContext(ctx), companyID, id)
+	return absence.ToAPI(), err
+}
+
+func findAbsence(db *gorm.DB, companyID, id uuid.UUID) (Absence, error) {
+	var found Absence
+	err := db.Take(&found, "company_id = ? AND id = ?", companyID, id).Error
+	return found, database.MapNotFound(err, "absence")
 }
 
 // ListAbsences returns the company's absences that have a day from from to to, earliest first.

@@ -70,3 +70,20 @@ func TestAbsenceRefusals(t *testing.T) {
 	other.Delete(path).RequireError(http.StatusNotFound, "not_found")
 	assert.Equal(t, []api.Absence{absence}, f.getSchedule("2027-01-11", "2027-01-17").Absences)
 }
+
+func TestAbsenceIsFoundByItsID(t *testing.T) {
+	f := newFixture(t)
+	f.CreateAbsence(f.marekID, api.AbsenceKindSick, "2027-01-12", "2027-01-13")
+	expected := f.CreateAbsence(f.ayseID, api.AbsenceKindHoliday, "2027-08-02", "2027-08-20")
+
+	assert.Equal(t, expected, apitest.Decode[api.Absence](f.Get("/absences/"+expected.ID.String())))
+}
+
+func TestDeletedAbsenceIsNotFound(t *testing.T) {
+	f := newFixture(t)
+	path := "/absences/" + f.CreateAbsence(f.ayseID, api.AbsenceKindSick, "2027-01-12", "2027-01-13").ID.String()
+
+	f.Delete(path).RequireSuccess()
+
+	f.Get(path).RequireError(http.StatusNotFound, "not_found")
+}

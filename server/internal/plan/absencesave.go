@@ -30,9 +30,9 @@ func (s *Service) CreateAbsence(ctx context.Context, companyID uuid.UUID, input 
 // UpdateAbsence replaces the absence's values.
 func (s *Service) UpdateAbsence(ctx context.Context, companyID, id uuid.UUID, input api.AbsenceInput) (api.Absence, error) {
 	var absence Absence
-	err := s.changePlan(ctx, companyID, func(tx *transaction) error {
-		if err := tx.filterByCompany().Take(&absence, "id = ?", id).Error; err != nil {
-			return database.MapNotFound(err, "absence")
+	err := s.changePlan(ctx, companyID, func(tx *transaction) (err error) {
+		if absence, err = findAbsence(tx.db, companyID, id); err != nil {
+			return err
 		}
 		if err := requireVersion(absence.Version, input.Version); err != nil {
 			return err
