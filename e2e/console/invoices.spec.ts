@@ -157,6 +157,29 @@ test('issuing can mail the stored files to the client', async ({ company, consol
   }
 });
 
+test('issuing all drafts mails the ready one and leaves the incomplete one', async ({
+  company,
+  consolePage: page,
+}) => {
+  const { employee, clientEmail } = await createDraft(company);
+  const site = await company.createSite({ name: 'Kanzlei', clientName: 'Weber' });
+  await company.createTimeEntry({ employee, site, start: '13:00', stop: '14:00' });
+  await company.api.post('/invoice-drafts', {
+    body: { periodFrom: yesterday, periodTo: yesterday },
+  });
+  await page.goto('/invoices');
+  await page.getByRole('button', { name: 'Issue drafts' }).click();
+  const dialog = page.getByRole('dialog');
+  await dialog.getByLabel('Also send each invoice').check();
+  await expectAccessible(page);
+
+  await dialog.getByRole('button', { name: 'Issue (1) · €104.13' }).click();
+
+  await expect(dialog.getByRole('row', { name: 'Dr. Hoffmann' })).toContainText('Invoice 1');
+  await expect(dialog.getByRole('row', { name: 'Weber' })).toContainText('details are missing');
+  expect((await waitForMail(clientEmail)).attachments).toHaveLength(2);
+});
+
 test('a changed draft shows its new total before it is issued', async ({
   company,
   consolePage: page,

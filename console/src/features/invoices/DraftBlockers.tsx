@@ -3,6 +3,7 @@ import { Group, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { getTimeEntryPath } from '../timeEntries/paths';
+import { findBlockers } from './findBlockers';
 import { getDetailPath } from './links';
 import { NoticeLink } from './NoticeLink';
 import type { InvoiceDetail } from './queries';
@@ -12,14 +13,6 @@ type LastSegment<Path> = Path extends `${string}.${infer Rest}` ? LastSegment<Re
 
 function getFieldName(detail: RequiredDetail) {
   return detail.split('.').at(-1) as LastSegment<RequiredDetail>;
-}
-
-export function findBlockers({ invoice, entries, draftCheck }: InvoiceDetail) {
-  const missingDetails = draftCheck?.missingDetails ?? [];
-  const overlaps = entries.filter(entry => entry.hasUnreviewedOverlap);
-  const isEmpty = invoice.lines.length === 0 && draftCheck?.currentGrossCents === undefined;
-  const isBlocked = missingDetails.length > 0 || overlaps.length > 0 || isEmpty;
-  return { missingDetails, overlaps, isEmpty, isBlocked };
 }
 
 /** What has to be settled before the draft can be issued, each with a link to its cause. */

@@ -6,103 +6,49 @@ import { useApiMutation } from '../../api/useApiMutation';
 import { useErrorText } from '../../api/useErrorText';
 import { Notice } from '../../components/Notice';
 import { notifyError, notifySuccess } from '../../components/notifications';
-import { useFormatter } from '../../hooks/useFormatter';
-import { getTimeEntryPath } from '../timeEntries/paths';
+import { MissingIbanNotice } from './MissingIbanNotice';
 import { NoticeLink } from './NoticeLink';
-import type { Invoice, InvoiceEntry } from './queries';
+import type { InvoiceDetail } from './queries';
+import { useDraftWarnings, type DraftWarning } from './useDraftWarnings';
 
-type DraftWarningsProps = {
-  invoice: Invoice;
-  entries: InvoiceEntry[];
-  check: Schemas['InvoiceDraftCheck'];
-};
-
-/** What the manager should know before issuing the draft. */
-export function DraftWarnings({ invoice, entries, check }: DraftWarningsProps) {
-  const { t } = useTranslation(['invoices', 'common']);
-  const { formatDate, formatMoney } = useFormatter();
+export function DraftWarnings({ detail }: { detail: InvoiceDetail }) {
+  const { t } = useTranslation('invoices');
   const { getErrorMessage, getFieldErrors } = useErrorText('invoices');
+  const listWarnings = useDraftWarnings();
   const refresh = useApiMutation('invoices_changed', (body: Schemas['InvoiceDraftUpdate']) =>
-    api.patch('/invoices/{id}', { path: { id: invoice.id }, body }),
+    api.patch('/invoices/{id}', { path: { id: detail.invoice.id }, body }),
   );
-  const { currentGrossCents, openEntryIds, olderEntryCount, oldestEntryDate } = check;
-  const flagged = entries.filter(entry => entry.needsReview && !entry.hasUnreviewedOverlap);
-  const linesWithoutRate = invoice.lines.filter(line => line.rateCents === 0);
 
-  function renderRefreshButton(label: string, update: Schemas['InvoiceDraftUpdate']) {
-    const refreshDraft = () =>
-      refresh.mutate(update, {
-        onSuccess: () => notifySuccess(t('draft.updated')),
-        onError: error => notifyError(getFieldErrors(error).periodTo ?? getErrorMessage(error)),
-      });
+  function refreshDraft(update: Schemas['InvoiceDraftUpdate']) {
+    refresh.mutate(update, {
+      onSuccess: () => notifySuccess(t('draft.updated')),
+      onError: error => notifyError(getFieldErrors(error).periodTo ?? getErrorMessage(error)),
+    });
+  }
+
+  function renderAction(warning: DraftWarning) {
+    if ('path' in warning) return <NoticeLink to={warning.path}>{warning.actionLabel}</NoticeLink>;
     return (
       <Anchor
         component="button"
         c="inherit"
         underline="always"
         disabled={refresh.isPending}
-        onClick={refreshDraft}
+        onClick={() => refreshDraft(warning.update)}
       >
-        {label}
+        {warning.actionLabel}
       </Anchor>
     );
   }
 
-  function renderEntryLink(entryId: string) {
-    return <NoticeLink to={getTimeEntryPath(entryId)}>{t('warnings.review')}</NoticeLink>;
-  }
-
-  function renderEditLink(path: string) {
-    return <NoticeLink to={path}>{t('common:actions.edit')}</NoticeLink>;
-  }
-
   return (
     <>
-      {currentGrossCents !== undefined && (
-        <Notice tone="paused" action={renderRefreshButton(t('draft.update'), {})}>
-          {t('warnings.outdated', { total: formatMoney(currentGrossCents) })}
-        </Notice>
-      )}
-      {openEntryIds[0] && (
-        <Notice tone="paused" action={renderEntryLink(openEntryIds[0])}>
-          {t('warnings.open', { number: openEntryIds.length })}
-        </Notice>
-      )}
-      {flagged[0] && (
-        <Notice tone="paused" action={renderEntryLink(flagged[0].id)}>
-          {t('warnings.flagged', { number: flagged.length })}
-        </Notice>
-      )}
-      {check.pendingRequestCount > 0 && (
-        <Notice
-          tone="paused"
-          action={<NoticeLink to="/time-entries?view=requests">{t('warnings.review')}</NoticeLink>}
-        >
-          {t('warnings.requests', { number: check.pendingRequestCount })}
-        </Notice>
-      )}
-      {oldestEntryDate && (
-        <Notice
-          tone="paused"
-          action={renderRefreshButton(t('warnings.include'), { periodFrom: oldestEntryDate })}
-        >
-          {t('warnings.older', { number: olderEntryCount, date: formatDate(oldestEntryDate) })}
-        </Notice>
-      )}
-      {linesWithoutRate.map(line => (
-        <Notice
-          key={line.siteId}
-          tone="paused"
-          action={renderEditLink(`/sites?edit=${line.siteId}`)}
-        >
-          {t('warnings.noRate', { site: line.siteName })}
+      {listWarnings(detail).map((warning, index) => (
+        <Notice key={index} tone="paused" action={renderAction(warning)}>
+          {warning.text}
         </Notice>
       ))}
-      {!check.hasIban && (
-        <Notice tone="planned" action={renderEditLink('/company?field=iban')}>
-          {t('warnings.noIban')}
-        </Notice>
-      )}
+      {detail.draftCheck?.hasIban === false && <MissingIbanNotice />}
     </>
   );
 }

@@ -18,7 +18,7 @@ import { useInvoiceText } from './useInvoiceText';
 
 function InvoiceView({ detail }: { detail: InvoiceDetail }) {
   const { getTitle } = useInvoiceText();
-  const { invoice, entries, draftCheck } = detail;
+  const { invoice, entries } = detail;
   const isDraft = invoice.status === 'draft';
   return (
     <>
@@ -29,10 +29,10 @@ function InvoiceView({ detail }: { detail: InvoiceDetail }) {
       />
       <div className={classes.columns}>
         <Stack gap={10}>
-          {isDraft && draftCheck && (
+          {isDraft && (
             <>
               <DraftBlockers detail={detail} />
-              <DraftWarnings invoice={invoice} entries={entries} check={draftCheck} />
+              <DraftWarnings detail={detail} />
             </>
           )}
           {!isDraft && <IssuedNotices invoice={invoice} />}

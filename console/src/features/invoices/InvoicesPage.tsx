@@ -1,6 +1,6 @@
 import type { Schemas } from '@klarzeit/common';
 import { Button, Group, Tabs } from '@mantine/core';
-import { Plus, ReceiptEuro } from 'lucide-react';
+import { FileCheck, Plus, ReceiptEuro } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
@@ -10,6 +10,7 @@ import { PageHeader } from '../../components/PageHeader';
 import { QueryState } from '../../components/QueryState';
 import { SearchInput } from '../../components/SearchInput';
 import { useUrlState } from '../../hooks/useUrlState';
+import { BatchIssueDialog } from './batch/BatchIssueDialog';
 import { InvoiceTable } from './InvoiceTable';
 import { InvoiceTotals } from './InvoiceTotals';
 import { NewDraftsModal } from './NewDraftsModal';
@@ -23,13 +24,19 @@ export function InvoicesPage() {
   const [urlState, updateUrlState] = useUrlState({ filter: 'all', q: '' });
   const filter = filters.find(name => name === urlState.filter);
   const query = useInvoiceList(filter, urlState.q);
-  const [isCreating, setIsCreating] = useState(false);
+  const [openDialog, setOpenDialog] = useState<'create' | 'issue' | null>(null);
+  const closeDialog = () => setOpenDialog(null);
+  const hasSeveralDrafts = (query.data?.pages[0]?.totals.draftCount ?? 0) > 1;
   const isFiltered = filter !== undefined || urlState.q !== '';
   const hasNoInvoices =
     !isFiltered && !query.isPlaceholderData && query.data?.pages[0]?.items.length === 0;
 
   const createButton = (
-    <Button leftSection={<Plus />} onClick={() => setIsCreating(true)}>
+    <Button
+      variant={hasSeveralDrafts ? 'default' : 'filled'}
+      leftSection={<Plus />}
+      onClick={() => setOpenDialog('create')}
+    >
       {t('create.open')}
     </Button>
   );
@@ -91,12 +98,24 @@ export function InvoicesPage() {
     <>
       <PageHeader
         title={t('common:navigation.invoices')}
-        actions={!hasNoInvoices && createButton}
+        actions={
+          !hasNoInvoices && (
+            <>
+              {createButton}
+              {hasSeveralDrafts && (
+                <Button leftSection={<FileCheck />} onClick={() => setOpenDialog('issue')}>
+                  {t('batch.open')}
+                </Button>
+              )}
+            </>
+          )
+        }
       />
       <QueryState query={query} namespace="invoices">
         {({ pages }) => renderList(pages)}
       </QueryState>
-      {isCreating && <NewDraftsModal onClose={() => setIsCreating(false)} />}
+      {openDialog === 'create' && <NewDraftsModal onClose={closeDialog} />}
+      {openDialog === 'issue' && <BatchIssueDialog onClose={closeDialog} />}
     </>
   );
 }

@@ -1,14 +1,15 @@
 import { Button, Checkbox, Stack, Text } from '@mantine/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { api } from '../../api/client';
 import { useApiMutation } from '../../api/useApiMutation';
 import { useErrorText } from '../../api/useErrorText';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Dialog, DialogFooter } from '../../components/Dialog';
 import { notifyError, notifySuccess } from '../../components/notifications';
 import { AmountCard } from './AmountCard';
-import { DraftBlockers, findBlockers } from './DraftBlockers';
+import { DraftBlockers } from './DraftBlockers';
+import { findBlockers } from './findBlockers';
+import { issueDraft } from './issueDraft';
 import { useClientEmail, type InvoiceDetail } from './queries';
 import { useInvoiceText } from './useInvoiceText';
 
@@ -16,18 +17,13 @@ export function IssueDialog({ detail, onClose }: { detail: InvoiceDetail; onClos
   const { t } = useTranslation(['invoices', 'common']);
   const { getTitle } = useInvoiceText();
   const { getErrorMessage } = useErrorText('invoices');
-  const { id, version, clientId } = detail.invoice;
-  const clientEmail = useClientEmail(clientId);
+  const clientEmail = useClientEmail(detail.invoice.clientId);
   const [shouldSend, setShouldSend] = useState(false);
 
   const issuing = useApiMutation('invoices_changed', async () => {
-    const issued = await api.post('/invoices/{id}/issue', { path: { id }, query: { version } });
-    notifySuccess(t('issue.issued', { title: getTitle(issued) }));
-    if (!shouldSend) return;
-    // The invoice is issued even if its mail is refused.
-    await api
-      .post('/invoices/{id}/send', { path: { id } })
-      .catch(error => notifyError(getErrorMessage(error)));
+    const { invoice, mailError } = await issueDraft(detail.invoice, shouldSend);
+    notifySuccess(t('issue.issued', { title: getTitle(invoice) }));
+    if (mailError) notifyError(getErrorMessage(mailError));
   });
 
   if (findBlockers(detail).isBlocked) {
