@@ -33,7 +33,7 @@ func (s *Service) DeleteSite(ctx context.Context, companyID, id uuid.UUID) error
 		if err != nil {
 			return err
 		}
-		if notifiedEmployeeIDs, err = deleted.incrementPlanVersions(tx, now); err != nil {
+		if notifiedEmployeeIDs, err = deleted.incrementPlanVersions(tx); err != nil {
 			return err
 		}
 		if err := upcoming.SelectBySite(tx, owner, id, now).Delete(); err != nil {

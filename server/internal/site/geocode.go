@@ -69,7 +69,7 @@ func (s *Service) geocodeSite(ctx context.Context, pending Site) error {
 			current.applyMatches(matches)
 		}
 		if current.Lat != nil {
-			if notifiedEmployeeIDs, err = current.incrementPlanVersions(tx, s.Now()); err != nil {
+			if notifiedEmployeeIDs, err = current.incrementPlanVersions(tx); err != nil {
 				return err
 			}
 		}

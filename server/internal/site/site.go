@@ -46,19 +46,13 @@ func (s Site) ToPhoneAPI() api.PlanSite {
 	return api.PlanSite{ID: s.ID, Name: s.Name, Address: s.Address, Lat: s.Lat, Lng: s.Lng, RadiusM: s.RadiusM, Notes: s.Notes}
 }
 
-// incrementPlanVersions marks the plans that can show the site as changed, and returns the ids of
-// their employees. time_entries has no index on site_id, so it is read only for the months that
-// the phone app pulls.
-func (s Site) incrementPlanVersions(tx *gorm.DB, now time.Time) ([]uuid.UUID, error) {
-	var employeeIDs []uuid.UUID
-	err := tx.Raw(`
-		SELECT employee_id FROM assignments WHERE site_id = @siteID
-		UNION
-		SELECT employee_id FROM time_entries WHERE company_id = @companyID AND site_id = @siteID AND date >= @since`,
-		map[string]any{"companyID": s.CompanyID, "siteID": s.ID, "since": now.AddDate(0, -4, 0).Format(time.DateOnly)},
-	).Scan(&employeeIDs).Error
-	if err != nil {
+// incrementPlanVersions marks the plan of every employee of the company as changed: a time entry
+// of any age, or one that is being stored right now, can put the site into a plan. It returns only
+// the employees who are assigned to the site, for NotifyPhones; the other phones pull at their next poll.
+func (s Site) incrementPlanVersions(tx *gorm.DB) (assignedEmployeeIDs []uuid.UUID, err error) {
+	if _, err := planversion.IncrementAll(tx, s.CompanyID); err != nil {
 		return nil, err
 	}
-	return planversion.Increment(tx, s.CompanyID, employeeIDs...)
+	err = tx.Table("assignments").Where("site_id = ?", s.ID).Distinct().Pluck("employee_id", &assignedEmployeeIDs).Error
+	return assignedEmployeeIDs, err
 }

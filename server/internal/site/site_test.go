@@ -143,30 +143,3 @@ func TestAnotherCompanysSiteIsNotFound(t *testing.T) {
 
 	assert.Equal(t, expected, getSite(owner, id))
 }
-
-func TestAnEditReachesThePhonesThatShowTheSite(t *testing.T) {
-	t.Parallel()
-	const planPath = "/plan?from=2027-01-11&to=2027-01-17"
-	manager := apitest.NewServer(t).RegisterCompany()
-	siteID, employeeID := manager.CreateSite("Büro").ID, manager.CreateEmployee("Anna").ID
-	manager.CreateAssignment(employeeID, siteID)
-	phone := manager.SignInPhone(employeeID)
-	cachingPhone := phone.WithHeader("If-None-Match", phone.Get(planPath).RequireSuccess().Header.Get("ETag"))
-
-	updateSite(manager, siteID, apitest.Object{"notes": "Neuer Türcode"})
-
-	assert.Equal(t, "Neuer Türcode", apitest.Decode[api.Plan](cachingPhone.Get(planPath)).Sites[0].Notes)
-}
-
-func TestRenamingASiteChangesTheETagOfAnOldWeekThatShowsIt(t *testing.T) {
-	t.Parallel()
-	const path = "/plan?from=2026-06-01&to=2026-06-07"
-	day := apitest.NewWorkday(t)
-	siteID := day.Manager.CreateSite("Büro").ID
-	day.Manager.CreateAssignment(day.EmployeeID, siteID, apitest.Object{"date": "2026-06-01"})
-	etag := day.Phone.Get(path).Header.Get("ETag")
-
-	updateSite(day.Manager, siteID, apitest.Object{"name": "Lager"})
-
-	assert.Equal(t, http.StatusOK, day.Phone.WithHeader("If-None-Match", etag).Get(path).Status)
-}

@@ -32,7 +32,7 @@ func (s *Service) UpdateSite(ctx context.Context, companyID, id uuid.UUID, input
 			return err
 		}
 		if !reflect.DeepEqual(updated.ToPhoneAPI(), previous.ToPhoneAPI()) {
-			if notifiedEmployeeIDs, err = updated.incrementPlanVersions(tx, s.Now()); err != nil {
+			if notifiedEmployeeIDs, err = updated.incrementPlanVersions(tx); err != nil {
 				return err
 			}
 		}
