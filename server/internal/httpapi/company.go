@@ -16,6 +16,9 @@ func (h *handler) GetCompany(ctx context.Context, _ GetCompanyRequestObject) (Ge
 func (h *handler) UpdateCompany(ctx context.Context, request UpdateCompanyRequestObject) (UpdateCompanyResponseObject, error) {
 	ctx, manager := getManagerScope(ctx)
 	company, err := h.Companies.UpdateCompany(ctx, manager.CompanyID, *request.Body)
+	if err == nil && (request.Body.FederalState != nil || request.Body.CustomHolidays != nil) {
+		err = h.Plans.RefreshSeries(ctx, manager.CompanyID) // package company can't import plan
+	}
 	return UpdateCompany200JSONResponse(company), err
 }
 

@@ -43,6 +43,10 @@ func (tx *transaction) materialize(materializations []materialization) error {
 		return err
 	}
 	occurrencesBySeries := collection.GroupBy(occurrences, func(item occurrence) uuid.UUID { return *item.SeriesID })
+	var siteIDs []uuid.UUID
+	if err := tx.filterByCompany().Table("sites").Where("deleted_at IS NULL").Pluck("id", &siteIDs).Error; err != nil {
+		return err
+	}
 	holidays := tx.company.ListHolidays(from, until)
 
 	var changed []Assignment
@@ -50,11 +54,13 @@ func (tx *transaction) materialize(materializations []materialization) error {
 		series := item.series
 		occurrencesByDate := collection.GroupBy(occurrencesBySeries[series.ID], func(item occurrence) calendar.Date { return *item.SeriesDate })
 		for date := item.from; date <= series.MaterializedUntil; date = date.AddDays(1) {
+			rule := series.findRule(date)
+			_, isHoliday := holidays[date]
 			var crew []uuid.UUID
-			if _, isHoliday := holidays[date]; series.matchesDate(date) && (!isHoliday || !series.SkipHolidays) {
-				crew = series.EmployeeIDs
+			if rule.matchesDate(date) && (!isHoliday || !rule.SkipHolidays) && slices.Contains(siteIDs, rule.SiteID) {
+				crew = rule.EmployeeIDs
 			}
-			changed = append(changed, tx.reconcileDate(series, date, crew, occurrencesByDate[date])...)
+			changed = append(changed, tx.reconcileDate(series.ID, rule, date, crew, occurrencesByDate[date])...)
 		}
 	}
 	return tx.saveAssignments(changed...)
@@ -63,7 +69,7 @@ func (tx *transaction) materialize(materializations []materialization) error {
 // reconcileDate returns the assignments to save so that date has one occurrence per member of crew.
 // A member who joins takes over the occurrence of one who leaves. So a deleted, moved or started
 // occurrence still stands for its member, and is not created a second time.
-func (s scope) reconcileDate(series AssignmentSeries, date calendar.Date, crew []uuid.UUID, occurrences []occurrence) (changed []Assignment) {
+func (s scope) reconcileDate(seriesID uuid.UUID, rule SeriesRule, date calendar.Date, crew []uuid.UUID, occurrences []occurrence) (changed []Assignment) {
 	joiningIDs := slices.DeleteFunc(slices.Clone(crew), func(employeeID uuid.UUID) bool {
 		return slices.ContainsFunc(occurrences, func(item occurrence) bool { return *item.SeriesEmployeeID == employeeID })
 	})
@@ -74,10 +80,10 @@ func (s scope) reconcileDate(series AssignmentSeries, date calendar.Date, crew [
 		}
 		updated := stored.Assignment
 		switch {
-		case s.isFinal(stored), stored.Detached && !series.endsBefore(date):
+		case s.isFinal(stored), stored.Detached && !rule.endsBefore(date):
 			continue
 		case slices.Contains(crew, memberID):
-			updated.applySeries(series, memberID)
+			updated.applyRule(rule, memberID)
 		default: // it leaves the series, so that a later edit can bring the date back
 			updated.DeletedAt, updated.SeriesID, updated.SeriesDate, updated.SeriesEmployeeID = &s.now, nil, nil, nil
 		}
@@ -87,10 +93,10 @@ func (s scope) reconcileDate(series AssignmentSeries, date calendar.Date, crew [
 	}
 	for _, employeeID := range joiningIDs {
 		created := Assignment{
-			ID: database.NewID(), CompanyID: series.CompanyID, EmployeeID: employeeID, Date: date,
-			SeriesID: &series.ID, SeriesDate: &date, SeriesEmployeeID: &employeeID,
+			ID: database.NewID(), CompanyID: s.company.ID, EmployeeID: employeeID, Date: date,
+			SeriesID: &seriesID, SeriesDate: &date, SeriesEmployeeID: &employeeID,
 		}
-		created.applySeries(series, employeeID)
+		created.applyRule(rule, employeeID)
 		changed = append(changed, created)
 	}
 	return changed
@@ -102,9 +108,9 @@ func (s scope) isFinal(item occurrence) bool {
 	return item.isDeleted() || item.HasEntry || !startsAt.After(s.now)
 }
 
-// applySeries copies the series' values. An employee who was put in singly, such as a substitute, stays.
-func (a *Assignment) applySeries(series AssignmentSeries, memberID uuid.UUID) {
-	a.SiteID, a.PlannedStart, a.PlannedEnd, a.Notes = series.SiteID, series.PlannedStart, series.PlannedEnd, series.Notes
+// applyRule copies the rule's values. An employee who was put in singly, such as a substitute, stays.
+func (a *Assignment) applyRule(rule SeriesRule, memberID uuid.UUID) {
+	a.SiteID, a.PlannedStart, a.PlannedEnd, a.Notes = rule.SiteID, rule.PlannedStart, rule.PlannedEnd, rule.Notes
 	if memberID == *a.SeriesEmployeeID {
 		return
 	}

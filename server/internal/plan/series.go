@@ -10,22 +10,14 @@ import (
 	"klarzeit/server/internal/database"
 )
 
-// AssignmentSeries is a row of assignment_series: the values of the latest edit, which apply from
-// FirstDate on. Earlier occurrences keep the values that they were created with.
+// AssignmentSeries is a row of assignment_series.
 type AssignmentSeries struct {
-	ID                uuid.UUID
-	CompanyID         uuid.UUID
-	SiteID            uuid.UUID
-	EmployeeIDs       []uuid.UUID `gorm:"column:employee_ids;serializer:json"`
-	Weekdays          []int       `gorm:"serializer:json"`
-	IntervalWeeks     int
-	AnchorDate        calendar.Date
-	FirstDate         calendar.Date
-	LastDate          *calendar.Date
-	SkipHolidays      bool
-	PlannedStart      calendar.WallTime
-	PlannedEnd        calendar.WallTime
-	Notes             string
+	ID        uuid.UUID
+	CompanyID uuid.UUID
+	// SeriesRule is the rule of the latest edit.
+	SeriesRule
+	// EarlierRules cover the dates before FirstDate, in the order of their own FirstDate.
+	EarlierRules      []SeriesRule `gorm:"serializer:json"`
 	MaterializedUntil calendar.Date
 	HolidayHash       string
 	Version           int
@@ -37,32 +29,32 @@ func (s scope) findSeries(id uuid.UUID) (AssignmentSeries, error) {
 	return found, database.MapNotFound(err, "series")
 }
 
-func (a AssignmentSeries) endsBefore(date calendar.Date) bool {
-	return a.LastDate != nil && *a.LastDate < date
+// listRules returns all rules, in the order of their FirstDate.
+func (a AssignmentSeries) listRules() []SeriesRule {
+	return append(slices.Clone(a.EarlierRules), a.SeriesRule)
 }
 
-// matchesDate reports whether the series repeats on date, holidays aside.
-func (a AssignmentSeries) matchesDate(date calendar.Date) bool {
-	weekIndex := a.AnchorDate.CountDaysUntil(date.WeekStart()) / 7
-	return date >= a.FirstDate && !a.endsBefore(date) &&
-		weekIndex%a.IntervalWeeks == 0 && slices.Contains(a.Weekdays, date.ISOWeekday())
-}
-
-// findFirstOccurrence returns the first date from FirstDate on that matches, if there is one.
-func (a AssignmentSeries) findFirstOccurrence() (calendar.Date, bool) {
-	for dayOffset := range 7 * a.IntervalWeeks {
-		if date := a.FirstDate.AddDays(dayOffset); a.matchesDate(date) {
-			return date, true
-		}
+// findRule returns the rule that applies on date. Before the first rule it returns that one, which
+// doesn't match date.
+func (a AssignmentSeries) findRule(date calendar.Date) SeriesRule {
+	rule := a.SeriesRule
+	for index := len(a.EarlierRules) - 1; index >= 0 && rule.FirstDate > date; index-- {
+		rule = a.EarlierRules[index]
 	}
-	return "", false
+	return rule
 }
 
-// resetAnchor counts the interval from the first of the weekdays on or after FirstDate.
-func (a *AssignmentSeries) resetAnchor() {
-	a.AnchorDate = a.FirstDate.WeekStart()
-	if slices.Max(a.Weekdays) < a.FirstDate.ISOWeekday() {
-		a.AnchorDate = a.AnchorDate.AddDays(7)
+// addRule makes rule the latest. It replaces the rules that start on or after its FirstDate.
+func (a *AssignmentSeries) addRule(rule SeriesRule) {
+	a.EarlierRules = slices.DeleteFunc(a.listRules(), func(earlier SeriesRule) bool { return earlier.FirstDate >= rule.FirstDate })
+	a.SeriesRule = rule
+}
+
+// truncateRulesAt ends every rule before date.
+func (a *AssignmentSeries) truncateRulesAt(date calendar.Date) {
+	a.truncateAt(date)
+	for index := range a.EarlierRules {
+		a.EarlierRules[index].truncateAt(date)
 	}
 }
 

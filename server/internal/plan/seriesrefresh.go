@@ -39,10 +39,15 @@ func (s *Service) refreshAllSeries(ctx context.Context) error {
 	var companyIDs []uuid.UUID
 	failures := s.DB.WithContext(ctx).Model(&AssignmentSeries{}).Distinct().Pluck("company_id", &companyIDs).Error
 	for _, companyID := range companyIDs {
-		_, err := s.openRefreshedScope(ctx, companyID, "")
-		failures = errors.Join(failures, err)
+		failures = errors.Join(failures, s.RefreshSeries(ctx, companyID))
 	}
 	return failures
+}
+
+// RefreshSeries extends the company's series, and applies its current holidays to them.
+func (s *Service) RefreshSeries(ctx context.Context, companyID uuid.UUID) error {
+	_, err := s.openRefreshedScope(ctx, companyID, "")
+	return err
 }
 
 // openRefreshedScope opens a scope in which every series has its occurrences up to minHorizonDays
@@ -59,7 +64,7 @@ func (s *Service) openRefreshedScope(ctx context.Context, companyID uuid.UUID, r
 		}
 		err := s.changePlan(ctx, companyID, func(tx *transaction) error {
 			plan.company = tx.company // the holiday settings may have changed since the scope was opened
-			return tx.refreshSeries(requiredDate)
+			return tx.refreshOutdatedSeries(requiredDate)
 		})
 		if err != nil {
 			return plan, err
@@ -71,14 +76,14 @@ func (s scope) listOutdatedSeries(requiredDate calendar.Date) ([]AssignmentSerie
 	var outdated []AssignmentSeries
 	err := s.filterByCompany().
 		Where(`(materialized_until < ? AND (last_date IS NULL OR last_date > materialized_until))
-			OR (skip_holidays AND holiday_hash <> ? AND (last_date IS NULL OR last_date >= ?))`,
+			OR ((skip_holidays OR earlier_rules @> '[{"skip_holidays": true}]')
+				AND holiday_hash <> ? AND (last_date IS NULL OR last_date >= ?))`,
 			requiredDate, s.getHolidayHash(), s.today).
-		Where("EXISTS (SELECT 1 FROM sites WHERE id = site_id AND deleted_at IS NULL)").
 		Limit(refreshBatchSize).Find(&outdated).Error
 	return outdated, err
 }
 
-func (tx *transaction) refreshSeries(requiredDate calendar.Date) error {
+func (tx *transaction) refreshOutdatedSeries(requiredDate calendar.Date) error {
 	outdated, err := tx.listOutdatedSeries(requiredDate)
 	if err != nil || len(outdated) == 0 {
 		return err
@@ -87,8 +92,9 @@ func (tx *transaction) refreshSeries(requiredDate calendar.Date) error {
 	materializations := make([]materialization, len(outdated))
 	for index, series := range outdated {
 		from := series.MaterializedUntil.AddDays(1)
-		if series.SkipHolidays && series.HolidayHash != holidayHash {
-			from = min(from, max(series.FirstDate, tx.getNextStartDate(series)))
+		if series.HolidayHash != holidayHash {
+			currentRule := series.findRule(tx.today)
+			from = min(from, max(currentRule.FirstDate, tx.getNextStartDate(currentRule)))
 		}
 		series.MaterializedUntil = max(series.MaterializedUntil, requiredDate, tx.today.AddDays(horizonDays))
 		series.HolidayHash = holidayHash

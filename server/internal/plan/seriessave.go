@@ -27,23 +27,28 @@ func (s *Service) GetSeries(ctx context.Context, companyID, id uuid.UUID) (api.A
 
 // CreateSeries stores a series and creates its occurrences, past ones included.
 func (s *Service) CreateSeries(ctx context.Context, companyID uuid.UUID, input api.AssignmentSeriesInput) (api.AssignmentSeries, error) {
-	series := AssignmentSeries{ID: database.NewID(), CompanyID: companyID}
+	var series AssignmentSeries
 	err := s.changePlan(ctx, companyID, func(tx *transaction) error {
-		if err := tx.applySeriesInput(&series, input); err != nil {
+		rule, err := tx.applySeriesInput(SeriesRule{}, input)
+		if err != nil {
 			return err
 		}
-		series.resetAnchor()
-		if _, hasOccurrence := series.findFirstOccurrence(); !hasOccurrence {
+		rule.resetAnchor()
+		if !rule.hasOccurrence() {
 			return apperror.Invalid("lastDate", "no_occurrence", "none of weekdays lies between firstDate and lastDate")
 		}
-		return tx.saveSeries(series)
+		series = AssignmentSeries{
+			ID: database.NewID(), CompanyID: companyID,
+			SeriesRule: rule, EarlierRules: []SeriesRule{}, HolidayHash: tx.getHolidayHash(),
+		}
+		return tx.saveSeries(&series)
 	})
 	return series.toAPI(), err
 }
 
 // UpdateSeries applies input to the occurrences from input.FirstDate on that haven't begun.
 func (s *Service) UpdateSeries(ctx context.Context, companyID, id uuid.UUID, input api.AssignmentSeriesInput) (api.AssignmentSeries, error) {
-	// The occurrences before input.FirstDate must exist before their values are overwritten.
+	// saveSeries creates no occurrence before input.FirstDate.
 	if _, err := s.openRefreshedScope(ctx, companyID, input.FirstDate); err != nil {
 		return api.AssignmentSeries{}, err
 	}
@@ -52,15 +57,19 @@ func (s *Service) UpdateSeries(ctx context.Context, companyID, id uuid.UUID, inp
 		if series, err = tx.findSeries(id); err != nil {
 			return err
 		}
-		previousIntervalWeeks := series.IntervalWeeks
-		if err := cmp.Or(requireVersion(series.Version, input.Version), tx.applySeriesInput(&series, input)); err != nil {
+		if err := requireVersion(series.Version, input.Version); err != nil {
 			return err
 		}
-		if series.IntervalWeeks != previousIntervalWeeks {
-			series.resetAnchor()
+		rule, err := tx.applySeriesInput(series.SeriesRule, input)
+		if err != nil {
+			return err
 		}
-		series.FirstDate = max(series.FirstDate, tx.getNextStartDate(series))
-		return tx.saveSeries(series)
+		if rule.IntervalWeeks != series.IntervalWeeks {
+			rule.resetAnchor()
+		}
+		rule.FirstDate = max(rule.FirstDate, tx.getNextStartDate(rule))
+		series.addRule(rule)
+		return tx.saveSeries(&series)
 	})
 	return series.toAPI(), err
 }
@@ -72,53 +81,53 @@ func (s *Service) EndSeries(ctx context.Context, companyID, id uuid.UUID, from c
 		if err != nil || series.endsBefore(from) {
 			return err
 		}
-		series.LastDate = new(from.AddDays(-1))
+		series.truncateRulesAt(from)
 		series.Version++
 		return tx.materialize([]materialization{{series: series, from: from}})
 	})
 }
 
-func (tx *transaction) applySeriesInput(series *AssignmentSeries, input api.AssignmentSeriesInput) error {
+// applySeriesInput returns rule with the values of input.
+func (s scope) applySeriesInput(rule SeriesRule, input api.AssignmentSeriesInput) (SeriesRule, error) {
 	addedEmployeeIDs := slices.DeleteFunc(slices.Clone(input.EmployeeIds), func(id uuid.UUID) bool {
-		return slices.Contains(series.EmployeeIDs, id)
+		return slices.Contains(rule.EmployeeIDs, id)
 	})
-	series.EmployeeIDs, series.SiteID = input.EmployeeIds, input.SiteID
-	series.FirstDate, series.LastDate = input.FirstDate, input.LastDate
-	series.Weekdays, series.IntervalWeeks = slices.Sorted(slices.Values(input.Weekdays)), input.IntervalWeeks
-	series.PlannedStart, series.PlannedEnd = input.PlannedStart, input.PlannedEnd
-	patch.SetValue(&series.SkipHolidays, input.SkipHolidays)
-	patch.SetText(&series.Notes, input.Notes)
-	series.Version++
-	return cmp.Or(
+	rule.EmployeeIDs, rule.SiteID = input.EmployeeIds, input.SiteID
+	rule.FirstDate, rule.LastDate = input.FirstDate, input.LastDate
+	rule.Weekdays, rule.IntervalWeeks = slices.Sorted(slices.Values(input.Weekdays)), input.IntervalWeeks
+	rule.PlannedStart, rule.PlannedEnd = input.PlannedStart, input.PlannedEnd
+	patch.SetValue(&rule.SkipHolidays, input.SkipHolidays)
+	patch.SetText(&rule.Notes, input.Notes)
+	return rule, cmp.Or(
 		validateTimes(input.PlannedStart, input.PlannedEnd),
-		tx.validateSeriesDates(*series),
-		tx.requireActiveEmployees("employeeIds", addedEmployeeIDs...),
-		tx.requireSite(input.SiteID),
+		s.validateSeriesDates(rule),
+		s.requireActiveEmployees("employeeIds", addedEmployeeIDs...),
+		s.requireSite(input.SiteID),
 	)
 }
 
-func (s scope) validateSeriesDates(series AssignmentSeries) error {
+func (s scope) validateSeriesDates(rule SeriesRule) error {
 	earliestDate, latestDate := s.today.AddDays(-seriesLimitDays), s.getSeriesLimitDate()
-	if series.FirstDate < earliestDate || series.FirstDate > latestDate {
+	if rule.FirstDate < earliestDate || rule.FirstDate > latestDate {
 		return apperror.Invalid("firstDate", "out_of_range", fmt.Sprintf("firstDate must lie from %s to %s", earliestDate, latestDate))
 	}
-	if series.endsBefore(series.FirstDate) {
+	if rule.endsBefore(rule.FirstDate) {
 		return apperror.Invalid("lastDate", "before_start", "lastDate is before firstDate")
 	}
 	return nil
 }
 
-// getNextStartDate returns the first date on which the series' start time is still ahead.
-func (s scope) getNextStartDate(series AssignmentSeries) calendar.Date {
-	if calendar.ToInstant(s.today, series.PlannedStart, s.company.Zone).After(s.now) {
+// getNextStartDate returns the first date on which the rule's start time is still ahead.
+func (s scope) getNextStartDate(rule SeriesRule) calendar.Date {
+	if calendar.ToInstant(s.today, rule.PlannedStart, s.company.Zone).After(s.now) {
 		return s.today
 	}
 	return s.today.AddDays(1)
 }
 
-// saveSeries stores the series, and makes its occurrences from FirstDate on agree with it.
-func (tx *transaction) saveSeries(series AssignmentSeries) error {
+// saveSeries stores the next version of series, and makes its occurrences from FirstDate on agree with it.
+func (tx *transaction) saveSeries(series *AssignmentSeries) error {
 	series.MaterializedUntil = max(series.MaterializedUntil, series.FirstDate, tx.today.AddDays(horizonDays))
-	series.HolidayHash = tx.getHolidayHash()
-	return tx.materialize([]materialization{{series: series, from: series.FirstDate}})
+	series.Version++
+	return tx.materialize([]materialization{{series: *series, from: series.FirstDate}})
 }

@@ -23,7 +23,7 @@ var exportQueries = []struct{ tableName, query string }{
 	{"employees", `SELECT to_jsonb(r) FROM employees AS r WHERE id = @id`},
 	{"sign_in_codes", `SELECT to_jsonb(r) - 'code_hash' - 'lookup_index' FROM sign_in_codes AS r
 		WHERE employee_id = @id ORDER BY issued_at`},
-	{"assignment_series", `SELECT to_jsonb(r) - 'employee_ids' FROM assignment_series AS r
+	{"assignment_series", `SELECT to_jsonb(r) - 'employee_ids' - 'earlier_rules' FROM assignment_series AS r
 		WHERE company_id = @companyID AND jsonb_exists(employee_ids, @idText) ORDER BY first_date`},
 	{"assignments", `SELECT to_jsonb(r) - 'employee_id' - 'previous_employee_ids' - 'series_employee_id' - 'substituted_employee_id'
 			|| jsonb_build_object('reassigned', employee_id <> @id) FROM assignments AS r

@@ -109,6 +109,24 @@ func TestExportHoldsNeitherCodeHashesNorAColleague(t *testing.T) {
 	assert.NotContains(t, content, "code_hash")
 }
 
+func TestExportOfASeriesHoldsNoEarlierCrewMember(t *testing.T) {
+	t.Parallel()
+	f := recordPositions(t)
+	colleagueID := f.manager.CreateEmployee("Marek Nowak").ID
+	body := apitest.Object{
+		"employeeIds": []uuid.UUID{colleagueID}, "siteId": f.assignment.SiteID, "firstDate": "2027-01-13",
+		"weekdays": []int{3}, "intervalWeeks": 1, "plannedStart": "08:00", "plannedEnd": "10:00",
+	}
+	seriesID := apitest.Decode[api.AssignmentSeries](f.manager.Post("/assignment-series", body)).ID
+	body["employeeIds"], body["firstDate"] = []uuid.UUID{f.employeeID}, "2027-01-27"
+	f.manager.Put("/assignment-series/"+seriesID.String(), body).RequireSuccess()
+
+	contentsByName, content := f.export(t, f.employeeID)
+
+	assert.Contains(t, contentsByName["assignment_series"], seriesID.String())
+	assert.NotContains(t, content, colleagueID.String())
+}
+
 func TestCoordinatesStayWithinTheRetentionPeriod(t *testing.T) {
 	t.Parallel()
 
