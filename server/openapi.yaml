@@ -55,6 +55,8 @@ paths:
       operationId: createAbsence
       description: Refuses with absence_overlap (details firstDate and lastDate), and lastDate with the
         causes before_start and range_too_long (over 366 days).
+      parameters:
+        - $ref: "#/components/parameters/IdempotencyKey"
       requestBody:
         required: true
         content:
@@ -299,6 +301,8 @@ paths:
       description: Creates one assignment per crew member and matching date. firstDate lies within a year
         of today (cause out_of_range). Refuses lastDate with the causes before_start and
         no_occurrence, employeeIds with inactive, and plannedEnd with equals_start.
+      parameters:
+        - $ref: "#/components/parameters/IdempotencyKey"
       requestBody:
         required: true
         content:
@@ -363,6 +367,8 @@ paths:
       operationId: createAssignment
       description: Past dates are allowed. Refuses employeeId with the cause inactive, and plannedEnd with
         the cause equals_start.
+      parameters:
+        - $ref: "#/components/parameters/IdempotencyKey"
       requestBody:
         required: true
         content:
@@ -461,6 +467,8 @@ paths:
     post:
       operationId: createClient
       description: Refuses name with the cause taken.
+      parameters:
+        - $ref: "#/components/parameters/IdempotencyKey"
       requestBody:
         required: true
         content:
@@ -615,6 +623,8 @@ paths:
     post:
       operationId: createEmployee
       description: Refuses personnelNumber with the cause taken.
+      parameters:
+        - $ref: "#/components/parameters/IdempotencyKey"
       requestBody:
         required: true
         content:
@@ -1272,6 +1282,8 @@ paths:
       operationId: createSite
       description: clientName finds or creates the client. The rate defaults to the company's, the radius
         to 200 m. A site without coordinates is geocoded in the background.
+      parameters:
+        - $ref: "#/components/parameters/IdempotencyKey"
       requestBody:
         required: true
         content:
@@ -1430,6 +1442,8 @@ paths:
       description: Creates an entry that was never started. The times are checked as for a correction.
         Refuses with 404 not_found for the employee, the site, or an assignment that was never
         theirs.
+      parameters:
+        - $ref: "#/components/parameters/IdempotencyKey"
       requestBody:
         required: true
         content:
@@ -1715,6 +1729,17 @@ components:
       required: true
       schema:
         $ref: "#/components/schemas/Date"
+    IdempotencyKey:
+      name: Idempotency-Key
+      in: header
+      description: Makes a retry safe. For 7 days, a request with the same key and body creates nothing
+        and returns the first one's record. Another body, or a record that has been removed since,
+        is refused with idempotency_key_used. A refused request leaves its key unused.
+      schema:
+        type: string
+        pattern: ^[A-Za-z0-9_-]+$
+        minLength: 1
+        maxLength: 64
     IncludeDeleted:
       name: includeDeleted
       in: query

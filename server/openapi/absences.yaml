@@ -5,6 +5,7 @@ paths:
       description: >-
         Refuses with absence_overlap (details firstDate and lastDate), and lastDate with the causes
         before_start and range_too_long (over 366 days).
+      parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
       requestBody:
         required: true
         content:

@@ -6,6 +6,7 @@ paths:
         Creates one assignment per crew member and matching date. firstDate lies within a year of
         today (cause out_of_range). Refuses lastDate with the causes before_start and
         no_occurrence, employeeIds with inactive, and plannedEnd with equals_start.
+      parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
       requestBody:
         required: true
         content:

@@ -5,6 +5,7 @@ paths:
       description: >-
         Past dates are allowed. Refuses employeeId with the cause inactive, and plannedEnd with the
         cause equals_start.
+      parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
       requestBody:
         required: true
         content:

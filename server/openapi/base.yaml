@@ -51,6 +51,14 @@ components:
     Id: { name: id, in: path, required: true, schema: { type: string, format: uuid } }
     From: { name: from, in: query, required: true, schema: { $ref: '#/components/schemas/Date' } }
     To: { name: to, in: query, required: true, schema: { $ref: '#/components/schemas/Date' } }
+    IdempotencyKey:
+      name: Idempotency-Key
+      in: header
+      description: >-
+        Makes a retry safe. For 7 days, a request with the same key and body creates nothing and
+        returns the first one's record. Another body, or a record that has been removed since, is
+        refused with idempotency_key_used. A refused request leaves its key unused.
+      schema: { type: string, pattern: '^[A-Za-z0-9_-]+$', minLength: 1, maxLength: 64 }
   responses:
     Download:
       description: A file, with its type and name in the headers.

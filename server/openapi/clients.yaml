@@ -15,6 +15,7 @@ paths:
       operationId: createClient
       description: >-
         Refuses name with the cause taken.
+      parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
       requestBody:
         required: true
         content:

@@ -15,6 +15,7 @@ paths:
       operationId: createEmployee
       description: >-
         Refuses personnelNumber with the cause taken.
+      parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
       requestBody:
         required: true
         content:

@@ -16,6 +16,7 @@ paths:
       description: >-
         clientName finds or creates the client. The rate defaults to the company's, the radius to
         200 m. A site without coordinates is geocoded in the background.
+      parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
       requestBody:
         required: true
         content:

@@ -27,6 +27,7 @@ paths:
       description: >-
         Creates an entry that was never started. The times are checked as for a correction. Refuses
         with 404 not_found for the employee, the site, or an assignment that was never theirs.
+      parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
       requestBody:
         required: true
         content:

@@ -20,6 +20,7 @@ import (
 	"klarzeit/server/internal/database"
 	"klarzeit/server/internal/employee"
 	"klarzeit/server/internal/httpapi"
+	"klarzeit/server/internal/idempotency"
 	"klarzeit/server/internal/importer"
 	"klarzeit/server/internal/invoice"
 	"klarzeit/server/internal/jobs"
@@ -115,6 +116,7 @@ func listJobs(dependencies platform.Dependencies, services httpapi.Services) []j
 	return slices.Concat(
 		dependencies.Outbox.ListJobs(),
 		dependencies.Limiter.ListJobs(),
+		idempotency.ListJobs(dependencies),
 		services.Accounts.ListJobs(),
 		services.Sites.ListJobs(),
 		services.Plans.ListJobs(),

@@ -8,17 +8,26 @@ import (
 
 	"klarzeit/server/internal/api"
 	"klarzeit/server/internal/database"
+	"klarzeit/server/internal/idempotency"
 	"klarzeit/server/internal/patch"
 )
 
 // CreateEmployee adds an active employee without a code.
-func (s *Service) CreateEmployee(ctx context.Context, companyID uuid.UUID, input api.NewEmployee) (api.Employee, error) {
-	ids, err := Insert(s.DB.WithContext(ctx), companyID, []api.NewEmployee{input})
+func (s *Service) CreateEmployee(ctx context.Context, companyID uuid.UUID, idempotencyKey *string, input api.NewEmployee) (api.Employee, error) {
+	var id uuid.UUID
+	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
+		request := idempotency.Request{CompanyID: companyID, Key: idempotencyKey, Input: input, Records: tx.Model(&Employee{}).Where("deleted_at IS NULL")}
+		id, err = idempotency.CreateOnce(tx, request, func() (uuid.UUID, error) {
+			ids, err := Insert(tx, companyID, []api.NewEmployee{input})
+			return ids[0], err
+		})
+		return err
+	})
 	if err != nil {
 		return api.Employee{}, err
 	}
 	s.Events.NotifyManagers(companyID, api.LiveEventTypeEmployeesChanged)
-	return s.GetEmployee(ctx, companyID, ids[0])
+	return s.GetEmployee(ctx, companyID, id)
 }
 
 // Insert adds up to 5,000 employees in one statement, and returns their ids in the order of inputs.

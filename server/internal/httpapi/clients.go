@@ -16,7 +16,7 @@ func (h *handler) GetClient(ctx context.Context, request GetClientRequestObject)
 
 func (h *handler) CreateClient(ctx context.Context, request CreateClientRequestObject) (CreateClientResponseObject, error) {
 	ctx, manager := getManagerScope(ctx)
-	client, err := h.Sites.CreateClient(ctx, manager.CompanyID, *request.Body)
+	client, err := h.Sites.CreateClient(ctx, manager.CompanyID, request.Params.IdempotencyKey, *request.Body)
 	return CreateClient201JSONResponse(client), err
 }
 

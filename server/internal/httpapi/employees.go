@@ -16,7 +16,7 @@ func (h *handler) GetEmployee(ctx context.Context, request GetEmployeeRequestObj
 
 func (h *handler) CreateEmployee(ctx context.Context, request CreateEmployeeRequestObject) (CreateEmployeeResponseObject, error) {
 	ctx, manager := getManagerScope(ctx)
-	employee, err := h.Employees.CreateEmployee(ctx, manager.CompanyID, *request.Body)
+	employee, err := h.Employees.CreateEmployee(ctx, manager.CompanyID, request.Params.IdempotencyKey, *request.Body)
 	return CreateEmployee201JSONResponse(employee), err
 }
 

@@ -4,7 +4,7 @@ import "context"
 
 func (h *handler) CreateAssignment(ctx context.Context, request CreateAssignmentRequestObject) (CreateAssignmentResponseObject, error) {
 	ctx, manager := getManagerScope(ctx)
-	assignment, err := h.Plans.CreateAssignment(ctx, manager.CompanyID, *request.Body)
+	assignment, err := h.Plans.CreateAssignment(ctx, manager.CompanyID, request.Params.IdempotencyKey, *request.Body)
 	return CreateAssignment201JSONResponse(assignment), err
 }
 
@@ -33,7 +33,7 @@ func (h *handler) FindSubstitutes(ctx context.Context, request FindSubstitutesRe
 
 func (h *handler) CreateAssignmentSeries(ctx context.Context, request CreateAssignmentSeriesRequestObject) (CreateAssignmentSeriesResponseObject, error) {
 	ctx, manager := getManagerScope(ctx)
-	series, err := h.Plans.CreateSeries(ctx, manager.CompanyID, *request.Body)
+	series, err := h.Plans.CreateSeries(ctx, manager.CompanyID, request.Params.IdempotencyKey, *request.Body)
 	return CreateAssignmentSeries201JSONResponse(series), err
 }
 
@@ -56,7 +56,7 @@ func (h *handler) EndAssignmentSeries(ctx context.Context, request EndAssignment
 
 func (h *handler) CreateAbsence(ctx context.Context, request CreateAbsenceRequestObject) (CreateAbsenceResponseObject, error) {
 	ctx, manager := getManagerScope(ctx)
-	absence, err := h.Plans.CreateAbsence(ctx, manager.CompanyID, *request.Body)
+	absence, err := h.Plans.CreateAbsence(ctx, manager.CompanyID, request.Params.IdempotencyKey, *request.Body)
 	return CreateAbsence201JSONResponse(absence), err
 }
 

@@ -16,7 +16,7 @@ func (h *handler) GetSite(ctx context.Context, request GetSiteRequestObject) (Ge
 
 func (h *handler) CreateSite(ctx context.Context, request CreateSiteRequestObject) (CreateSiteResponseObject, error) {
 	ctx, manager := getManagerScope(ctx)
-	site, err := h.Sites.CreateSite(ctx, manager.CompanyID, *request.Body)
+	site, err := h.Sites.CreateSite(ctx, manager.CompanyID, request.Params.IdempotencyKey, *request.Body)
 	return CreateSite201JSONResponse(site), err
 }
 

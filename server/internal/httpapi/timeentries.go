@@ -25,7 +25,7 @@ func (h *handler) GetTimeEntry(ctx context.Context, request GetTimeEntryRequestO
 
 func (h *handler) CreateTimeEntry(ctx context.Context, request CreateTimeEntryRequestObject) (CreateTimeEntryResponseObject, error) {
 	ctx, author := getAuthorScope(ctx)
-	entry, err := h.TimeEntries.CreateTimeEntry(ctx, author, *request.Body)
+	entry, err := h.TimeEntries.CreateTimeEntry(ctx, author, request.Params.IdempotencyKey, *request.Body)
 	return CreateTimeEntry201JSONResponse(entry), err
 }
 

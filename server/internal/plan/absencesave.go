@@ -11,20 +11,31 @@ import (
 	"klarzeit/server/internal/apperror"
 	"klarzeit/server/internal/calendar"
 	"klarzeit/server/internal/database"
+	"klarzeit/server/internal/idempotency"
 )
 
 const maxAbsenceDays = 366
 
 // CreateAbsence records an absence. The employee's assignments stay, and need cover.
-func (s *Service) CreateAbsence(ctx context.Context, companyID uuid.UUID, input api.AbsenceInput) (api.Absence, error) {
-	absence := Absence{ID: database.NewID(), CompanyID: companyID}
-	err := s.changePlan(ctx, companyID, func(tx *transaction) error {
-		if err := tx.applyAbsenceInput(&absence, input); err != nil {
-			return err
-		}
-		return tx.db.Create(&absence).Error
+func (s *Service) CreateAbsence(ctx context.Context, companyID uuid.UUID, idempotencyKey *string, input api.AbsenceInput) (api.Absence, error) {
+	var id uuid.UUID
+	err := s.changePlan(ctx, companyID, func(tx *transaction) (err error) {
+		request := idempotency.Request{CompanyID: companyID, Key: idempotencyKey, Input: input, Records: tx.db.Model(&Absence{})}
+		id, err = idempotency.CreateOnce(tx.db, request, func() (uuid.UUID, error) { return tx.insertAbsence(input) })
+		return err
 	})
-	return absence.ToAPI(), err
+	if err != nil {
+		return api.Absence{}, err
+	}
+	return s.GetAbsence(ctx, companyID, id)
+}
+
+func (tx *transaction) insertAbsence(input api.AbsenceInput) (uuid.UUID, error) {
+	absence := Absence{ID: database.NewID(), CompanyID: tx.company.ID}
+	if err := tx.applyAbsenceInput(&absence, input); err != nil {
+		return uuid.Nil, err
+	}
+	return absence.ID, tx.db.Create(&absence).Error
 }
 
 // UpdateAbsence replaces the absence's values.

@@ -8,14 +8,40 @@ import (
 
 	"klarzeit/server/internal/api"
 	"klarzeit/server/internal/database"
+	"klarzeit/server/internal/idempotency"
 	"klarzeit/server/internal/patch"
 )
 
 // CreateAssignment plans one assignment, on any date.
-func (s *Service) CreateAssignment(ctx context.Context, companyID uuid.UUID, input api.NewAssignment) (created api.Assignment, err error) {
+func (s *Service) CreateAssignment(ctx context.Context, companyID uuid.UUID, idempotencyKey *string, input api.NewAssignment) (created api.Assignment, err error) {
+	err = s.changePlan(ctx, companyID, func(tx *transaction) error {
+		request := idempotency.Request{CompanyID: companyID, Key: idempotencyKey, Input: input, Records: tx.db.Model(&Assignment{}).Where("deleted_at IS NULL")}
+		id, err := idempotency.CreateOnce(tx.db, request, func() (uuid.UUID, error) { return tx.insertAssignment(input) })
+		if err != nil {
+			return err
+		}
+		assignment, err := tx.findAssignment(id)
+		if err != nil {
+			return err
+		}
+		created, err = tx.describeAssignment(assignment)
+		return err
+	})
+	return created, err
+}
+
+func (tx *transaction) insertAssignment(input api.NewAssignment) (uuid.UUID, error) {
+	err := cmp.Or(
+		validateTimes(input.PlannedStart, input.PlannedEnd),
+		tx.requireActiveEmployees("employeeId", input.EmployeeID),
+		tx.requireSite(input.SiteID),
+	)
+	if err != nil {
+		return uuid.Nil, err
+	}
 	assignment := Assignment{
 		ID:           database.NewID(),
-		CompanyID:    companyID,
+		CompanyID:    tx.company.ID,
 		EmployeeID:   input.EmployeeID,
 		SiteID:       input.SiteID,
 		Date:         input.Date,
@@ -23,25 +49,5 @@ func (s *Service) CreateAssignment(ctx context.Context, companyID uuid.UUID, inp
 		PlannedEnd:   input.PlannedEnd,
 	}
 	patch.SetText(&assignment.Notes, input.Notes)
-	err = s.changePlan(ctx, companyID, func(tx *transaction) error {
-		err := cmp.Or(
-			validateTimes(input.PlannedStart, input.PlannedEnd),
-			tx.requireActiveEmployees("employeeId", input.EmployeeID),
-			tx.requireSite(input.SiteID),
-		)
-		if err != nil {
-			return err
-		}
-		created, err = tx.saveAndDescribe(assignment)
-		return err
-	})
-	return created, err
-}
-
-// saveAndDescribe saves the assignment and returns it as the console sees it.
-func (tx *transaction) saveAndDescribe(assignment Assignment) (api.Assignment, error) {
-	if err := tx.saveAssignments(assignment); err != nil {
-		return api.Assignment{}, err
-	}
-	return tx.describeAssignment(assignment)
+	return assignment.ID, tx.saveAssignments(assignment)
 }

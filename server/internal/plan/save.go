@@ -5,6 +5,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"klarzeit/server/internal/api"
 	"klarzeit/server/internal/collection"
 	"klarzeit/server/internal/database"
 	"klarzeit/server/internal/planversion"
@@ -36,6 +37,14 @@ func (tx *transaction) saveAssignments(assignments ...Assignment) error {
 		}
 	}
 	return tx.updateEntryFlags(reflaggedIDs)
+}
+
+// saveAndDescribe saves the assignment and returns it as the console sees it.
+func (tx *transaction) saveAndDescribe(assignment Assignment) (api.Assignment, error) {
+	if err := tx.saveAssignments(assignment); err != nil {
+		return api.Assignment{}, err
+	}
+	return tx.describeAssignment(assignment)
 }
 
 func affectsEntries(before, after Assignment) bool {

@@ -12,6 +12,7 @@ import (
 	"klarzeit/server/internal/apperror"
 	"klarzeit/server/internal/calendar"
 	"klarzeit/server/internal/database"
+	"klarzeit/server/internal/idempotency"
 	"klarzeit/server/internal/patch"
 )
 
@@ -26,24 +27,34 @@ func (s *Service) GetSeries(ctx context.Context, companyID, id uuid.UUID) (api.A
 }
 
 // CreateSeries stores a series and creates its occurrences, past ones included.
-func (s *Service) CreateSeries(ctx context.Context, companyID uuid.UUID, input api.AssignmentSeriesInput) (api.AssignmentSeries, error) {
-	var series AssignmentSeries
-	err := s.changePlan(ctx, companyID, func(tx *transaction) error {
-		rule, err := tx.applySeriesInput(SeriesRule{}, input)
-		if err != nil {
-			return err
-		}
-		rule.resetAnchor()
-		if !rule.hasOccurrence() {
-			return apperror.Invalid("lastDate", "no_occurrence", "none of weekdays lies between firstDate and lastDate")
-		}
-		series = AssignmentSeries{
-			ID: database.NewID(), CompanyID: companyID,
-			SeriesRule: rule, EarlierRules: []SeriesRule{}, HolidayHash: tx.getHolidayHash(),
-		}
-		return tx.saveSeries(&series)
+func (s *Service) CreateSeries(ctx context.Context, companyID uuid.UUID, idempotencyKey *string, input api.AssignmentSeriesInput) (api.AssignmentSeries, error) {
+	var id uuid.UUID
+	err := s.changePlan(ctx, companyID, func(tx *transaction) (err error) {
+		// A series is never deleted, but ending it increments its version.
+		request := idempotency.Request{CompanyID: companyID, Key: idempotencyKey, Input: input, Records: tx.db.Model(&AssignmentSeries{}).Where("version = 1")}
+		id, err = idempotency.CreateOnce(tx.db, request, func() (uuid.UUID, error) { return tx.insertSeries(input) })
+		return err
 	})
-	return series.toAPI(), err
+	if err != nil {
+		return api.AssignmentSeries{}, err
+	}
+	return s.GetSeries(ctx, companyID, id)
+}
+
+func (tx *transaction) insertSeries(input api.AssignmentSeriesInput) (uuid.UUID, error) {
+	rule, err := tx.applySeriesInput(SeriesRule{}, input)
+	if err != nil {
+		return uuid.Nil, err
+	}
+	rule.resetAnchor()
+	if !rule.hasOccurrence() {
+		return uuid.Nil, apperror.Invalid("lastDate", "no_occurrence", "none of weekdays lies between firstDate and lastDate")
+	}
+	series := AssignmentSeries{
+		ID: database.NewID(), CompanyID: tx.company.ID,
+		SeriesRule: rule, EarlierRules: []SeriesRule{}, HolidayHash: tx.getHolidayHash(),
+	}
+	return series.ID, tx.saveSeries(&series)
 }
 
 // UpdateSeries applies input to the occurrences from input.FirstDate on that haven't begun.

@@ -9,6 +9,7 @@ import (
 	"klarzeit/server/internal/api"
 	"klarzeit/server/internal/company"
 	"klarzeit/server/internal/database"
+	"klarzeit/server/internal/idempotency"
 	"klarzeit/server/internal/patch"
 )
 
@@ -19,17 +20,24 @@ const (
 )
 
 // CreateSite adds a site, and its client if the name is new.
-func (s *Service) CreateSite(ctx context.Context, companyID uuid.UUID, input api.NewSite) (api.Site, error) {
-	var ids []uuid.UUID
+func (s *Service) CreateSite(ctx context.Context, companyID uuid.UUID, idempotencyKey *string, input api.NewSite) (api.Site, error) {
+	var id uuid.UUID
 	err := s.runWrite(ctx, companyID, func(tx *gorm.DB, owner company.Company) (err error) {
-		ids, err = s.Insert(tx, owner, []api.NewSite{input})
+		request := idempotency.Request{CompanyID: companyID, Key: idempotencyKey, Input: input, Records: tx.Model(&Site{}).Where("deleted_at IS NULL")}
+		id, err = idempotency.CreateOnce(tx, request, func() (uuid.UUID, error) {
+			ids, err := s.Insert(tx, owner, []api.NewSite{input})
+			if err != nil {
+				return uuid.Nil, err
+			}
+			return ids[0], nil
+		})
 		return err
 	})
 	if err != nil {
 		return api.Site{}, err
 	}
 	s.StartGeocoding()
-	return s.GetSite(ctx, companyID, ids[0])
+	return s.GetSite(ctx, companyID, id)
 }
 
 // Insert adds sites with their rates and new clients, and returns their ids in the order of inputs.

@@ -10,27 +10,38 @@ import (
 	"klarzeit/server/internal/apperror"
 	"klarzeit/server/internal/company"
 	"klarzeit/server/internal/database"
+	"klarzeit/server/internal/idempotency"
 	"klarzeit/server/internal/patch"
 	"klarzeit/server/internal/textkey"
 )
 
 // CreateClient adds a client whose name is new to the company.
-func (s *Service) CreateClient(ctx context.Context, companyID uuid.UUID, input api.NewClient) (api.Client, error) {
-	created := newClient(companyID, input.Name)
-	err := s.runWrite(ctx, companyID, func(tx *gorm.DB, _ company.Company) error {
-		err := created.applyUpdate(api.ClientUpdate{
-			BillingAddress: input.BillingAddress,
-			VatID:          input.VatID,
-			Email:          input.Email,
-			BuyerReference: input.BuyerReference,
-			ReverseCharge:  input.ReverseCharge,
-		})
-		if err != nil {
-			return err
-		}
-		return tx.Create(&created).Error
+func (s *Service) CreateClient(ctx context.Context, companyID uuid.UUID, idempotencyKey *string, input api.NewClient) (api.Client, error) {
+	var id uuid.UUID
+	err := s.runWrite(ctx, companyID, func(tx *gorm.DB, _ company.Company) (err error) {
+		request := idempotency.Request{CompanyID: companyID, Key: idempotencyKey, Input: input, Records: tx.Model(&Client{}).Where("deleted_at IS NULL")}
+		id, err = idempotency.CreateOnce(tx, request, func() (uuid.UUID, error) { return insertClient(tx, companyID, input) })
+		return err
 	})
-	return created.ToAPI(), mapTakenName(err)
+	if err != nil {
+		return api.Client{}, mapTakenName(err)
+	}
+	return s.GetClient(ctx, companyID, id)
+}
+
+func insertClient(tx *gorm.DB, companyID uuid.UUID, input api.NewClient) (uuid.UUID, error) {
+	created := newClient(companyID, input.Name)
+	err := created.applyUpdate(api.ClientUpdate{
+		BillingAddress: input.BillingAddress,
+		VatID:          input.VatID,
+		Email:          input.Email,
+		BuyerReference: input.BuyerReference,
+		ReverseCharge:  input.ReverseCharge,
+	})
+	if err != nil {
+		return uuid.Nil, err
+	}
+	return created.ID, tx.Create(&created).Error
 }
 
 // UpdateClient changes the fields that input holds. A deleted client stays editable, because its

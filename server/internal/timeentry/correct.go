@@ -36,12 +36,12 @@ func (s *Service) editEntry(ctx context.Context, author Author, id uuid.UUID, ex
 	if err != nil {
 		return api.TimeEntry{}, err
 	}
-	return s.runEdit(ctx, author, unlocked.EmployeeID, func(e *edit) (*TimeEntry, error) {
+	return s.runEdit(ctx, author, unlocked.EmployeeID, func(e *edit) (uuid.UUID, error) {
 		entry, err := e.loadEntry(id, expectedVersion)
 		if err != nil {
-			return nil, err
+			return uuid.Nil, err
 		}
-		return entry, apply(e, entry)
+		return entry.ID, apply(e, entry)
 	})
 }
 

@@ -19,28 +19,28 @@ func (s *Service) AcceptCorrectionRequest(ctx context.Context, author Author, id
 	if err != nil {
 		return api.TimeEntry{}, err
 	}
-	return s.runEdit(ctx, author, request.EmployeeID, func(e *edit) (*TimeEntry, error) {
+	return s.runEdit(ctx, author, request.EmployeeID, func(e *edit) (uuid.UUID, error) {
 		decision := CorrectionRequest{Status: api.CorrectionRequestStatusAccepted, DecidedBy: &author.ManagerID, DecidedAt: &e.now}
 		if err := storeDecision(e.tx, id, decision); err != nil {
-			return nil, err
+			return uuid.Nil, err
 		}
 		if request.TimeEntryID == nil {
 			return e.createRequestedEntry(request, input.Reason)
 		}
 		entry, err := e.loadEntry(*request.TimeEntryID, input.Version)
 		if err != nil {
-			return nil, err
+			return uuid.Nil, err
 		}
-		return entry, e.correctEntry(entry, request.proposeTimes(entry.ListPauses()), input.Reason)
+		return entry.ID, e.correctEntry(entry, request.proposeTimes(entry.ListPauses()), input.Reason)
 	})
 }
 
-func (e *edit) createRequestedEntry(request CorrectionRequest, reason string) (*TimeEntry, error) {
-	entry, err := e.createEntry(request.SiteID, request.AssignmentID, request.proposeTimes(nil), reason)
+func (e *edit) createRequestedEntry(request CorrectionRequest, reason string) (uuid.UUID, error) {
+	entryID, err := e.createEntry(request.SiteID, request.AssignmentID, request.proposeTimes(nil), reason)
 	if err != nil {
-		return nil, err
+		return uuid.Nil, err
 	}
-	return entry, e.tx.Model(&request).Update("time_entry_id", entry.ID).Error
+	return entryID, e.tx.Model(&request).Update("time_entry_id", entryID).Error
 }
 
 // DeclineCorrectionRequest refuses a request with a reason that the employee sees.

@@ -31,8 +31,8 @@ type edit struct {
 }
 
 // runEdit commits what apply does to one entry of the employee, and returns that entry.
-func (s *Service) runEdit(ctx context.Context, author Author, employeeID uuid.UUID, apply func(*edit) (*TimeEntry, error)) (api.TimeEntry, error) {
-	var entry *TimeEntry
+func (s *Service) runEdit(ctx context.Context, author Author, employeeID uuid.UUID, apply func(*edit) (entryID uuid.UUID, err error)) (api.TimeEntry, error) {
+	var entryID uuid.UUID
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		planVersion, err := LockEmployee(tx, author.CompanyID, employeeID)
 		if err != nil {
@@ -43,7 +43,7 @@ func (s *Service) runEdit(ctx context.Context, author Author, employeeID uuid.UU
 			return err
 		}
 		changes := ChangeSet{EmployeeID: employeeID, PlanVersion: planVersion, Entries: map[uuid.UUID]*TimeEntry{}}
-		entry, err = apply(&edit{tx: tx, author: author, zone: employer.Zone, now: s.Now(), changes: changes})
+		entryID, err = apply(&edit{tx: tx, author: author, zone: employer.Zone, now: s.Now(), changes: changes})
 		return err
 	})
 	if errors.Is(err, ErrStaleRead) { // an invoice or a review came in between
@@ -54,7 +54,7 @@ func (s *Service) runEdit(ctx context.Context, author Author, employeeID uuid.UU
 	}
 	s.Events.NotifyManagers(author.CompanyID, api.LiveEventTypeTimeEntriesChanged)
 	s.Events.NotifyPhones(employeeID)
-	return s.GetTimeEntry(ctx, author.CompanyID, entry.ID)
+	return s.GetTimeEntry(ctx, author.CompanyID, entryID)
 }
 
 // findEntry returns an entry of the company, without its pauses.
