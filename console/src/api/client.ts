@@ -1,5 +1,6 @@
 import { createApiClient } from '@klarzeit/common';
 import axios from 'axios';
+import { attachIdempotencyKeys } from './idempotencyKeys';
 
 export const http = axios.create({
   baseURL: '/api',
@@ -7,5 +8,6 @@ export const http = axios.create({
   // Repeats the name of an array parameter, as OpenAPI's form style does.
   paramsSerializer: { indexes: null },
 });
+attachIdempotencyKeys(http);
 
 export const api = createApiClient(http);

@@ -1,0 +1,53 @@
+import type { Page } from '@playwright/test';
+import { expect, test, yesterday, type TestCompany } from '../fixtures';
+import { createStaffedSite } from './staffedSite';
+
+function clickSave(page: Page) {
+  return page.getByRole('button', { name: 'Save', exact: true }).click();
+}
+
+/** Saves a forgotten entry, which the server stores while the browser receives no reply. */
+async function saveEntryWithoutReply(page: Page, company: TestCompany) {
+  const { employee, site } = await createStaffedSite(company);
+  const { id } = await company.createAssignment({
+    employeeId: employee.id,
+    siteId: site.id,
+    date: yesterday,
+    plannedStart: '06:00',
+    plannedEnd: '08:30',
+  });
+  await page.goto(`/time-entries?new=1&assignmentId=${id}&date=${yesterday}`);
+  await page.getByRole('button', { name: 'Forgot to start', exact: true }).click();
+  await page.route(
+    '**/api/time-entries',
+    async route => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  await clickSave(page);
+  await expect(page.getByText('The server cannot be reached')).toBeVisible();
+}
+
+test('saving again adds no second entry', async ({ consolePage: page, company }) => {
+  await saveEntryWithoutReply(page, company);
+
+  await clickSave(page);
+
+  await expect(page.getByText('Time added')).toBeVisible();
+  expect((await company.api.get('/time-entries')).items).toHaveLength(1);
+});
+
+test('saving other times says that the first attempt was stored', async ({
+  consolePage: page,
+  company,
+}) => {
+  await saveEntryWithoutReply(page, company);
+  await page.getByRole('textbox', { name: 'End', exact: true }).fill('900');
+
+  await clickSave(page);
+
+  await expect(page.getByText('Your previous attempt was saved after all')).toBeVisible();
+  expect((await company.api.get('/time-entries')).items).toMatchObject([{ workedSeconds: 9000 }]);
+});
