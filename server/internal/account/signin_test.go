@@ -7,6 +7,7 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"klarzeit/server/internal/api"
 	"klarzeit/server/internal/apitest"
@@ -44,6 +45,20 @@ func TestSignInAnswersAnUnknownAddressAsAWrongPassword(t *testing.T) {
 	wrongPassword.RequireError(http.StatusUnauthorized, "invalid_credentials")
 	assert.Equal(t, wrongPassword.Status, unknownAddress.Status)
 	assert.Equal(t, wrongPassword.Body, unknownAddress.Body)
+}
+
+func TestSignInDuringAPasswordChangeStartsNoSession(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	manager := server.RegisterCompany()
+	passwordChange := server.HoldLocks("UPDATE managers SET password_hash = 'replaced'")
+	responses := make(chan apitest.Response, 1)
+
+	go func() { responses <- signIn(server, manager.Email, manager.Password) }()
+	server.WaitUntilBlockedBy(passwordChange)
+	require.NoError(t, passwordChange.Commit().Error)
+
+	(<-responses).RequireError(http.StatusUnauthorized, "invalid_credentials")
 }
 
 func TestFailedSignInsAreLimitedAcrossInstances(t *testing.T) {

@@ -58,14 +58,10 @@ func TestAnEditReachesAPhoneWhoseFirstEntryAtTheSiteIsCreatedDuringTheEdit(t *te
 	day := apitest.NewWorkday(t)
 	siteID := day.Manager.CreateSite("Büro").ID
 	// The edit writes the rate after the plan versions, so this lock holds it just before its commit.
-	rateLock := day.Server.DB.Begin()
-	defer rateLock.Rollback()
-	require.NoError(t, rateLock.Exec("LOCK TABLE site_rates IN SHARE MODE").Error)
+	rateLock := day.Server.HoldLocks("LOCK TABLE site_rates IN SHARE MODE")
 	var requests sync.WaitGroup
 	requests.Go(func() { updateSite(day.Manager, siteID, apitest.Object{"name": "Lager", "hourlyRateCents": 2700}) })
-	require.Eventually(t, func() bool {
-		return day.Server.DB.Exec("SELECT FROM pg_locks WHERE relation = 'site_rates'::regclass AND NOT granted").RowsAffected > 0
-	}, apitest.WaitTimeout, 5*time.Millisecond)
+	day.Server.WaitUntilBlockedBy(rateLock)
 
 	var firstPull apitest.Response
 	pulled := make(chan struct{})
@@ -78,7 +74,7 @@ func TestAnEditReachesAPhoneWhoseFirstEntryAtTheSiteIsCreatedDuringTheEdit(t *te
 	case <-pulled:
 	case <-time.After(time.Second): // the entry waits for the edit
 	}
-	rateLock.Rollback()
+	require.NoError(t, rateLock.Commit().Error)
 	requests.Wait()
 
 	secondPull := day.Phone.WithHeader("If-None-Match", firstPull.Header.Get("ETag")).Get(apitest.PlanPath)
