@@ -61,6 +61,7 @@ func TestUnusableLogoIsRefusedWithItsCause(t *testing.T) {
 	manager := server.RegisterCompany()
 
 	uploadLogo(manager, []byte("<svg/>")).RequireError(http.StatusBadRequest, "unsupported_image")
+	uploadLogo(manager, encodeJPEG(t, 0, 0)).RequireError(http.StatusBadRequest, "unsupported_image")
 	uploadLogo(manager, encodeJPEG(t, 4001, 1)).RequireError(http.StatusBadRequest, "image_too_large")
 	uploadLogo(manager, make([]byte, 2<<20+1)).RequireError(http.StatusRequestEntityTooLarge, "body_too_large")
 

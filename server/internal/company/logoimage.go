@@ -23,7 +23,7 @@ const (
 func convertLogo(upload []byte) ([]byte, error) {
 	unsupported := apperror.New(http.StatusBadRequest, "unsupported_image", "file must be a PNG or JPEG image")
 	header, format, err := image.DecodeConfig(bytes.NewReader(upload))
-	if err != nil || (format != "png" && format != "jpeg") {
+	if err != nil || (format != "png" && format != "jpeg") || min(header.Width, header.Height) == 0 {
 		return nil, unsupported
 	}
 	longestSide := max(header.Width, header.Height)
