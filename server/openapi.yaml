@@ -440,7 +440,8 @@ paths:
     get:
       operationId: findSubstitutes
       description: Active employees who are neither absent nor planned at the assignment's time. Those who
-        know the site come first, then those with the least planned time in that week.
+        know the site come first, then those with the least planned time in that week. Those who
+        would rest less than 11 hours before or after another date's assignment come last.
       responses:
         "200":
           description: The substitutes.

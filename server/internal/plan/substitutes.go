@@ -13,8 +13,12 @@ import (
 	"klarzeit/server/internal/collection"
 )
 
-// siteHistoryDays is how far back an assignment counts as knowing its site.
-const siteHistoryDays = 180
+const (
+	// siteHistoryDays is how far back an assignment counts as knowing its site.
+	siteHistoryDays = 180
+	// minRest is the time between two working days that ArbZG §5 requires.
+	minRest = 11 * time.Hour
+)
 
 // FindSubstitutes returns the employees who are free for the assignment, the best suited first.
 func (s *Service) FindSubstitutes(ctx context.Context, companyID, assignmentID uuid.UUID) (api.SubstituteList, error) {
@@ -39,18 +43,27 @@ func (s *Service) FindSubstitutes(ctx context.Context, companyID, assignmentID u
 	}
 
 	assignmentsByEmployee, absencesByEmployee := collection.GroupBy(assignments, getEmployeeID), collection.GroupBy(absences, getAbsentEmployeeID)
+	var rested, unrested []api.Substitute
 	for _, employee := range employees {
 		planned := assignmentsByEmployee[employee.ID]
-		if employee.ID == target.EmployeeID || len(absencesByEmployee[employee.ID]) > 0 || plan.hasOverlap(planned, target) {
+		if employee.ID == target.EmployeeID || len(absencesByEmployee[employee.ID]) > 0 || plan.hasAssignmentWithin(0, planned, target) {
 			continue
 		}
-		list.Items = append(list.Items, api.Substitute{
+		substitute := api.Substitute{
 			Employee:            employee.toAPI(),
 			SiteAssignmentCount: siteCounts[employee.ID],
 			WeekPlannedSeconds:  plan.sumWeekSeconds(planned, weekStart),
-		})
+		}
+		if plan.shortensRest(planned, target) {
+			unrested = append(unrested, substitute)
+		} else {
+			rested = append(rested, substitute)
+		}
 	}
-	slices.SortStableFunc(list.Items, compareSubstitutes)
+	for _, group := range [][]api.Substitute{rested, unrested} {
+		slices.SortStableFunc(group, compareSubstitutes)
+		list.Items = append(list.Items, group...)
+	}
 	return list, nil
 }
 
@@ -74,11 +87,18 @@ func (s scope) countRecentAssignments(target Assignment) (map[uuid.UUID]int, err
 	return countsByEmployee, err
 }
 
-func (s scope) hasOverlap(assignments []Assignment, target Assignment) bool {
+// shortensRest reports whether target leaves less than minRest to an assignment of another date.
+func (s scope) shortensRest(assignments []Assignment, target Assignment) bool {
+	otherDates := slices.DeleteFunc(slices.Clone(assignments), func(assignment Assignment) bool { return assignment.Date == target.Date })
+	return s.hasAssignmentWithin(minRest, otherDates, target)
+}
+
+// hasAssignmentWithin reports whether one of assignments overlaps target, widened by margin at both ends.
+func (s scope) hasAssignmentWithin(margin time.Duration, assignments []Assignment, target Assignment) bool {
 	targetStartsAt, targetEndsAt := target.GetInterval(s.company.Zone)
 	return slices.ContainsFunc(assignments, func(assignment Assignment) bool {
 		startsAt, endsAt := assignment.GetInterval(s.company.Zone)
-		return isOverlapping(startsAt, endsAt, targetStartsAt, targetEndsAt)
+		return isOverlapping(startsAt, endsAt, targetStartsAt.Add(-margin), targetEndsAt.Add(margin))
 	})
 }
 

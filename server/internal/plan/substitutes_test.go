@@ -43,6 +43,28 @@ func TestSubstitutesWhoKnowTheSiteComeFirstThenTheLeastPlanned(t *testing.T) {
 	assert.Equal(t, []string{"Marek Nowak", "Zofia Free", "Anna Busy"}, names)
 }
 
+func TestSubstitutesWhoWouldRestLessThan11HoursComeLast(t *testing.T) {
+	f := newFixture(t)
+	f.CreateAssignment(f.marekID, f.siteID, object{"date": "2027-01-11", "plannedStart": "20:00", "plannedEnd": "21:01"})
+	hotelID := f.CreateSite("Hotel").ID
+	f.CreateAssignment(f.CreateEmployee("Rested").ID, hotelID, object{"date": "2027-01-11", "plannedStart": "18:00", "plannedEnd": "21:00"})
+	f.CreateAssignment(f.CreateEmployee("Split shift").ID, hotelID, object{"plannedStart": "16:00", "plannedEnd": "20:00"})
+
+	names := listNames(f.findSubstitutes(f.createAssignment().ID))
+
+	assert.Equal(t, []string{"Rested", "Split shift", "Marek Nowak"}, names)
+}
+
+func TestSubstitutesWhoStartEarlyOnTheNextDayComeLast(t *testing.T) {
+	f := newFixture(t)
+	f.CreateAssignment(f.marekID, f.siteID, object{"date": "2027-01-13"})
+	f.CreateAssignment(f.CreateEmployee("Rested").ID, f.siteID, object{"date": "2027-01-13", "plannedStart": "09:00", "plannedEnd": "15:00"})
+
+	names := listNames(f.findSubstitutes(f.createAssignment(object{"plannedStart": "20:00", "plannedEnd": "22:00"}).ID))
+
+	assert.Equal(t, []string{"Rested", "Marek Nowak"}, names)
+}
+
 func TestSubstitutesHoursCoverMondayToSunday(t *testing.T) {
 	f := newFixture(t)
 	for _, date := range []string{"2027-01-10", "2027-01-11", "2027-01-17", "2027-01-18"} {
