@@ -1,5 +1,5 @@
 import { toWallTime } from '../../mobile/src/domain/companyTime';
-import type { AssignmentView, Records, TimerEvent } from '../../mobile/src/domain/types';
+import type { AssignmentView, Records, TimeEntry, TimerEvent } from '../../mobile/src/domain/types';
 import type { Session } from '../../mobile/src/services/session';
 import { selectProfile } from '../../mobile/src/store/store';
 import { defaultPosition } from '../fake-device/fakeState';
@@ -54,7 +54,7 @@ async function reserveTapInstant(world: World, phone: SimulatedPhone): Promise<n
   return phone.device.clock.now();
 }
 
-function describeTap(event: TimerEvent, at: number, { timeEntry }: AssignmentView): Tap {
+function describeTap(event: TimerEvent, at: number, timeEntry: TimeEntry | null): Tap {
   const isEnding = event === 'resume' || event === 'stop';
   const openPauses = timeEntry?.pauses.filter(pause => pause.endedAt === null) ?? [];
   return {
@@ -99,7 +99,7 @@ export async function tapTimerButton(
 
   const toggleEvent = view.status === 'paused' ? 'resume' : 'pause';
   const openEvent = isStopForced || random.drawBoolean(35) ? 'stop' : toggleEvent;
-  const tap = describeTap(openView ? openEvent : 'start', at, view);
+  const tap = describeTap(openView ? openEvent : 'start', at, view.timeEntry);
   if (tap.event === 'stop' && random.drawBoolean(50)) tap.note = `Notiz ✓ ${at}`;
   const gps = random.drawWeighted({ instant: 6, unavailable: 1, hanging: 2 });
   const lat = defaultPosition.lat + random.drawInteger(0, 500) / 1e5;
@@ -127,16 +127,18 @@ export async function requestCorrection(
   const { random, model } = world;
   const at = await reserveTapInstant(world, phone);
   const views = await phone.loadViews();
-  const view = random.drawItem(views.filter(item => item.correctionReasons.length > 0));
-  const reason = random.drawItem(view?.correctionReasons ?? []);
+  const targets = views.flatMap(view => view.correctionTargets);
+  const target = random.drawItem(targets.filter(({ reasons }) => reasons.length > 0));
+  const reason = random.drawItem(target?.reasons ?? []);
   const session = phone.getSession();
-  if (!view || !reason || !session) return;
+  if (!target || !reason || !session) return;
 
-  const knownStart = view.timeEntry?.startedAt ?? view.assignment?.startsAt ?? at;
+  const { timeEntry, plannedTimes } = target;
+  const knownStart = timeEntry?.startedAt ?? plannedTimes?.startsAt ?? at;
   const start = (Math.floor(knownStart / minuteMs) - random.drawInteger(20, 60)) * minuteMs;
   const typedStop = start + random.drawInteger(5, 50) * minuteMs;
   // Typing the recorded minute leaves the stop as it is, seconds included.
-  const recordedStop = view.timeEntry?.stoppedAt ?? typedStop;
+  const recordedStop = timeEntry?.stoppedAt ?? typedStop;
   const stop =
     Math.floor(recordedStop / minuteMs) * minuteMs === typedStop ? recordedStop : typedStop;
   const { utcOffsets } = selectProfile(phone.services.store.getState());
@@ -148,7 +150,7 @@ export async function requestCorrection(
     stop: toWallTime(stop, utcOffsets),
   };
   const { result, recordsAfterKill } = await runOnPhone(world, phone, fault, () =>
-    session.requestCorrection(view, input),
+    session.requestCorrection(target, input),
   );
 
   const records = recordsAfterKill ?? (await phone.loadRecords());
@@ -157,8 +159,8 @@ export async function requestCorrection(
     : records.correctionRequests.some(request => request.note === note);
   if (isRecorded) model.requests.set(note, { start, stop });
   // A request also stops an open entry: both are stored, or neither.
-  const wasOpen = /running|paused/.test(view.status);
-  if (isRecorded && wasOpen) model.taps.push(describeTap('stop', at, view));
+  const wasOpen = timeEntry?.stoppedAt === null;
+  if (isRecorded && wasOpen) model.taps.push(describeTap('stop', at, timeEntry));
   world.trace.push(`${phone.name}: ${note}: ${result ?? 'killed'}, recorded: ${isRecorded}`);
 }
 

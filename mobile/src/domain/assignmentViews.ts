@@ -1,16 +1,9 @@
 import { sortBy } from './collections';
 import { addDays, hourMs, secondMs, toInstant } from './companyTime';
+import { listCorrectionTargets } from './correctionTargets';
 import { listReminders } from './reminders';
 import { getTimerStatus, isOpen } from './timerState';
-import type {
-  Assignment,
-  AssignmentView,
-  CorrectionReason,
-  Instant,
-  Records,
-  TimeEntry,
-  UtcOffset,
-} from './types';
+import type { Assignment, AssignmentView, Instant, Records, TimeEntry, UtcOffset } from './types';
 import { sumWorkedSeconds } from './workedTime';
 
 /** The current time and the company's offsets, which every view depends on. */
@@ -33,7 +26,7 @@ export function isStartWindowOpen(assignment: Assignment, context: ViewContext):
 
 type ViewState = Pick<
   AssignmentView,
-  'date' | 'site' | 'status' | 'canStart' | 'startOpensAt' | 'correctionReasons' | 'dueReminder'
+  'date' | 'site' | 'status' | 'canStart' | 'startOpensAt' | 'dueReminder'
 >;
 
 function getUnstartedState(assignment: Assignment, context: ViewContext): ViewState {
@@ -44,23 +37,18 @@ function getUnstartedState(assignment: Assignment, context: ViewContext): ViewSt
     status: context.now < closesAt ? 'planned' : 'missed',
     canStart: isStartWindowOpen(assignment, context),
     startOpensAt: context.now < opensAt ? opensAt : null,
-    correctionReasons: assignment.startsAt < context.now ? ['forgot_start'] : [],
     dueReminder: null,
   };
 }
 
 function getStartedState(entry: TimeEntry, assignment: Assignment | null, now: Instant): ViewState {
   const reminders = isOpen(entry) ? listReminders(entry, assignment) : [];
-  const correctionReasons: CorrectionReason[] = isOpen(entry)
-    ? ['forgot_stop']
-    : ['forgot_start', 'forgot_stop', 'stopped_by_mistake'];
   return {
     date: assignment?.date ?? entry.date,
     site: entry.site,
     status: getTimerStatus(entry),
     canStart: false,
     startOpensAt: null,
-    correctionReasons: entry.isRejected ? [] : correctionReasons,
     dueReminder: reminders.find(reminder => reminder.triggerAt <= now)?.kind ?? null,
   };
 }
@@ -89,15 +77,13 @@ export function buildAssignmentView(
     ),
     request => -request.createdAt,
   );
-  const hasPendingRequest = correctionRequests.some(request => request.status === 'pending');
+  const viewRecords = { assignment, timeEntries: entries, correctionRequests };
   return {
     ...state,
     id: viewId,
-    assignment,
-    timeEntries: entries,
+    ...viewRecords,
     timeEntry,
-    correctionRequests,
-    correctionReasons: hasPendingRequest ? [] : state.correctionReasons,
+    correctionTargets: listCorrectionTargets(viewId, viewRecords, context.now),
     plannedSeconds: assignment ? (assignment.endsAt - assignment.startsAt) / secondMs : 0,
     workedSeconds: sumWorkedSeconds(entries),
   };

@@ -11,13 +11,14 @@ import { getDefaultProposal, resolveProposal } from './correctionProposal';
 const morning = buildAssignment('a', '08:00', '10:00');
 const later = buildContext('2027-12-01 12:00');
 
-function buildView(assignment, entry?) {
-  return buildAssignmentView('a', buildRecords([assignment], entry ? [entry] : []), later);
+function buildTarget(assignment, entry?) {
+  const records = buildRecords([assignment], entry ? [entry] : []);
+  return buildAssignmentView('a', records, later).correctionTargets[0];
 }
 
 function resolveForPlan(plannedStart, start, stop) {
-  const view = buildView(buildAssignment('a', plannedStart, plannedStart));
-  return resolveProposal(view, { start, stop }, later);
+  const target = buildTarget(buildAssignment('a', plannedStart, plannedStart));
+  return resolveProposal(target, { start, stop }, later);
 }
 
 test.each([
@@ -26,13 +27,13 @@ test.each([
   ['forgot_stop', '08:05', null, { start: '08:05', stop: '10:00' }],
   ['stopped_by_mistake', '08:05', '08:06', { start: '08:05', stop: '10:00' }],
 ])('the defaults for %s of an entry from %s to %s', (reason, start, stop, expected) => {
-  const view = buildView(morning, buildTimeEntry('a', start, stop));
+  const target = buildTarget(morning, buildTimeEntry('a', start, stop));
 
-  expect(getDefaultProposal(view, reason, later)).toEqual(expected);
+  expect(getDefaultProposal(target, reason, later)).toEqual(expected);
 });
 
 test('the default stop is never in the future', () => {
-  const defaults = getDefaultProposal(buildView(morning), 'forgot_start', buildContext('09:10'));
+  const defaults = getDefaultProposal(buildTarget(morning), 'forgot_start', buildContext('09:10'));
 
   expect(defaults).toEqual({ start: '08:00', stop: '09:10' });
 });
@@ -64,9 +65,9 @@ test.each(['2027-10-31T02:05:17+02:00', '2027-10-31T02:05:17+01:00'])(
   'an unchanged start keeps its instant %s',
   text => {
     const startedAt = Date.parse(text);
-    const view = buildView(morning, buildTimeEntry('a', '08:00', null, { startedAt }));
+    const target = buildTarget(morning, buildTimeEntry('a', '08:00', null, { startedAt }));
 
-    expect(resolveProposal(view, { start: '02:05', stop: '05:00' }, later).startedAt).toBe(
+    expect(resolveProposal(target, { start: '02:05', stop: '05:00' }, later).startedAt).toBe(
       startedAt,
     );
   },
@@ -74,9 +75,9 @@ test.each(['2027-10-31T02:05:17+02:00', '2027-10-31T02:05:17+01:00'])(
 
 test('recorded pauses are deducted', () => {
   const pause = { id: 'p', startedAt: parseBerlinTime('09:00'), endedAt: parseBerlinTime('09:15') };
-  const view = buildView(morning, buildTimeEntry('a', '08:00', null, { pauses: [pause] }));
+  const target = buildTarget(morning, buildTimeEntry('a', '08:00', null, { pauses: [pause] }));
 
-  expect(resolveProposal(view, { start: '8', stop: '10' }, later).workedSeconds).toBe(6300);
+  expect(resolveProposal(target, { start: '8', stop: '10' }, later).workedSeconds).toBe(6300);
 });
 
 test.each([
@@ -86,7 +87,7 @@ test.each([
   ['08:00', '12:01', 'in_future'],
   ['08:00', '09:00', 'unchanged'],
 ])('%s to "%s" is refused as %s', (start, stop, error) => {
-  const view = buildView(morning, buildTimeEntry('a', '08:00', '09:00'));
+  const target = buildTarget(morning, buildTimeEntry('a', '08:00', '09:00'));
 
-  expect(resolveProposal(view, { start, stop }, buildContext('12:00'))).toEqual({ error });
+  expect(resolveProposal(target, { start, stop }, buildContext('12:00'))).toEqual({ error });
 });

@@ -2,7 +2,7 @@ import { parseWallTime } from '@klarzeit/common';
 import type { ViewContext } from './assignmentViews';
 import { sortBy } from './collections';
 import { addDays, dayMs, findInstants, hourMs, toLocalDate, toWallTime } from './companyTime';
-import type { AssignmentView, CorrectionReason, Instant, UtcOffset, WallTime } from './types';
+import type { CorrectionReason, CorrectionTarget, Instant, UtcOffset, WallTime } from './types';
 import { calculateWorkedSeconds } from './workedTime';
 
 /** A proposed start may be on another date than the recorded or planned one only this close to it. */
@@ -24,22 +24,22 @@ export type Proposal =
       endsNextDay: boolean;
     };
 
-function getKnownStart({ timeEntry, assignment }: AssignmentView, now: Instant): Instant {
-  return timeEntry?.startedAt ?? assignment?.startsAt ?? now;
+function getKnownStart({ timeEntry, plannedTimes }: CorrectionTarget, now: Instant): Instant {
+  return timeEntry?.startedAt ?? plannedTimes?.startsAt ?? now;
 }
 
 /** Returns the recorded times, with the planned time in place of the one that `reason` disputes. */
 export function getDefaultProposal(
-  view: AssignmentView,
+  target: CorrectionTarget,
   reason: CorrectionReason,
   { now, utcOffsets }: ViewContext,
 ): ProposalInput {
-  const { assignment, timeEntry } = view;
-  const knownStart = getKnownStart(view, now);
-  const plannedStop = assignment && assignment.endsAt > knownStart ? assignment.endsAt : null;
+  const { plannedTimes, timeEntry } = target;
+  const knownStart = getKnownStart(target, now);
+  const plannedStop = plannedTimes && plannedTimes.endsAt > knownStart ? plannedTimes.endsAt : null;
   const recordedStop = timeEntry?.stoppedAt;
   const isStartDisputed = reason === 'forgot_start';
-  const start = isStartDisputed ? Math.min(assignment?.startsAt ?? now, knownStart) : knownStart;
+  const start = isStartDisputed ? Math.min(plannedTimes?.startsAt ?? now, knownStart) : knownStart;
   const stop = isStartDisputed ? (recordedStop ?? plannedStop) : (plannedStop ?? recordedStop);
   return {
     start: toWallTime(start, utcOffsets),
@@ -80,7 +80,7 @@ function resolveStop(
  * may cross midnight. A time that was left as recorded keeps its exact instant.
  */
 export function resolveProposal(
-  view: AssignmentView,
+  target: CorrectionTarget,
   input: ProposalInput,
   { now, utcOffsets }: ViewContext,
 ): Proposal {
@@ -90,8 +90,8 @@ export function resolveProposal(
   if (stop === null) return { error: 'invalid_stop' };
   if (start === stop) return { error: 'empty' };
 
-  const entry = view.timeEntry;
-  const startedAt = resolveStart(start, getKnownStart(view, now), utcOffsets);
+  const entry = target.timeEntry;
+  const startedAt = resolveStart(start, getKnownStart(target, now), utcOffsets);
   const stoppedAt = resolveStop(stop, startedAt, entry?.stoppedAt ?? null, utcOffsets);
   if (stoppedAt > now) return { error: 'in_future' };
   if (stoppedAt - startedAt > dayMs) return { error: 'too_long' };

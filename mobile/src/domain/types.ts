@@ -120,10 +120,22 @@ export type AssignmentView = {
   canStart: boolean;
   /** When Start becomes possible, while that is in the future. */
   startOpensAt: Instant | null;
-  /** The reasons for which a correction can be requested; empty when none can. */
-  correctionReasons: CorrectionReason[];
+  /** One for each of `timeEntries`, or a single one for an assignment without an entry. */
+  correctionTargets: CorrectionTarget[];
   /** The reminder that is due for the open entry. */
   dueReminder: ReminderKind | null;
+};
+
+/** What a correction request refers to. */
+export type CorrectionTarget = {
+  viewId: string;
+  site: Site;
+  /** Null for an assignment that was never started. */
+  timeEntry: TimeEntry | null;
+  /** The planned times, less what the assignment's other entries cover. Null without a plan. */
+  plannedTimes: Pick<Assignment, 'startsAt' | 'endsAt'> | null;
+  /** The reasons for which a correction can be requested; empty when none can. */
+  reasons: CorrectionReason[];
 };
 
 export type ReminderKind = 'maxDuration' | 'plannedEnd';

@@ -1,4 +1,5 @@
 export type { Proposal, ProposalError, ProposalInput } from '../domain/correctionProposal';
+export { findCorrectionTarget, getTimeEntryId } from '../domain/correctionTargets';
 export { maxNoteLength } from '../domain/timerState';
 export type * from '../domain/types';
 export type { Translate } from '../services/context';

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { hasOpenEntry } from '../domain/assignmentViews';
 import {
   getDefaultProposal,
   resolveProposal,
   type ProposalInput,
 } from '../domain/correctionProposal';
-import type { AssignmentView, CorrectionReason } from '../domain/types';
+import { isOpen } from '../domain/timerState';
+import type { CorrectionReason, CorrectionTarget } from '../domain/types';
 import type {
   CorrectionRequestInput,
   CorrectionRequestResult,
@@ -13,24 +13,25 @@ import type {
 import { useViewContext } from './useCompanyTime';
 import { useServices } from './useServices';
 
-export function useCorrectionRequest(view: AssignmentView) {
+export function useCorrectionRequest(target: CorrectionTarget) {
   const services = useServices();
-  const { utcOffsets } = useViewContext();
+  const { now, utcOffsets } = useViewContext();
   const [isPending, setPending] = useState(false);
   const getContext = () => ({ now: services.device.clock.now(), utcOffsets });
 
   async function submit(input: CorrectionRequestInput): Promise<CorrectionRequestResult> {
     setPending(true);
-    const result = await services.getSession()?.requestCorrection(view, input);
+    const result = await services.getSession()?.requestCorrection(target, input);
     setPending(false);
     return result ?? 'invalid';
   }
 
   return {
-    getDefaults: (reason: CorrectionReason) => getDefaultProposal(view, reason, getContext()),
-    preview: (input: ProposalInput) => resolveProposal(view, input, getContext()),
+    getDefaults: (reason: CorrectionReason) => getDefaultProposal(target, reason, getContext()),
+    preview: (input: ProposalInput) => resolveProposal(target, input, getContext()),
     submit,
     isPending,
-    stopsTimer: hasOpenEntry(view),
+    stopsTimer: target.timeEntry !== null && isOpen(target.timeEntry),
+    isBeforePlannedEnd: target.plannedTimes !== null && now < target.plannedTimes.endsAt,
   };
 }

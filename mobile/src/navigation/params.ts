@@ -13,8 +13,8 @@ export type AuthStackParams = { SignIn: undefined; Scanner: undefined; Language:
 export type AppStackParams = {
   Tabs: NavigatorScreenParams<TabParams>;
   Assignment: { viewId: string };
-  /** `reasons` is fixed on opening, because sending a request empties the view's own list. */
-  CorrectionRequest: { viewId: string; reasons: CorrectionReason[] };
+  /** `reasons` is fixed on opening, because sending a request empties the target's own list. */
+  CorrectionRequest: { viewId: string; timeEntryId: string | null; reasons: CorrectionReason[] };
   Language: undefined;
   Privacy: undefined;
 };

@@ -7,7 +7,8 @@ async function setUp() {
   const workday = await startWorkday();
   const loadAssignment = () => workday.loadView(workday.assignment.id);
   async function requestCorrection(input) {
-    const result = await workday.session.requestCorrection(await loadAssignment(), input);
+    const [target] = (await loadAssignment()).correctionTargets;
+    const result = await workday.session.requestCorrection(target, input);
     await flushPromises();
     return result;
   }
@@ -47,8 +48,8 @@ test('a request for an open entry stops it at the current time', async () => {
 test('a double tap sends one request', async () => {
   const { session, advanceTo, loadAssignment, api } = await setUp();
   advanceTo('11:00');
-  const view = await loadAssignment();
-  await Promise.all([1, 2].map(() => session.requestCorrection(view, forgotStart)));
+  const [target] = (await loadAssignment()).correctionTargets;
+  await Promise.all([1, 2].map(() => session.requestCorrection(target, forgotStart)));
   await flushPromises();
 
   expect(api.correctionRequests).toHaveLength(1);

@@ -1,11 +1,12 @@
 import { describeCorrectionRequest } from '../api/syncPayloads';
 import type { Transaction } from '../db/database';
 import { insertCorrectionRequest, loadViewRecords } from '../db/recordRepository';
-import { buildAssignmentView, hasOpenEntry } from '../domain/assignmentViews';
+import { buildAssignmentView } from '../domain/assignmentViews';
 import { toLocalDate } from '../domain/companyTime';
 import { resolveProposal, type ProposalInput } from '../domain/correctionProposal';
-import { normalizeNote } from '../domain/timerState';
-import type { AssignmentView, CorrectionReason, CorrectionRequest } from '../domain/types';
+import { findCorrectionTarget, getTimeEntryId } from '../domain/correctionTargets';
+import { isOpen, normalizeNote } from '../domain/timerState';
+import type { CorrectionReason, CorrectionRequest, CorrectionTarget } from '../domain/types';
 import { getViewContext, reportError, type SessionContext } from './context';
 import { enqueueChanges } from './sync/enqueueChanges';
 import type { SyncService } from './sync/syncService';
@@ -23,17 +24,17 @@ export function createCorrectionRequestService(
   const { device, database } = context;
 
   function buildRequest(
-    view: AssignmentView,
+    target: CorrectionTarget,
     input: CorrectionRequestInput,
   ): CorrectionRequest | null {
     const time = getViewContext(context);
-    const proposal = resolveProposal(view, input, time);
+    const proposal = resolveProposal(target, input, time);
     if (proposal.error !== null) return null;
     return {
       id: device.createId(),
-      assignmentId: view.timeEntry ? view.timeEntry.assignmentId : view.id,
-      timeEntryId: view.timeEntry?.id ?? null,
-      site: view.site,
+      assignmentId: target.timeEntry ? target.timeEntry.assignmentId : target.viewId,
+      timeEntryId: getTimeEntryId(target),
+      site: target.site,
       date: toLocalDate(proposal.startedAt, time.utcOffsets),
       reason: input.reason,
       startedAt: proposal.startedAt,
@@ -54,7 +55,8 @@ export function createCorrectionRequestService(
   ): Promise<boolean> {
     const records = await loadViewRecords(tx, [viewId]);
     const view = buildAssignmentView(viewId, records, getViewContext(context));
-    if (!view?.correctionReasons.includes(request.reason)) return false;
+    const target = findCorrectionTarget(view?.correctionTargets ?? [], request.timeEntryId);
+    if (!target?.reasons.includes(request.reason)) return false;
     await insertCorrectionRequest(tx, request);
     await enqueueChanges(tx, device, [describeCorrectionRequest(request)]);
     return true;
@@ -63,22 +65,23 @@ export function createCorrectionRequestService(
   return {
     /** Also stops an open entry, so that the next assignment can be started. */
     async requestCorrection(
-      view: AssignmentView,
+      target: CorrectionTarget,
       input: CorrectionRequestInput,
     ): Promise<CorrectionRequestResult> {
-      const request = context.isClosed() ? null : buildRequest(view, input);
-      if (!request || !view.correctionReasons.includes(input.reason)) return 'invalid';
-      if (view.timeEntry && hasOpenEntry(view)) {
+      const request = context.isClosed() ? null : buildRequest(target, input);
+      if (!request || !target.reasons.includes(input.reason)) return 'invalid';
+      const { viewId, timeEntry } = target;
+      if (timeEntry && isOpen(timeEntry)) {
         let isStored = false;
-        const { status } = await timer.stopTimeEntry(view.timeEntry.id, '', async tx => {
-          isStored = await storeRequest(tx, view.id, request);
+        const { status } = await timer.stopTimeEntry(timeEntry.id, '', async tx => {
+          isStored = await storeRequest(tx, viewId, request);
         });
         if (status === 'storage_failed') return status;
         if (status === 'ok') return isStored ? 'ok' : 'invalid';
       }
       try {
-        if (!(await database.runTransaction(tx => storeRequest(tx, view.id, request))))
-          return 'invalid';
+        const isStored = await database.runTransaction(tx => storeRequest(tx, viewId, request));
+        if (!isStored) return 'invalid';
       } catch (error) {
         reportError(context, error);
         return 'storage_failed';

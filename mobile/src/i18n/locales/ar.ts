@@ -183,6 +183,7 @@ export const ar: Translation = {
     minutesEarlier: '{{field}}: تقديم خمس دقائق',
     endsNextDay: 'ينتهي في اليوم التالي',
     stopsTimer: 'الإرسال يُنهي مؤقّتك أيضًا.',
+    finishFirst: 'هل ما زلت تعمل؟ أنهِ العمل أولًا، ثم أبلغ عن الوقت كاملًا.',
     submit: 'إرسال إلى المدير',
     submitted: 'تم الحفظ. سترى الرد في «الساعات».',
     discardTitle: 'تجاهل البلاغ؟',

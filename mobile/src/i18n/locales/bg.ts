@@ -183,6 +183,7 @@ export const bg: Translation = {
     minutesEarlier: '{{field}}: пет минути по-рано',
     endsNextDay: 'завършва на следващия ден',
     stopsTimer: 'Изпращането ще спре и таймера Ви.',
+    finishFirst: 'Още ли работите? Първо приключете, после съобщете цялото време.',
     submit: 'Изпрати',
     submitted: 'Запазено. Ще видите отговора в „Часове“.',
     discardTitle: 'Отказ от съобщението?',

@@ -185,6 +185,7 @@ export const de: Translation = {
     minutesEarlier: '{{field}}: fünf Minuten früher',
     endsNextDay: 'endet am nächsten Tag',
     stopsTimer: 'Das Senden stoppt auch Ihren Timer.',
+    finishFirst: 'Arbeiten Sie noch? Melden Sie die ganze Zeit erst nach der Arbeit.',
     submit: 'An Leitung senden',
     submitted: 'Gespeichert. Die Antwort sehen Sie unter Stunden.',
     discardTitle: 'Meldung verwerfen?',

@@ -173,6 +173,7 @@ export const en = {
     minutesEarlier: '{{field}}: five minutes earlier',
     endsNextDay: 'ends the next day',
     stopsTimer: 'Sending this also stops your timer.',
+    finishFirst: 'Still working? Finish first, then report the whole time.',
     submit: 'Send to manager',
     submitted: 'Saved. You will see the answer in Hours.',
     discardTitle: 'Discard your report?',

@@ -184,6 +184,7 @@ export const pl: Translation = {
     minutesEarlier: '{{field}}: pięć minut wcześniej',
     endsNextDay: 'koniec następnego dnia',
     stopsTimer: 'Wysłanie zatrzyma też licznik.',
+    finishFirst: 'Praca jeszcze trwa? Proszę ją najpierw skończyć, a potem zgłosić cały czas.',
     submit: 'Wyślij do kierownika',
     submitted: 'Zapisano. Odpowiedź pojawi się w zakładce Godziny.',
     discardTitle: 'Odrzucić zgłoszenie?',

@@ -184,6 +184,7 @@ export const ro: Translation = {
     minutesEarlier: '{{field}}: cu cinci minute mai devreme',
     endsNextDay: 'se încheie a doua zi',
     stopsTimer: 'Trimiterea oprește și cronometrul.',
+    finishFirst: 'Încă lucrați? Terminați mai întâi, apoi semnalați tot timpul lucrat.',
     submit: 'Trimiteți managerului',
     submitted: 'Salvat. Veți vedea răspunsul în Ore.',
     discardTitle: 'Renunțați la sesizare?',

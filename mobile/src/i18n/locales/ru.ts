@@ -183,6 +183,7 @@ export const ru: Translation = {
     minutesEarlier: '{{field}}: на пять минут раньше',
     endsNextDay: 'до следующего дня',
     stopsTimer: 'Отправка также остановит таймер.',
+    finishFirst: 'Ещё работаете? Сначала закончите, потом сообщите всё время работы.',
     submit: 'Отправить',
     submitted: 'Сохранено. Ответ появится в разделе «Часы».',
     discardTitle: 'Удалить сообщение?',

@@ -183,6 +183,7 @@ export const tr: Translation = {
     minutesEarlier: '{{field}}: beş dakika önce',
     endsNextDay: 'ertesi gün biter',
     stopsTimer: 'Gönderdiğinizde sayacınız da durur.',
+    finishFirst: 'Hâlâ çalışıyor musunuz? Önce işinizi bitirin, sonra tüm süreyi bildirin.',
     submit: 'Yöneticiye gönder',
     submitted: 'Kaydedildi. Yanıtı Saatler’de göreceksiniz.',
     discardTitle: 'Bildirim silinsin mi?',

@@ -1,8 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button/Button';
 import { CorrectionRequestCard } from '../../components/Correction/CorrectionRequestCard';
-import { Info, PencilLine } from '../../components/Icon/icons';
+import { Info } from '../../components/Icon/icons';
 import { BackHeader } from '../../components/Layout/BackHeader';
 import { StackScreen } from '../../components/Layout/StackScreen';
 import { Notice } from '../../components/Notice/Notice';
@@ -12,13 +11,14 @@ import { useAssignment } from '../../hooks';
 import { useFormat } from '../../i18n/useFormat';
 import type { AppStackParams } from '../../navigation/params';
 import { AssignmentPlaceholder } from './AssignmentPlaceholder';
+import { ReportMistakeButton } from './ReportMistakeButton';
 import { SiteCards } from './SiteCards';
 import { TimeEntryCards } from './TimeEntryCards';
 import { TimerCard } from './TimerCard';
 
 type Props = NativeStackScreenProps<AppStackParams, 'Assignment'>;
 
-export function AssignmentScreen({ route, navigation }: Props) {
+export function AssignmentScreen({ route }: Props) {
   const { t } = useTranslation();
   const { formatShortDay, formatSchedule } = useFormat();
   const query = useAssignment(route.params.viewId);
@@ -44,26 +44,20 @@ export function AssignmentScreen({ route, navigation }: Props) {
         <Notice tone="planned" icon={Info} message={t('assignment.notInPlan')} />
       )}
       {isUpcomingOrOpen && <SiteCards view={view} />}
-      {view.timeEntries.map(timeEntry => (
-        <TimeEntryCards key={timeEntry.id} timeEntry={timeEntry} />
-      ))}
+      {view.correctionTargets.map(target =>
+        target.timeEntry ? (
+          <TimeEntryCards
+            key={target.timeEntry.id}
+            timeEntry={target.timeEntry}
+            action={<ReportMistakeButton target={target} />}
+          />
+        ) : (
+          <ReportMistakeButton key={view.id} target={target} />
+        ),
+      )}
       {view.correctionRequests.map(request => (
         <CorrectionRequestCard key={request.id} request={request} />
       ))}
-      {view.correctionReasons.length > 0 && (
-        <Button
-          label={t('correction.title')}
-          icon={PencilLine}
-          variant="secondary"
-          isCompact
-          onPress={() =>
-            navigation.navigate('CorrectionRequest', {
-              viewId: view.id,
-              reasons: view.correctionReasons,
-            })
-          }
-        />
-      )}
       {!isUpcomingOrOpen && <SiteCards view={view} />}
     </StackScreen>
   );

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card/Card';
 import { InfoRow } from '../../components/Card/InfoRow';
@@ -11,8 +12,14 @@ import { useStyles } from '../../theme';
 import { createStyles } from './AssignmentScreen.styles';
 import { LocationLine } from './LocationLine';
 
+type Props = {
+  timeEntry: TimeEntry;
+  /** Shown at the end of the card with the times. */
+  action: ReactNode;
+};
+
 /** What was recorded: the times with their pauses, and the location of each event. */
-export function TimeEntryCards({ timeEntry }: { timeEntry: TimeEntry }) {
+export function TimeEntryCards({ timeEntry, action }: Props) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { formatTimeRange } = useFormat();
@@ -35,6 +42,7 @@ export function TimeEntryCards({ timeEntry }: { timeEntry: TimeEntry }) {
           </IconLine>
         )}
         <TimeEntryRemarks timeEntry={timeEntry} />
+        {action}
       </Card>
       {gpsFixes.length > 1 && (
         <Card style={styles.locationsCard}>

@@ -14,9 +14,10 @@ import { Text } from '../../components/Text/Text';
 import { showToast } from '../../components/Toast/Toast';
 import {
   useCorrectionRequest,
-  type AssignmentView,
   type CorrectionReason,
   type CorrectionRequestResult,
+  type CorrectionTarget,
+  type LocalDate,
   type Proposal,
   type ProposalInput,
 } from '../../hooks';
@@ -27,15 +28,21 @@ import { createStyles } from './CorrectionRequestScreen.styles';
 import { DiscardGuard } from './DiscardGuard';
 import { TimeStepper } from './TimeStepper';
 
-type Props = { view: AssignmentView; reasons: CorrectionReason[]; initialReason: CorrectionReason };
+type Props = {
+  date: LocalDate;
+  target: CorrectionTarget;
+  reasons: CorrectionReason[];
+  initialReason: CorrectionReason;
+};
 
-export function CorrectionRequestForm({ view, reasons, initialReason }: Props) {
+export function CorrectionRequestForm({ date, target, reasons, initialReason }: Props) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { direction } = useTheme();
   const navigation = useNavigation();
   const { formatShortDay } = useFormat();
-  const { getDefaults, preview, submit, isPending, stopsTimer } = useCorrectionRequest(view);
+  const { getDefaults, preview, submit, isPending, stopsTimer, isBeforePlannedEnd } =
+    useCorrectionRequest(target);
   const [reason, setReason] = useState(initialReason);
   const [editedTimes, setEditedTimes] = useState<ProposalInput | null>(null);
   const [note, setNote] = useState('');
@@ -67,7 +74,7 @@ export function CorrectionRequestForm({ view, reasons, initialReason }: Props) {
       header={
         <BackHeader
           title={t('correction.title')}
-          subtitle={`${formatShortDay(view.date)} · ${isolateUserText(view.site.name, direction)}`}
+          subtitle={`${formatShortDay(date)} · ${isolateUserText(target.site.name, direction)}`}
         />
       }
       footer={footer}
@@ -81,6 +88,9 @@ export function CorrectionRequestForm({ view, reasons, initialReason }: Props) {
         value={reason}
         onChange={setReason}
       />
+      {isBeforePlannedEnd && (stopsTimer || reason === 'stopped_by_mistake') && (
+        <Notice tone="planned" icon={Info} message={t('correction.finishFirst')} />
+      )}
       <Text role="heading" variant="strong" style={styles.question}>
         {t('correction.times')}
       </Text>

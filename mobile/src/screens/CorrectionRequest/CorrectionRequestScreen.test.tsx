@@ -1,9 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
   advanceTo,
   press,
   recordShift,
   renderSignedInApp,
+  runAndSettle,
   typeText,
   updateDevice,
 } from '../../testing/renderApp';
@@ -142,4 +143,35 @@ test('discarding leaves the form and sends nothing', async () => {
 
   expect(screen.getByRole('heading', { name: 'Kanzlei Weber' })).toBeOnTheScreen();
   expect(api.correctionRequests).toEqual([]);
+});
+
+test('before the planned end, an open timer is told to finish first', async () => {
+  await renderSignedInApp();
+  await press('Start');
+  await press(/Kanzlei Weber/);
+
+  await press('Report a mistake');
+
+  expect(screen.getByText(/^Still working\? Finish first/)).toBeOnTheScreen();
+});
+
+test('a mistake in the first of two entries leaves the second one running', async () => {
+  const environment = await renderSignedInApp();
+  const { api } = environment;
+  await recordShift(environment, '08:10');
+  const [firstEntry] = api.timeEntries;
+  const startedAt = '2027-01-12T08:00:00.000Z';
+  api.timeEntries.push({ ...firstEntry, id: 'second', startedAt, stoppedAt: null, gpsFixes: [] });
+  await advanceTo(environment, '13:00');
+  await press(/Kanzlei Weber/);
+  const [firstButton] = screen.getAllByRole('button', { name: 'Report a mistake' });
+  await runAndSettle(() => fireEvent.press(firstButton));
+  await press('I stopped by mistake', 'radio');
+
+  await press('Send to manager');
+
+  expect(api.correctionRequests).toMatchObject([
+    { timeEntryId: firstEntry.id, stoppedAt: startedAt },
+  ]);
+  expect(screen.getByTestId('dial')).toHaveTextContent(/Running/);
 });
