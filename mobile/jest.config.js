@@ -14,6 +14,7 @@ const esmPackages = [
 module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/src'],
+  setupFilesAfterEnv: ['<rootDir>/src/testing/unmountAfterEach.ts'],
   // The explicit configFile also applies it to common/ and dev/, which are outside rootDir.
   transform: {
     '^.+\\.(js|mjs|ts|tsx)$': ['babel-jest', { configFile: require.resolve('./babel.config.js') }],
