@@ -2,5 +2,6 @@ import { useAppSelector, useServices } from './useServices';
 
 export function useStartup() {
   const status = useAppSelector(state => state.startup.status);
-  return { status, retry: useServices().startApp };
+  const { startApp, restartWithoutToken } = useServices();
+  return { status, retry: startApp, restartWithoutToken };
 }

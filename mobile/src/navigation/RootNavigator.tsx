@@ -1,10 +1,9 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { StackScreen } from '../components/Layout/StackScreen';
-import { LoadError } from '../components/Placeholder/LoadError';
 import { useLanguage, useSession, useStartup } from '../hooks';
 import { FirstLanguageScreen } from '../screens/Language/FirstLanguageScreen';
 import { SplashScreen } from '../screens/Splash/SplashScreen';
+import { StartupErrorScreen } from '../screens/StartupError/StartupErrorScreen';
 import { useTheme } from '../theme';
 import { AppNavigator } from './AppNavigator';
 import { AuthNavigator } from './AuthNavigator';
@@ -25,13 +24,7 @@ export function RootNavigator() {
   const session = useSession();
 
   if (startup.status === 'loading') return <SplashScreen />;
-  if (startup.status === 'failed') {
-    return (
-      <StackScreen>
-        <LoadError onRetry={startup.retry} />
-      </StackScreen>
-    );
-  }
+  if (startup.status !== 'ready') return <StartupErrorScreen />;
   if (!isChosen) return <FirstLanguageScreen />;
   return (
     // The key discards the navigation state, because both stacks have a Language route.

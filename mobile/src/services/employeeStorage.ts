@@ -12,6 +12,17 @@ import { storageKeys } from './storageKeys';
 
 export type StoredEmployee = { token: string; profile: Profile; database: Database };
 
+/** The keychain failed to return the token, as after Android has lost the key that encrypts it. */
+export class TokenUnreadableError extends Error {
+  constructor(cause: unknown) {
+    super(`keychain.getToken failed: ${String(cause)}`);
+  }
+}
+
+function readToken({ keychain }: Device): Promise<string | null> {
+  return keychain.getToken().catch(error => Promise.reject(new TokenUnreadableError(error)));
+}
+
 function getFileName(employeeId: string): string {
   return `employee-${employeeId}.sqlite`;
 }
@@ -39,7 +50,7 @@ export async function storeEmployee(
 /** Returns null when no employee is signed in. */
 export async function loadEmployee(device: Device): Promise<StoredEmployee | null> {
   const employeeId = await device.storage.getItem(storageKeys.employeeId);
-  const token = employeeId && (await device.keychain.getToken());
+  const token = employeeId && (await readToken(device));
   if (!employeeId || !token) return null;
   const database = await openDatabase(device.sqlite, getFileName(employeeId));
   const account = await database.runTransaction(findAccount);

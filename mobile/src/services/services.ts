@@ -3,6 +3,7 @@ import { setStartupStatus } from '../store/startupSlice';
 import { createStore } from '../store/store';
 import { createAuthService } from './authService';
 import { reportError, type AppContext } from './context';
+import { TokenUnreadableError } from './employeeStorage';
 import { chooseLanguage, restoreLanguage } from './languageService';
 import { drainQueue } from './sync/drainQueue';
 
@@ -26,9 +27,14 @@ export function createServices({ onSessionEnded, ...options }: ServiceOptions) {
       store.dispatch(setStartupStatus('ready'));
     } catch (error) {
       reportError(context, error);
-      store.dispatch(setStartupStatus('failed'));
+      store.dispatch(
+        setStartupStatus(error instanceof TokenUnreadableError ? 'token_unreadable' : 'failed'),
+      );
     }
   }
+
+  /** Reads only the device, so the app opens offline. */
+  const startApp = () => (startup = startup.then(restoreState));
 
   return {
     device: context.device,
@@ -37,10 +43,14 @@ export function createServices({ onSessionEnded, ...options }: ServiceOptions) {
     signIn: auth.signIn,
     signOut: auth.signOut,
     drainQueue: () => drainQueue(context, auth.getSession),
-
-    /** Reads only the device, so the app opens offline. */
-    startApp: () => (startup = startup.then(restoreState)),
+    startApp,
     stopApp: () => (startup = startup.then(auth.closeSession)),
+
+    /** Starts signed out. As after any sign-out, unsent ops wait for the next sign-in. */
+    async restartWithoutToken(): Promise<void> {
+      await context.device.keychain.deleteToken().catch(error => reportError(context, error));
+      await startApp();
+    },
 
     async setLanguage(language: Language): Promise<void> {
       await chooseLanguage(context, language);

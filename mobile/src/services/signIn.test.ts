@@ -74,7 +74,7 @@ test('an unreadable keychain fails the start-up and signs nobody out', async () 
   await signIn();
   jest.spyOn(device.keychain, 'getToken').mockRejectedValueOnce(new Error('locked'));
   const services = await launchServices();
-  expect(services.store.getState().startup.status).toBe('failed');
+  expect(services.store.getState().startup.status).toBe('token_unreadable');
 
   await services.startApp();
   expect(services.store.getState().auth.status).toBe('signedIn');

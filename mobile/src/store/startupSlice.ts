@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export type StartupStatus = 'loading' | 'ready' | 'failed';
+export type StartupStatus = 'loading' | 'ready' | 'failed' | 'token_unreadable';
 
 export const startupSlice = createSlice({
   name: 'startup',

@@ -37,6 +37,9 @@ export const de: Translation = {
   error: {
     loadTitle: 'Laden fehlgeschlagen',
     loadMessage: 'Das Handy konnte seine gespeicherten Daten nicht lesen.',
+    signInAgainHint:
+      'Wenn das nicht hilft, melden Sie sich neu an. Sie brauchen Ihre Karte oder Ihren Code und Internet. Ihre erfassten Zeiten bleiben erhalten.',
+    signInAgain: 'Neu anmelden',
     storage: 'Nicht gespeichert. Schaffen Sie Platz auf dem Handy und versuchen Sie es erneut.',
     crashTitle: 'Etwas ist schiefgegangen',
     crashMessage: 'Ihre erfassten Zeiten sind weiterhin gespeichert.',

@@ -30,6 +30,9 @@ export const en = {
   error: {
     loadTitle: 'This could not be loaded',
     loadMessage: 'The phone could not read its saved data.',
+    signInAgainHint:
+      'If that does not help, sign in again. You need your card or code and a connection. Your recorded times are kept.',
+    signInAgain: 'Sign in again',
     storage: 'Not saved. Free up space on your phone and try again.',
     crashTitle: 'Something went wrong',
     crashMessage: 'Your recorded times are still saved.',

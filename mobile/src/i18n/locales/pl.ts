@@ -37,6 +37,9 @@ export const pl: Translation = {
   error: {
     loadTitle: 'Nie udało się wczytać',
     loadMessage: 'Telefon nie mógł odczytać zapisanych danych.',
+    signInAgainHint:
+      'Jeśli to nie pomoże, proszę zalogować się ponownie. Potrzebna jest karta lub kod oraz internet. Zarejestrowany czas zostanie zachowany.',
+    signInAgain: 'Zaloguj się ponownie',
     storage: 'Nie zapisano. Proszę zwolnić miejsce w telefonie i spróbować ponownie.',
     crashTitle: 'Coś poszło nie tak',
     crashMessage: 'Zarejestrowany czas jest nadal zapisany.',

@@ -37,6 +37,9 @@ export const ro: Translation = {
   error: {
     loadTitle: 'Încărcarea nu a reușit',
     loadMessage: 'Telefonul nu a putut citi datele salvate.',
+    signInAgainHint:
+      'Dacă nu ajută, conectați-vă din nou. Aveți nevoie de card sau cod și de internet. Orele înregistrate se păstrează.',
+    signInAgain: 'Reconectați-vă',
     storage: 'Nu s-a salvat. Eliberați spațiu pe telefon și încercați din nou.',
     crashTitle: 'Ceva nu a funcționat',
     crashMessage: 'Orele înregistrate sunt în continuare salvate.',

@@ -37,6 +37,9 @@ export const tr: Translation = {
   error: {
     loadTitle: 'Yüklenemedi',
     loadMessage: 'Telefon kayıtlı verileri okuyamadı.',
+    signInAgainHint:
+      'Bu işe yaramazsa yeniden giriş yapın. Kartınız veya kodunuz ve internet gerekir. Kaydettiğiniz süreler korunur.',
+    signInAgain: 'Yeniden giriş yap',
     storage: 'Kaydedilmedi. Telefonunuzda yer açıp tekrar deneyin.',
     crashTitle: 'Bir sorun oluştu',
     crashMessage: 'Kaydettiğiniz süreler duruyor.',
