@@ -1,7 +1,7 @@
-import { addDays, toLocalDate } from '../../domain/companyTime';
+import { addDays, dayMs, toLocalDate } from '../../domain/companyTime';
 import { buildTodayView } from '../../domain/todayView';
 import { selectProfile } from '../../store/store';
-import { createTestEnvironment } from '../../testing/createTestEnvironment';
+import { createTestEnvironment, flushPromises } from '../../testing/createTestEnvironment';
 import { startTestSession } from '../../testing/startTestSession';
 
 async function launchDemo(environment, code = 'demo') {
@@ -78,6 +78,34 @@ test('a restart weeks later generates a current plan', async () => {
   demo.advanceTo('14:00', '2027-06-06');
 
   expect((await (await launchDemo(demo)).loadToday()).hero.canStart).toBe(true);
+});
+
+test('a demo left open past midnight generates a current plan', async () => {
+  const demo = await launchDemo(await createTestEnvironment());
+
+  demo.advanceTo('00:00', '2027-01-13');
+  await flushPromises();
+
+  expect((await demo.loadToday()).hero.canStart).toBe(true);
+});
+
+test('a suspended demo generates a current plan on a later day', async () => {
+  const demo = await launchDemo(await createTestEnvironment());
+  demo.controls.update({ isForeground: false, clockOffsetMs: 5 * dayMs });
+
+  demo.controls.update({ isForeground: true });
+  await flushPromises();
+
+  expect((await demo.loadToday()).hero).toMatchObject({ date: '2027-01-17', canStart: true });
+});
+
+test('midnight keeps a demo whose timer is open', async () => {
+  const demo = await startDemoEntry();
+
+  demo.advanceTo('00:00', '2027-01-13');
+  await flushPromises();
+
+  expect((await demo.loadToday()).hero.timeEntry.id).toBe(demo.entryId);
 });
 
 test('a second visit starts fresh', async () => {
