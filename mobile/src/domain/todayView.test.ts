@@ -34,6 +34,12 @@ test('an entry left open yesterday is the hero', () => {
   expect(today.hero).toMatchObject({ id: 'yesterday', status: 'running' });
 });
 
+test('a night shift stays on Today after its Stop', () => {
+  const today = buildToday('04:00', [buildTimeEntry('yesterday', '2027-01-11 18:30', '03:30')]);
+
+  expect(today.items[0]).toMatchObject({ id: 'yesterday', status: 'done' });
+});
+
 test.each([
   ['04:00', 'early', 'the next assignment, before its start window'],
   ['09:00', 'morning', 'the due assignment, not the overdue one'],

@@ -6,7 +6,7 @@ import {
 } from './assignmentViews';
 import { sumBy } from './collections';
 import { toLocalDate } from './companyTime';
-import type { AssignmentView, Instant, Records, TodayView } from './types';
+import type { AssignmentView, Instant, Records, TimeEntry, TodayView } from './types';
 
 function selectHero(items: AssignmentView[], now: Instant): AssignmentView | null {
   const remaining = items.filter(
@@ -21,10 +21,13 @@ function selectHero(items: AssignmentView[], now: Instant): AssignmentView | nul
 
 export function buildTodayView(records: Records, context: ViewContext): TodayView {
   const date = toLocalDate(context.now, context.utcOffsets);
+  const wasStoppedToday = ({ stoppedAt }: TimeEntry) =>
+    stoppedAt !== null && toLocalDate(stoppedAt, context.utcOffsets) === date;
   const items = buildAssignmentViews(records, context).filter(
     item =>
       item.date === date ||
       hasOpenEntry(item) ||
+      item.timeEntries.some(wasStoppedToday) ||
       (item.assignment && isStartWindowOpen(item.assignment, context)),
   );
   return {
