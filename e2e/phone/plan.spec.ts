@@ -1,4 +1,4 @@
-import { expect, getCompanyDate, getWeekStart } from '../fixtures';
+import { addDays, expect, getCompanyDate, getWeekStart, toInstant } from '../fixtures';
 import { test } from './fixtures';
 
 test("acceptance check 8: moving tomorrow's assignment to 14:00 reaches the phone", async ({
@@ -25,4 +25,28 @@ test("acceptance check 8: moving tomorrow's assignment to 14:00 reaches the phon
   await dialog.getByRole('button', { name: 'Save' }).click();
 
   await expect(phoneRow).toContainText(/14:00.*16:00/);
+});
+
+test('a Week that stays in memory opens on the new day', async ({
+  phone,
+  company,
+  employee,
+  site,
+}) => {
+  const monday = getWeekStart(getCompanyDate());
+  for (let dayIndex = 0; dayIndex < 7; dayIndex++) {
+    const plan = { date: addDays(monday, dayIndex), plannedStart: '08:00', plannedEnd: '10:00' };
+    await company.createAssignment({ employeeId: employee.id, siteId: site.id, ...plan });
+  }
+  await phone.page.clock.setFixedTime(toInstant(monday, '07:00'));
+  await phone.signIn(employee.code);
+  await phone.openTab('Week');
+  await phone.openTab('Today');
+  await phone.updateDevice({ isForeground: false });
+
+  await phone.page.clock.setFixedTime(toInstant(addDays(monday, 6), '07:00'));
+  await phone.updateDevice({ isForeground: true });
+  await phone.openTab('Week');
+
+  await expect(phone.page.getByRole('heading', { name: /^Today · / })).toBeInViewport();
 });

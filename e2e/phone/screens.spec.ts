@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, expectAccessible } from '../fixtures';
+import { expect, expectAccessible, getCompanyDate, toInstant } from '../fixtures';
 import { test } from './fixtures';
 
 async function expectRightAlignedHeading(page: Page, name: string) {
@@ -83,4 +83,24 @@ test("the preview's controls act on the app, and outlast its restart", async ({ 
 
   await expect(page.getByLabel('Offline')).toBeChecked();
   await expect(app.getByText('You are offline.')).toBeVisible();
+});
+
+test('a long word of a site name stays whole on a 320 px phone', async ({
+  phone,
+  company,
+  employee,
+  page,
+}) => {
+  const name = 'Gemeinschaftspraxis';
+  const date = getCompanyDate(-1);
+  await company.createTimeEntry({ employee, site: await company.createSite({ name }), date });
+  await page.clock.setFixedTime(toInstant(date, '13:00'));
+  await page.setViewportSize({ width: 320, height: 568 });
+  await phone.signIn(employee.code);
+
+  for (const tab of ['Week', 'Hours']) {
+    await phone.openTab(tab);
+    const { height } = await page.getByRole('button', { name }).getByText(name).boundingBox();
+    expect(height, `${tab} shows one line`).toBeLessThan(30);
+  }
 });

@@ -26,7 +26,7 @@ export function isStartWindowOpen(assignment: Assignment, context: ViewContext):
 
 type ViewState = Pick<
   AssignmentView,
-  'date' | 'site' | 'status' | 'canStart' | 'startOpensAt' | 'dueReminder'
+  'date' | 'site' | 'status' | 'canStart' | 'startOpensAt' | 'dueReminder' | 'isOverdue'
 >;
 
 function getUnstartedState(assignment: Assignment, context: ViewContext): ViewState {
@@ -38,18 +38,21 @@ function getUnstartedState(assignment: Assignment, context: ViewContext): ViewSt
     canStart: isStartWindowOpen(assignment, context),
     startOpensAt: context.now < opensAt ? opensAt : null,
     dueReminder: null,
+    isOverdue: assignment.endsAt <= context.now,
   };
 }
 
 function getStartedState(entry: TimeEntry, assignment: Assignment | null, now: Instant): ViewState {
   const reminders = isOpen(entry) ? listReminders(entry, assignment) : [];
+  const dueReminder = reminders.find(reminder => reminder.triggerAt <= now)?.kind ?? null;
   return {
     date: assignment?.date ?? entry.date,
     site: entry.site,
     status: getTimerStatus(entry),
     canStart: false,
     startOpensAt: null,
-    dueReminder: reminders.find(reminder => reminder.triggerAt <= now)?.kind ?? null,
+    dueReminder,
+    isOverdue: dueReminder !== null,
   };
 }
 

@@ -14,6 +14,7 @@ function buildHoursDay(date: LocalDate, records: Records): HoursDayView {
       viewId: getViewId(entry),
       status: getTimerStatus(entry),
       workedSeconds: entry.stoppedAt === null ? null : sumWorkedSeconds([entry]),
+      pauseSeconds: sumWorkedSeconds([{ ...entry, pauses: [] }]) - sumWorkedSeconds([entry]),
     })),
     correctionRequests: sortBy(requests, request => -request.createdAt),
     workedSeconds: sumWorkedSeconds(entries.filter(entry => !entry.isVoided && !entry.isRejected)),
@@ -30,6 +31,6 @@ export function buildHoursView(month: LocalMonth, records: Records): HoursView {
     month,
     days,
     workedSeconds: sumBy(days, day => day.workedSeconds),
-    unsentCount: monthRecords.filter(record => record.isUnsent).length,
+    hasUnsentRecords: monthRecords.some(record => record.isUnsent),
   };
 }

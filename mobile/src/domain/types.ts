@@ -124,6 +124,8 @@ export type AssignmentView = {
   correctionTargets: CorrectionTarget[];
   /** The reminder that is due for the open entry. */
   dueReminder: ReminderKind | null;
+  /** The planned time is over, and the Start or the Stop may have been forgotten. */
+  isOverdue: boolean;
 };
 
 /** What a correction request refers to. */
@@ -171,6 +173,8 @@ export type HoursEntryView = TimeEntry & {
   status: TimerStatus;
   /** Null while the entry is open. */
   workedSeconds: number | null;
+  /** The time between start and stop that is not worked time; 0 while the entry is open. */
+  pauseSeconds: number;
 };
 
 export type HoursDayView = {
@@ -186,7 +190,7 @@ export type HoursView = {
   /** The days with an entry or a request, newest first. */
   days: HoursDayView[];
   workedSeconds: number;
-  unsentCount: number;
+  hasUnsentRecords: boolean;
 };
 
 /** Everything that one pull delivers. */

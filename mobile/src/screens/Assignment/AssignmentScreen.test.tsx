@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { defaultPosition } from '../../../../dev/fake-device/fakeState';
+import { correctTimeEntry } from '../../../../dev/fake-api/fakePlan';
 import {
   advanceTo,
   clinicAssignment,
@@ -230,4 +231,16 @@ test('an assignment with two entries shows the times of both', async () => {
 
   expect(screen.getByText('08:00–09:00')).toBeOnTheScreen();
   expect(screen.getByText('09:30–10:00')).toBeOnTheScreen();
+});
+
+test('a corrected entry shows its recorded Stop only among the locations', async () => {
+  const environment = await renderSignedInApp();
+  await recordShift(environment, '12:00');
+  const correction = { stoppedAt: '2027-01-12T10:00:00+01:00', reason: 'Left at ten' };
+  correctTimeEntry(environment.api.timeEntries[0], correction);
+  await advanceTo(environment, '12:05');
+
+  await press(/Kanzlei Weber/);
+
+  expect(screen.getAllByText(/^Stopped 12:00/)).toHaveLength(1);
 });

@@ -1,6 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 import { CorrectionRequestCard } from '../../components/Correction/CorrectionRequestCard';
+import { ReportMistakeButton } from '../../components/Correction/ReportMistakeButton';
 import { Info } from '../../components/Icon/icons';
 import { BackHeader } from '../../components/Layout/BackHeader';
 import { StackScreen } from '../../components/Layout/StackScreen';
@@ -11,7 +12,6 @@ import { useAssignment } from '../../hooks';
 import { useFormat } from '../../i18n/useFormat';
 import type { AppStackParams } from '../../navigation/params';
 import { AssignmentPlaceholder } from './AssignmentPlaceholder';
-import { ReportMistakeButton } from './ReportMistakeButton';
 import { SiteCards } from './SiteCards';
 import { TimeEntryCards } from './TimeEntryCards';
 import { TimerCard } from './TimerCard';
@@ -25,8 +25,8 @@ export function AssignmentScreen({ route }: Props) {
   const view = query.data;
   if (!view) return <AssignmentPlaceholder query={query} />;
 
-  // Once the work is over, the record matters more than the way to the site.
-  const isUpcomingOrOpen = hasTimerButtons(view);
+  // Once the work or its planned time is over, the record matters more than the way to the site.
+  const isSiteFirst = hasTimerButtons(view) && !view.isOverdue;
   return (
     <StackScreen
       header={
@@ -36,14 +36,14 @@ export function AssignmentScreen({ route }: Props) {
           subtitle={`${formatShortDay(view.date)} · ${formatSchedule(view)}`}
         />
       }
-      footer={isUpcomingOrOpen && <TimerButtons view={view} />}
+      footer={hasTimerButtons(view) && <TimerButtons view={view} />}
     >
       <TimerCard view={view} />
       <TimerNotices view={view} />
       {!view.assignment && (
         <Notice tone="planned" icon={Info} message={t('assignment.notInPlan')} />
       )}
-      {isUpcomingOrOpen && <SiteCards view={view} />}
+      {isSiteFirst && <SiteCards view={view} />}
       {view.correctionTargets.map(target =>
         target.timeEntry ? (
           <TimeEntryCards
@@ -58,7 +58,7 @@ export function AssignmentScreen({ route }: Props) {
       {view.correctionRequests.map(request => (
         <CorrectionRequestCard key={request.id} request={request} />
       ))}
-      {!isUpcomingOrOpen && <SiteCards view={view} />}
+      {!isSiteFirst && <SiteCards view={view} />}
     </StackScreen>
   );
 }

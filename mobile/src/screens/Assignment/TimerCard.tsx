@@ -18,7 +18,10 @@ export function TimerCard({ view }: { view: AssignmentView }) {
   const styles = useStyles(createStyles);
   const openTimeEntry = getOpenTimeEntry(view);
   const isLocating = useIsLocating(view.timeEntry);
-  const latestFix = view.timeEntry?.gpsFixes.at(-1);
+  // After a correction, the time of the last fix would contradict the dial.
+  const latestFix = view.timeEntry?.corrections.length
+    ? undefined
+    : view.timeEntry?.gpsFixes.at(-1);
   return (
     <Card style={styles.timerCard}>
       {openTimeEntry ? (

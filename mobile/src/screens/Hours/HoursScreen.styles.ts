@@ -13,9 +13,7 @@ export const createStyles = ({ colors }: Theme) =>
     chart: { flexDirection: 'row', alignItems: 'flex-end', gap: 3, height: 48 },
     bar: { flex: 1, minHeight: 6, borderRadius: radii.full, backgroundColor: colors.surface },
     workedBar: { backgroundColor: colors.accent },
-    entryRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-    entryDetails: { flex: 1 },
-    siteName: { flexBasis: 110, flexGrow: 1 },
+    entry: { gap: spacing.xxs },
     voided: { color: colors.secondaryText, textDecorationLine: 'line-through' },
     hint: { padding: spacing.gutter },
   });

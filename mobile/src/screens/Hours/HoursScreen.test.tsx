@@ -7,6 +7,7 @@ import {
   press,
   recordShift,
   renderSignedInApp,
+  stopTimer,
   updateDevice,
 } from '../../testing/renderApp';
 
@@ -36,6 +37,21 @@ test('entries are totalled by day and by month', async () => {
   expect(screen.getByRole('heading', { name: /Tuesday, 12 January/ })).toHaveTextContent(/2:00/);
 });
 
+test('an entry shows the pause that its worked time leaves out', async () => {
+  const environment = await renderSignedInApp();
+  await press('Start');
+  await advanceTo(environment, '09:00');
+  await press('Pause');
+  await advanceTo(environment, '09:15');
+  await stopTimer();
+
+  await press('Hours', 'tab');
+
+  expect(screen.getByRole('button', { name: /08:00–09:15/ })).toHaveTextContent(
+    /1:00.*Pause · 15 min/,
+  );
+});
+
 test('the previous month leaves out the entries of this one', async () => {
   await recordShift(await renderSignedInApp(), '10:00');
   await press('Hours', 'tab');
@@ -46,12 +62,12 @@ test('the previous month leaves out the entries of this one', async () => {
   expect(screen.getByText('No hours in this month')).toBeOnTheScreen();
 });
 
-test('an entry is marked until it is sent', async () => {
+test('an entry and its month are marked until it is sent', async () => {
   const environment = await renderSignedInApp();
   await updateDevice(environment, { isOnline: false });
   await recordShift(environment, '10:00');
   await press('Hours', 'tab');
-  expect(screen.getByText('Not sent yet')).toBeOnTheScreen();
+  expect(screen.getAllByText('Not sent yet')).toHaveLength(2);
 
   await updateDevice(environment, { isOnline: true });
 

@@ -30,12 +30,8 @@ export function MonthSummary({ hours }: { hours: HoursView }) {
         <Text variant="meta" color={textColor}>
           {t('hours.dayCount', { dayCount })}
         </Text>
-        {hours.unsentCount > 0 && (
-          <Chip
-            icon={CloudUpload}
-            tone="running"
-            label={t('sync.waiting', { pendingCount: hours.unsentCount })}
-          />
+        {hours.hasUnsentRecords && (
+          <Chip icon={CloudUpload} tone="running" label={t('hours.unsent')} />
         )}
       </SplitRow>
     </View>

@@ -6,6 +6,7 @@ import { CalendarDays, MapPin, StickyNote } from '../../components/Icon/icons';
 import { SplitRow } from '../../components/Layout/SplitRow';
 import { Text } from '../../components/Text/Text';
 import { useCompanyTime, type AssignmentView } from '../../hooks';
+import { formatAddress } from '../../i18n/address';
 import { useFormat } from '../../i18n/useFormat';
 import { useStyles } from '../../theme';
 import { createStyles } from './TodayScreen.styles';
@@ -32,7 +33,7 @@ export function AssignmentCard({ view }: { view: AssignmentView }) {
       </Text>
       {view.date !== today && <IconLine icon={CalendarDays}>{formatDay(view.date)}</IconLine>}
       <IconLine icon={MapPin} content="user">
-        {view.site.address}
+        {formatAddress(view.site.address)}
       </IconLine>
       {notes !== '' && (
         <IconLine icon={StickyNote} content="user" numberOfLines={2}>

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { StatusChip } from '../../components/Chip/StatusChip';
+import { ReportMistakeButton } from '../../components/Correction/ReportMistakeButton';
 import { IconLine } from '../../components/Icon/IconLine';
 import { MapPin } from '../../components/Icon/icons';
 import { SplitRow } from '../../components/Layout/SplitRow';
@@ -13,7 +14,8 @@ import { TimerButtons } from '../../components/Timer/TimerButtons';
 import { TimerNotices } from '../../components/Timer/TimerNotices';
 import { TimerText } from '../../components/Timer/TimerText';
 import { Touchable } from '../../components/Touchable/Touchable';
-import type { AssignmentView, TodayView } from '../../hooks';
+import { findCorrectionTarget, type AssignmentView, type TodayView } from '../../hooks';
+import { formatAddress } from '../../i18n/address';
 import { useFormat } from '../../i18n/useFormat';
 import { getHeadingVariant, useStyles, useTheme } from '../../theme';
 import { createStyles } from './TodayScreen.styles';
@@ -46,7 +48,17 @@ export function Hero({ todayView }: { todayView: TodayView }) {
         {view && <TimerButtons view={view} />}
       </View>
       {view && <TimerNotices view={view} />}
+      {view?.isOverdue && <ForgottenEventButton view={view} />}
     </View>
+  );
+}
+
+function ForgottenEventButton({ view }: { view: AssignmentView }) {
+  const { t } = useTranslation();
+  const target = findCorrectionTarget(view.correctionTargets, view.timeEntry?.id ?? null);
+  const reason = view.timeEntry ? 'forgot_stop' : 'forgot_start';
+  return (
+    target && <ReportMistakeButton target={target} label={t(`correction.reasons.${reason}`)} />
   );
 }
 
@@ -63,7 +75,9 @@ function SiteSummary({ view }: { view: AssignmentView }) {
       style={styles.heroTexts}
     >
       <Text variant="label" color={textColor}>
-        {view.status === 'planned' ? `${t('today.next')} · ${schedule}` : schedule}
+        {view.status === 'planned' && !view.isOverdue
+          ? `${t('today.next')} · ${schedule}`
+          : schedule}
       </Text>
       <Text
         variant={getHeadingVariant(view.site.name)}
@@ -75,7 +89,7 @@ function SiteSummary({ view }: { view: AssignmentView }) {
         {view.site.name}
       </Text>
       <IconLine icon={MapPin} content="user" color={textColor} numberOfLines={2}>
-        {view.site.address}
+        {formatAddress(view.site.address)}
       </IconLine>
     </Touchable>
   );

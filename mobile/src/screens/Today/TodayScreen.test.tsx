@@ -202,3 +202,25 @@ test('the Stop sheet keeps its note when the date changes', async () => {
 
   expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('Tap drips');
 });
+
+describe('after the planned end', () => {
+  test('a timer that still runs offers to report the forgotten Stop', async () => {
+    const environment = await renderSignedInApp();
+    await press('Start');
+    expect(screen.queryByText('I forgot to stop')).not.toBeOnTheScreen();
+    await advanceTo(environment, '22:30');
+
+    await press('I forgot to stop');
+
+    expect(screen.getByLabelText('Until')).toHaveDisplayValue('10:00');
+  });
+
+  test('an assignment without an entry offers to report the forgotten Start', async () => {
+    const environment = await renderSignedInApp();
+    await advanceTo(environment, '10:00');
+
+    await press('I forgot to start');
+
+    expect(screen.getByText('Worked: 2:00')).toBeOnTheScreen();
+  });
+});

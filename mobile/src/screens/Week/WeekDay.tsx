@@ -6,16 +6,13 @@ import { Card } from '../../components/Card/Card';
 import { StatusChip } from '../../components/Chip/StatusChip';
 import { DaySection } from '../../components/Layout/DaySection';
 import { SplitRow } from '../../components/Layout/SplitRow';
-import { TimeColumn } from '../../components/Layout/TimeColumn';
 import { Text } from '../../components/Text/Text';
 import { Touchable } from '../../components/Touchable/Touchable';
 import type { AssignmentView, WeekDayView } from '../../hooks';
+import { formatAddress } from '../../i18n/address';
 import { useStyles } from '../../theme';
+import { TimeColumn } from './TimeColumn';
 import { createStyles } from './WeekScreen.styles';
-
-function keepPostalCodeWithCity(address: string): string {
-  return address.replace(/(\d{5}) /, '$1\u00A0');
-}
 
 export function WeekDay({ day }: { day: WeekDayView }) {
   const { t } = useTranslation();
@@ -45,17 +42,17 @@ function AssignmentRow({ view }: { view: AssignmentView }) {
         startsAt={assignment?.startsAt ?? timeEntry?.startedAt ?? null}
         endsAt={assignment?.endsAt ?? timeEntry?.stoppedAt ?? null}
       />
-      <SplitRow style={styles.details}>
-        <View style={styles.site}>
-          <Text variant="strong" content="user">
-            {site.name}
+      <View style={styles.details}>
+        <Text variant="strong" content="user">
+          {site.name}
+        </Text>
+        <SplitRow style={styles.addressRow}>
+          <Text variant="meta" content="user" isSecondary style={styles.address}>
+            {formatAddress(site.address)}
           </Text>
-          <Text variant="meta" content="user" isSecondary>
-            {keepPostalCodeWithCity(site.address)}
-          </Text>
-        </View>
-        <StatusChip status={view.status} />
-      </SplitRow>
+          <StatusChip status={view.status} />
+        </SplitRow>
+      </View>
     </Touchable>
   );
 }

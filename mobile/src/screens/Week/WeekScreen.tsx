@@ -56,8 +56,8 @@ export function WeekScreen() {
   return (
     <TabScreen header={header}>
       <TabList
-        // A new list for each week applies `initialScrollIndex` again.
-        key={days?.[0]?.date}
+        // A new list for each week and each day applies `initialScrollIndex` again.
+        key={`${days?.[0]?.date} ${todayIndex}`}
         data={days}
         initialScrollIndex={todayIndex > 1 ? todayIndex : undefined}
         keyExtractor={day => day.date}

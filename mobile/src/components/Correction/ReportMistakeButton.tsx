@@ -1,17 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button/Button';
-import { PencilLine } from '../../components/Icon/icons';
 import { getTimeEntryId, type CorrectionTarget } from '../../hooks';
+import { Button } from '../Button/Button';
+import { PencilLine } from '../Icon/icons';
 
-export function ReportMistakeButton({ target }: { target: CorrectionTarget }) {
+type Props = { target: CorrectionTarget; label?: string };
+
+export function ReportMistakeButton({ target, label }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { viewId, reasons } = target;
   if (reasons.length === 0) return null;
   return (
     <Button
-      label={t('correction.title')}
+      label={label ?? t('correction.title')}
       icon={PencilLine}
       variant="secondary"
       isCompact

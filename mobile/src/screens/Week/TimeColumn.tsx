@@ -1,7 +1,7 @@
 import { View } from 'react-native';
+import { Text } from '../../components/Text/Text';
 import type { Instant } from '../../hooks';
 import { useFormat } from '../../i18n/useFormat';
-import { Text } from '../Text/Text';
 
 type Props = { startsAt: Instant | null; endsAt: Instant | null };
 
