@@ -21,7 +21,7 @@ func (m *merger) createEntry(id uuid.UUID, payload api.TimeEntryPayload) {
 	if payload.SiteID != nil {
 		siteID = *payload.SiteID
 	}
-	if siteID != planned.SiteID && !slices.Contains(planned.PreviousSiteIDs, siteID) {
+	if !slices.ContainsFunc(planned.Sites, func(candidate site) bool { return candidate.ID == siteID }) {
 		return
 	}
 	entry := &timeentry.TimeEntry{

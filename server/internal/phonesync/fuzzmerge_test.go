@@ -35,8 +35,7 @@ func FuzzMerge(f *testing.F) {
 			received.ops = append(received.ops, parseOp(raw))
 		}
 		stored := &snapshot{
-			Assignments: []assignment{{ID: knownID, SiteID: knownID}},
-			Sites:       []site{{ID: knownID, Lat: new(50.9), Lng: new(6.9), RadiusM: 200}},
+			Assignments: []assignment{{ID: knownID, SiteID: knownID, Sites: []site{{ID: knownID, Lat: new(50.9), Lng: new(6.9), RadiusM: 200}}}},
 			zone:        time.UTC,
 		}
 

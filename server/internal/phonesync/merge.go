@@ -73,7 +73,7 @@ func newMerger(received batch, stored *snapshot, now time.Time) *merger {
 		stored:           stored,
 		now:              now,
 		assignments:      collection.IndexBy(stored.Assignments, func(row assignment) uuid.UUID { return row.ID }),
-		sites:            collection.IndexBy(stored.Sites, func(row site) uuid.UUID { return row.ID }),
+		sites:            collection.IndexBy(stored.listSites(), func(row site) uuid.UUID { return row.ID }),
 		entries:          collection.IndexBy(stored.Entries, func(row *timeentry.TimeEntry) uuid.UUID { return row.ID }),
 		pauses:           collection.IndexBy(stored.Pauses, func(row timeentry.Pause) uuid.UUID { return row.ID }),
 		fixes:            collection.IndexBy(stored.GpsFixes, func(row timeentry.GpsFix) uuid.UUID { return row.ID }),

@@ -6,6 +6,7 @@ import (
 	"time"
 	"unicode/utf8"
 
+	jsonv1 "github.com/go-json-experiment/json/v1"
 	"github.com/google/uuid"
 
 	"klarzeit/server/internal/api"
@@ -37,10 +38,11 @@ type envelope struct {
 	Payload  json.RawMessage `json:"payload"`
 }
 
-// parseOp validates raw and normalizes its instants and note.
+// parseOp validates raw and normalizes its instants and note. jsonv1 decodes by the rules of
+// encoding/json, in half the time.
 func parseOp(raw json.RawMessage) op {
 	parsed := op{raw: raw, invalidCode: api.RejectionCodeInvalidOp}
-	envelopeErr := json.Unmarshal(raw, &parsed.envelope)
+	envelopeErr := jsonv1.Unmarshal(raw, &parsed.envelope)
 	recordID, recordIDErr := uuid.Parse(parsed.envelope.RecordID)
 	if recordIDErr != nil {
 		return parsed
@@ -64,7 +66,7 @@ func parseOp(raw json.RawMessage) op {
 
 func parsePayload[T any](raw json.RawMessage, normalize func(*T) api.RejectionCode) (*T, api.RejectionCode) {
 	var payload T
-	if json.Unmarshal(raw, &payload) != nil {
+	if jsonv1.Unmarshal(raw, &payload) != nil {
 		return nil, api.RejectionCodeInvalidOp
 	}
 	if code := normalize(&payload); code != "" {

@@ -2,12 +2,12 @@ package phonesync
 
 import (
 	"database/sql"
-	"encoding/json"
 	"errors"
 	"fmt"
 	"slices"
 	"time"
 
+	jsonv1 "github.com/go-json-experiment/json/v1"
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
@@ -24,13 +24,15 @@ type snapshot struct {
 	LastContactAt *time.Time `json:"last_contact_at"`
 	TimeZone      string     `json:"time_zone"`
 
-	Assignments []assignment                  `json:"assignments"`
-	Sites       []site                        `json:"sites"`
-	Entries     []*timeentry.TimeEntry        `json:"entries"`
-	Pauses      []timeentry.Pause             `json:"pauses"`
-	GpsFixes    []timeentry.GpsFix            `json:"gps_fixes"`
-	History     []timeentry.HistoryEvent      `json:"history"`
-	Requests    []timeentry.CorrectionRequest `json:"requests"`
+	Assignments []assignment `json:"assignments"`
+	// Entries also holds the overlap candidates.
+	Entries []*timeentry.TimeEntry `json:"entries"`
+	// EntrySites are the sites of the stored entries that the batch names.
+	EntrySites []site                        `json:"entry_sites"`
+	Pauses     []timeentry.Pause             `json:"pauses"`
+	GpsFixes   []timeentry.GpsFix            `json:"gps_fixes"`
+	History    []timeentry.HistoryEvent      `json:"history"`
+	Requests   []timeentry.CorrectionRequest `json:"requests"`
 	// RejectedEntryIDs are the entries of the batch for which an op was rejected earlier.
 	RejectedEntryIDs []uuid.UUID `json:"rejected_entry_ids"`
 
@@ -39,11 +41,12 @@ type snapshot struct {
 
 // assignment is one that is or was the employee's.
 type assignment struct {
-	ID              uuid.UUID   `json:"id"`
-	SiteID          uuid.UUID   `json:"site_id"`
-	PreviousSiteIDs []uuid.UUID `json:"previous_site_ids"`
-	IsReassigned    bool        `json:"is_reassigned"`
-	IsDeleted       bool        `json:"is_deleted"`
+	ID           uuid.UUID `json:"id"`
+	SiteID       uuid.UUID `json:"site_id"`
+	IsReassigned bool      `json:"is_reassigned"`
+	IsDeleted    bool      `json:"is_deleted"`
+	// Sites holds the current site and all previous ones.
+	Sites []site `json:"sites"`
 }
 
 type site struct {
@@ -58,43 +61,39 @@ var (
 	// newEntriesSnapshotSQL leaves out the records that can only belong to a stored entry.
 	newEntriesSnapshotSQL = buildSnapshotSQL("")
 	fullSnapshotSQL       = buildSnapshotSQL(`,
-		(SELECT json_agg(found) FROM (
-			SELECT found.* FROM ` + buildLookup("pauses", "id", "pause_ids") + ` UNION ALL
-			SELECT found.* FROM ` + buildLookup("pauses", "time_entry_id", "entry_ids") + `) found) AS pauses,
-		(SELECT json_agg(found) FROM ` + buildLookup("gps_fixes", "id", "fix_ids") + `) AS gps_fixes,
-		(SELECT json_agg(found ORDER BY sequence) FROM ` + buildLookup("history_events", "time_entry_id", "entry_ids") + `) AS history,
-		(SELECT json_agg(found) FROM ` + buildLookup("correction_requests", "id", "request_ids") + `) AS requests,
-		(SELECT json_agg(record_id) FROM rejected_ops
+		` + buildSitesSQL("ARRAY(SELECT site_id FROM "+buildLookup("time_entries", "id", "entry_ids")+")") + ` AS entry_sites,
+		ARRAY(SELECT found FROM ` + buildLookup("pauses", "id", "pause_ids") + ` UNION ALL
+			SELECT found FROM ` + buildLookup("pauses", "time_entry_id", "entry_ids") + `) AS pauses,
+		ARRAY(SELECT found FROM ` + buildLookup("gps_fixes", "id", "fix_ids") + `) AS gps_fixes,
+		ARRAY(SELECT found FROM ` + buildLookup("history_events", "time_entry_id", "entry_ids") + ` ORDER BY sequence) AS history,
+		ARRAY(SELECT found FROM ` + buildLookup("correction_requests", "id", "request_ids") + `) AS requests,
+		ARRAY(SELECT record_id FROM rejected_ops
 			WHERE employee_id = input.employee_id AND record_id = ANY(entry_ids) AND sync_table = 'time_entries') AS rejected_entry_ids`)
 )
 
 // buildSnapshotSQL returns one statement, so its parts are consistent without a lock. Its only
 // parameter is snapshotKeys as JSON, which the planner can't look into and so has no reason to plan
-// again for.
+// again for. Its cost is mostly the start-up of its plan nodes, so it uses no CTE.
 func buildSnapshotSQL(extraColumnsSQL string) string {
-	return `
-	WITH input AS (
-		SELECT * FROM json_to_record(?) AS keys (code_id uuid, employee_id uuid, span_start timestamptz, span_end timestamptz,
-			assignment_ids uuid[], entry_ids uuid[], pause_ids uuid[], fix_ids uuid[], request_ids uuid[])),
-	assignment AS (
-		SELECT id, site_id, previous_site_ids, found.employee_id <> input.employee_id AS is_reassigned, deleted_at IS NOT NULL AS is_deleted
-		FROM input, ` + buildLookup("assignments", "id", "assignment_ids") + `
-		WHERE input.employee_id = ANY(previous_employee_ids || found.employee_id)),
-	entry AS (
-		SELECT found.* FROM input, ` + buildLookup("time_entries", "id", "entry_ids") + `
-		UNION ALL ` + timeentry.OverlapCandidatesSQL + `),
-	site AS (
-		SELECT id, client_id, lat, lng, radius_m FROM ` + buildLookup("sites", "id",
-		"ARRAY(SELECT unnest(previous_site_ids || site_id) FROM assignment UNION SELECT site_id FROM entry)") + `)
-	SELECT row_to_json(snapshot) FROM (
-		SELECT plan_version, least(revoked_at, employees.deleted_at) AS revoked_at, last_contact_at, time_zone,
-			(SELECT json_agg(assignment) FROM assignment) AS assignments,
-			(SELECT json_agg(site) FROM site) AS sites,
-			(SELECT json_agg(entry) FROM entry) AS entries` + extraColumnsSQL + `
-		FROM input
-		JOIN sign_in_codes ON sign_in_codes.id = code_id
-		JOIN employees ON employees.id = input.employee_id
-		JOIN companies ON companies.id = employees.company_id) snapshot`
+	return `SELECT row_to_json(snapshot) FROM (
+	SELECT plan_version, least(revoked_at, employees.deleted_at) AS revoked_at, last_contact_at, time_zone,
+		ARRAY(SELECT assignment FROM (
+			SELECT id, site_id, employee_id <> input.employee_id AS is_reassigned, deleted_at IS NOT NULL AS is_deleted,
+				` + buildSitesSQL("previous_site_ids || site_id") + ` AS sites
+			FROM ` + buildLookup("assignments", "id", "assignment_ids") + `
+			WHERE input.employee_id = ANY(previous_employee_ids || employee_id)) assignment) AS assignments,
+		ARRAY(SELECT entry FROM unnest(entry_ids) key, LATERAL (SELECT entry FROM time_entries entry WHERE id = key OFFSET 0) found
+			UNION ALL ` + timeentry.OverlapCandidatesSQL + `) AS entries` + extraColumnsSQL + `
+	FROM json_to_record(?) AS input (code_id uuid, employee_id uuid, span_start timestamptz, span_end timestamptz,
+		assignment_ids uuid[], entry_ids uuid[], pause_ids uuid[], fix_ids uuid[], request_ids uuid[])
+	JOIN sign_in_codes ON sign_in_codes.id = code_id
+	JOIN employees ON employees.id = input.employee_id
+	JOIN companies ON companies.id = employees.company_id) snapshot`
+}
+
+// buildSitesSQL returns an SQL array of the sites whose id is in the SQL array keys.
+func buildSitesSQL(keys string) string {
+	return "ARRAY(SELECT site FROM (SELECT id, client_id, lat, lng, radius_m FROM " + buildLookup("sites", "id", keys) + ") site)"
 }
 
 // buildLookup returns FROM items that name "found" the rows of table whose column is in the SQL
@@ -129,9 +128,18 @@ func querySnapshot(db *gorm.DB, statement string, keys snapshotKeys) (*snapshot,
 		return nil, err
 	}
 	var stored snapshot
-	if err := json.Unmarshal(encoded, &stored); err != nil {
+	if err := jsonv1.Unmarshal(encoded, &stored); err != nil {
 		return nil, err
 	}
 	stored.zone, err = calendar.LoadZone(stored.TimeZone)
 	return &stored, err
+}
+
+// listSites returns every site that an entry of the batch can have.
+func (s *snapshot) listSites() []site {
+	sites := slices.Clone(s.EntrySites)
+	for _, planned := range s.Assignments {
+		sites = append(sites, planned.Sites...)
+	}
+	return sites
 }

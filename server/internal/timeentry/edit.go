@@ -129,7 +129,7 @@ func (e *edit) updateOverlaps(entry *TimeEntry) error {
 	var neighbours []*TimeEntry
 	err := e.tx.Raw(`
 		WITH input (employee_id, span_start, span_end) AS (VALUES (?::uuid, ?::timestamptz, ?::timestamptz))
-		SELECT * FROM (`+OverlapCandidatesSQL+`) neighbour WHERE id <> ?`,
+		SELECT (entry).* FROM input, LATERAL (`+OverlapCandidatesSQL+`) neighbour WHERE (entry).id <> ?`,
 		entry.EmployeeID, entry.StartedAt, entry.StoppedAt, entry.ID).Scan(&neighbours).Error
 	for _, changed := range UpdateOverlapFlags(append(neighbours, entry), e.now) {
 		e.changes.Entries[changed.ID] = changed
