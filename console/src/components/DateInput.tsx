@@ -10,7 +10,7 @@ import { ParsedInput, type ValueInputProps } from './ParsedInput';
 /** The value is YYYY-MM-DD, or '' when empty. It is typed day first or picked in a calendar. */
 export function DateInput(props: ValueInputProps<string>) {
   const { t } = useTranslation();
-  const currentYear = dayjs(useToday()).year();
+  const today = useToday();
   const calendar = (
     <CalendarPopover
       unit="day"
@@ -36,7 +36,7 @@ export function DateInput(props: ValueInputProps<string>) {
       rightSectionPointerEvents="all"
       {...props}
       emptyValue=""
-      parseText={text => parseDate(text, currentYear)}
+      parseText={text => parseDate(text, today)}
       formatValue={date => dayjs(date).format('DD.MM.YYYY')}
       parseErrorMessage={t('inputs.invalidDate')}
     />

@@ -52,12 +52,19 @@ describe('parseDate', () => {
   test.each(['01.02.2027', '1.2.27', '1/2/2027', '1.2.', '0102', '01022027', '2027-02-01'])(
     'reads "%s" as 1 February 2027',
     text => {
-      expect(parseDate(text, 2027)).toBe('2027-02-01');
+      expect(parseDate(text, '2027-01-10')).toBe('2027-02-01');
     },
   );
 
+  test.each([
+    ['1.1.', '2026-12-14', '2027-01-01'],
+    ['30.12.', '2027-01-04', '2026-12-30'],
+  ])('reads "%s", typed on %s, as the nearest such day', (text, today, expectedDate) => {
+    expect(parseDate(text, today)).toBe(expectedDate);
+  });
+
   test.each(['', '31.02.2027', '1.13.2027', '1.2.1999', '1.2.202'])('refuses "%s"', text => {
-    expect(parseDate(text, 2027)).toBeNull();
+    expect(parseDate(text, '2027-01-10')).toBeNull();
   });
 });
 

@@ -1,5 +1,5 @@
 import { normalizeInput } from '@klarzeit/common';
-import { isDate } from './calendar';
+import { countDaysBetween, isDate } from './calendar';
 
 function padToTwoDigits(digits: string): string {
   return digits.padStart(2, '0');
@@ -23,17 +23,27 @@ export function parseMoney(text: string): number | null {
   return Number(euros.replace(/\D/g, '')) * 100 + Number(cents.padEnd(2, '0'));
 }
 
-/** Returns YYYY-MM-DD for a day-first date such as "1.2.", "1/2/27" or "01022027", or null. */
-export function parseDate(text: string, defaultYear: number): string | null {
+/**
+ * Returns YYYY-MM-DD for a day-first date such as "1.2.", "1/2/27" or "01022027", or null. Without
+ * a year, it is the occurrence nearest to `today`.
+ */
+export function parseDate(text: string, today: string): string | null {
   const input = normalizeInput(text);
   if (isDate(input)) return input;
   const match =
     /^(\d{1,2})[./\-, ]+(\d{1,2})(?:[./\-, ]+(\d{2}|\d{4})?)?$/.exec(input) ??
     /^(\d{2})(\d{2})(\d{2}|\d{4})?$/.exec(input);
   if (!match) return null;
-  const [, day = '', month = '', year = String(defaultYear)] = match;
-  const date = `${year.padStart(4, '20')}-${padToTwoDigits(month)}-${padToTwoDigits(day)}`;
-  return isDate(date) ? date : null;
+  const [, day = '', month = '', typedYear] = match;
+  const currentYear = Number(today.slice(0, 4));
+  const years = typedYear
+    ? [typedYear.padStart(4, '20')]
+    : [currentYear - 1, currentYear, currentYear + 1];
+  const dates = years
+    .map(year => `${year}-${padToTwoDigits(month)}-${padToTwoDigits(day)}`)
+    .filter(isDate);
+  const getDistance = (date: string) => Math.abs(countDaysBetween(today, date));
+  return dates.sort((first, second) => getDistance(first) - getDistance(second))[0] ?? null;
 }
 
 export function parseInteger(text: string): number | null {
