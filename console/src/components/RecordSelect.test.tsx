@@ -22,3 +22,12 @@ test('sites of the same name are told apart by client and address', async () => 
     'Treppenhaus · Roth · Markt 3',
   ]);
 });
+
+test('a closed select renders no options', async () => {
+  stubApi({ 'GET /sites': { items: [{ id: '1', name: 'Hotel' }] } });
+
+  renderWithProviders(<SiteSelect value="1" onChange={vi.fn()} />);
+
+  await screen.findByDisplayValue('Hotel');
+  expect(screen.queryAllByRole('option', { hidden: true })).toEqual([]);
+});

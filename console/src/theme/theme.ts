@@ -89,7 +89,8 @@ type ControlLabels = { close: string; clear: string };
 export function createConsoleTheme(labels: ControlLabels) {
   const overlayProps = { backgroundOpacity: 0.45 };
   const closeButtonProps = { 'aria-label': labels.close, size: 'lg' };
-  const comboboxProps = { shadow: 'md' };
+  // A closed list would otherwise render its hundreds of options on each keystroke in the form.
+  const comboboxProps = { shadow: 'md', keepMounted: false };
   return createTheme({
     colors,
     primaryColor: 'green',
