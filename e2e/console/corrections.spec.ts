@@ -166,3 +166,11 @@ test.describe('a forgotten entry fulfils its assignment', () => {
     expect(items).toMatchObject([{ assignmentId: id, workedSeconds: 8100 }]);
   });
 });
+
+test('a new entry starts in the cleaner field', async ({ consolePage: page }) => {
+  await page.goto('/time-entries');
+
+  await clickButton(page, 'Add time');
+
+  await expect(page.getByRole('combobox', { name: 'Cleaner', exact: true })).toBeFocused();
+});

@@ -42,6 +42,14 @@ test('creates an overnight assignment from a cell', async ({ consolePage: page, 
   await expectAccessible(page);
 });
 
+test("a cell's new assignment starts in the site field", async ({ consolePage: page, company }) => {
+  await openPlannedWeek(page, company);
+
+  await page.getByRole('button', { name: 'New assignment: Marek Nowak, Wednesday' }).click();
+
+  await expect(page.getByRole('combobox', { name: 'Site' })).toBeFocused();
+});
+
 test('warns of an overlap', async ({ consolePage: page, company }) => {
   const { employeeId, siteId, date } = await openPlannedWeek(page, company);
 

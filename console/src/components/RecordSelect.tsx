@@ -29,6 +29,8 @@ function RecordSelect(props: RecordSelectProps & { query: ListQuery }) {
   return (
     <Select
       searchable
+      // A dialog focuses its first select, whose open list would cover the other fields.
+      openOnFocus={false}
       filter={filterOptions}
       nothingFoundMessage={t(query.data ? 'states.noMatches' : 'states.loading')}
       {...selectProps}

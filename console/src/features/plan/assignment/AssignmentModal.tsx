@@ -164,11 +164,15 @@ export function AssignmentModal(props: AssignmentModalProps) {
       {repeats ? (
         <CrewField {...form.getInputProps('employeeIds')} />
       ) : (
-        <EmployeeField {...form.getInputProps('employeeId')} />
+        <EmployeeField
+          data-autofocus={!defaults.employeeId || undefined}
+          {...form.getInputProps('employeeId')}
+        />
       )}
       <SiteSelect
         label={t('common:inputs.site')}
         extraRecord={assignment?.site}
+        data-autofocus={!assignment || undefined}
         {...form.getInputProps('siteId')}
       />
       <ScheduleFields form={form} />

@@ -127,7 +127,10 @@ export function AbsenceModal({ absence, defaults, openDialog, onClose }: Absence
       {absence && getApiError(update.error)?.code === 'stale_version' && (
         <AbsenceConflict absence={absence} onLoad={loadLatest} onKeep={keepInput} />
       )}
-      <EmployeeField {...form.getInputProps('employeeId')} />
+      <EmployeeField
+        data-autofocus={!form.values.employeeId || undefined}
+        {...form.getInputProps('employeeId')}
+      />
       <SegmentedControl
         aria-label={t('absence.kind')}
         data={kindOptions}

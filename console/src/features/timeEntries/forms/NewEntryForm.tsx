@@ -90,11 +90,13 @@ export function NewEntryForm(props: NewEntryFormProps) {
         <EmployeeSelect
           label={t('common:inputs.employee')}
           extraRecord={allEmployees?.find(employee => employee.id === employeeId)}
+          data-autofocus={!employeeId || undefined}
           {...form.getInputProps('employeeId')}
         />
         <SiteSelect
           label={t('common:inputs.site')}
           extraRecord={findSite(siteId)}
+          data-autofocus={!siteId || undefined}
           {...form.getInputProps('siteId')}
         />
       </SimpleGrid>
