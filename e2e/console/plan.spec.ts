@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, expectAccessible, test, type TestCompany } from '../fixtures';
+import { expect, expectAccessible, getCompanyDate, test, type TestCompany } from '../fixtures';
 import { createCrewAndSite, getCard, getCell } from '../fixtures/plan';
 import { getNextWeekDate, selectOption } from '../fixtures/plan';
 
@@ -48,6 +48,18 @@ test("a cell's new assignment starts in the site field", async ({ consolePage: p
   await page.getByRole('button', { name: 'New assignment: Marek Nowak, Wednesday' }).click();
 
   await expect(page.getByRole('combobox', { name: 'Site' })).toBeFocused();
+});
+
+test("a night shift's times fit its card at 1280 px", async ({ consolePage: page, company }) => {
+  const { ayse, site } = await createCrewAndSite(company);
+  const plan = { date: getCompanyDate(-2), plannedStart: '22:00', plannedEnd: '02:00' };
+  await company.createAssignment({ employeeId: ayse.id, siteId: site.id, ...plan });
+  await page.setViewportSize({ width: 1280, height: 800 });
+
+  await page.goto(`/plan?week=${plan.date}`, { waitUntil: 'networkidle' });
+
+  const times = page.getByText('22:00–02:00 +1');
+  expect(await times.evaluate(element => element.scrollWidth - element.clientWidth)).toBe(0);
 });
 
 test('warns of an overlap', async ({ consolePage: page, company }) => {

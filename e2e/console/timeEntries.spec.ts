@@ -30,6 +30,25 @@ test('the list shows planned beside worked time, and opens an entry', async ({
   await expect(page.getByRole('dialog').getByText(note)).toBeVisible();
 });
 
+for (const width of [1024, 1200, 1440]) {
+  test(`a cleaner and a site take one line each at ${width} px`, async ({
+    consolePage: page,
+    company,
+  }) => {
+    const employee = await company.createEmployee({ name: 'Olena Kovalenko' });
+    const site = await company.createSite({ name: 'Grundschule Nippes' });
+    await company.createTimeEntry({ employee, site });
+    await page.setViewportSize({ width, height: 800 });
+
+    await page.goto(`/time-entries?week=${yesterday}`);
+
+    for (const name of [employee.name, site.name]) {
+      const label = getEntryRows(page).getByText(name);
+      expect(await label.evaluate(element => element.getClientRects().length)).toBe(1);
+    }
+  });
+}
+
 test('a synced entry appears without a reload', async ({ consolePage: page, company }) => {
   const staffedSite = await createStaffedSite(company);
   await page.goto(`/time-entries?week=${yesterday}`);

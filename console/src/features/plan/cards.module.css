@@ -95,13 +95,15 @@
   cursor: grabbing;
 }
 
-/* In the narrowest grid the time needs the whole first line, so the icons cover the site's end. */
-@media (min-width: 62em) and (max-width: 77.99em) {
+@media (min-width: 62em) and (max-width: 87.99em) {
   .card {
     padding: 0 4px;
     font-size: 12px;
   }
+}
 
+/* In the narrowest grid the time needs the whole first line, so the icons cover the site's end. */
+@media (min-width: 62em) and (max-width: 77.99em) {
   .firstLine svg {
     position: absolute;
     inset-inline-end: 3px;

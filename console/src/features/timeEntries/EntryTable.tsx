@@ -1,6 +1,8 @@
 import { formatDuration, type Schemas } from '@klarzeit/common';
 import { Box, Group, Text } from '@mantine/core';
+import { useMediaQuery } from '@mantine/hooks';
 import { MessageSquareText } from 'lucide-react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DataTable, type Column } from '../../components/DataTable';
 import { PersonLabel } from '../../components/PersonLabel';
@@ -17,17 +19,27 @@ type EntryTableProps = {
   onOpenEntry: (id: string) => void;
 };
 
+function TwoLines({ first, second }: { first: ReactNode; second: ReactNode }) {
+  return (
+    <>
+      {first}
+      <Box fz="xs">{second}</Box>
+    </>
+  );
+}
+
 export function EntryTable({ entries, totals, onOpenEntry }: EntryTableProps) {
   const { t } = useTranslation(['timeEntries', 'common']);
   const { formatDate, formatTimeRange, formatNumber, isolateLtr } = useFormatter();
   const isPhone = useIsPhone();
+  const isWide = useMediaQuery('(min-width: 88em)', false, { getInitialValueInEffect: false });
 
   const renderDate = (entry: Entry) => (
     <span className="kz-numeric">{formatDate(entry.date, 'short')}</span>
   );
   const renderPlanned = ({ planned }: Entry) =>
     planned && (
-      <Text span c="dimmed" className="kz-numeric">
+      <Text span inherit c="dimmed" className="kz-numeric">
         {isPhone && `${t('fields.planned')} `}
         {formatTimeRange(planned.startsAt, planned.endsAt)}
       </Text>
@@ -37,11 +49,17 @@ export function EntryTable({ entries, totals, onOpenEntry }: EntryTableProps) {
       {formatTimeRange(entry.startedAt, entry.stoppedAt)}
     </Text>
   );
+  const renderDeviation = (entry: Entry) => (
+    <Text span inherit c="dimmed">
+      {isolateLtr(getPlanDeviation(entry))}
+    </Text>
+  );
 
   const employeeColumn: Column<Entry> = {
     key: 'employee',
     header: t('common:inputs.employee'),
     role: 'title',
+    width: '26%',
     render: entry => <PersonLabel name={entry.employeeName} detail={<bdi>{entry.siteName}</bdi>} />,
   };
   const workedColumn: Column<Entry> = {
@@ -54,7 +72,7 @@ export function EntryTable({ entries, totals, onOpenEntry }: EntryTableProps) {
     key: 'status',
     header: t('fields.status'),
     role: 'badges',
-    width: '28%',
+    width: '22%',
     render: entry => (
       <Group gap={6}>
         <EntryChips entry={entry} showsFlags />
@@ -87,30 +105,43 @@ export function EntryTable({ entries, totals, onOpenEntry }: EntryTableProps) {
     statusColumn,
   ];
 
-  const desktopColumns: Column<Entry>[] = [
+  const dateColumn: Column<Entry> = { key: 'date', header: t('fields.date'), render: renderDate };
+  const pausesColumn: Column<Entry> = {
+    key: 'pauses',
+    header: t('fields.pauses'),
+    numeric: true,
+    render: entry => entry.pauseSeconds > 0 && formatDuration(entry.pauseSeconds),
+  };
+
+  const laptopColumns: Column<Entry>[] = [
     employeeColumn,
-    { key: 'date', header: t('fields.date'), render: renderDate },
-    { key: 'planned', header: t('fields.planned'), render: renderPlanned },
-    { key: 'recorded', header: t('fields.recorded'), render: renderRecorded },
+    dateColumn,
     {
-      key: 'pauses',
-      header: t('fields.pauses'),
-      numeric: true,
-      render: entry => entry.pauseSeconds > 0 && formatDuration(entry.pauseSeconds),
+      key: 'recorded',
+      header: `${t('fields.recorded')} / ${t('fields.planned')}`,
+      render: entry => <TwoLines first={renderRecorded(entry)} second={renderPlanned(entry)} />,
     },
-    workedColumn,
+    pausesColumn,
     {
-      key: 'deviation',
-      header: t('fields.deviation'),
-      numeric: true,
+      ...workedColumn,
       render: entry => (
-        <Text span c="dimmed">
-          {isolateLtr(getPlanDeviation(entry))}
-        </Text>
+        <TwoLines first={workedColumn.render(entry)} second={renderDeviation(entry)} />
       ),
     },
     statusColumn,
   ];
+
+  const wideColumns: Column<Entry>[] = [
+    employeeColumn,
+    dateColumn,
+    { key: 'planned', header: t('fields.planned'), render: renderPlanned },
+    { key: 'recorded', header: t('fields.recorded'), render: renderRecorded },
+    pausesColumn,
+    workedColumn,
+    { key: 'deviation', header: t('fields.deviation'), numeric: true, render: renderDeviation },
+    statusColumn,
+  ];
+  const desktopColumns = isWide ? wideColumns : laptopColumns;
 
   return (
     <>
