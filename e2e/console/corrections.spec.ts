@@ -43,6 +43,20 @@ test('the history keeps the times before a correction', async ({ consolePage: pa
   );
 });
 
+test("a notification leaves the panel's buttons uncovered", async ({
+  consolePage: page,
+  company,
+}) => {
+  const { id } = await company.createTimeEntry(await createStaffedSite(company));
+  await fillCorrection(page, id, '1030');
+
+  await clickButton(page, 'Save');
+
+  const notification = await page.getByText('Correction saved').boundingBox();
+  const button = await page.getByRole('button', { name: 'Void' }).boundingBox();
+  expect(notification.y + notification.height).toBeLessThan(button.y - button.height);
+});
+
 test('editing only the end keeps a start in the repeated hour', async ({
   consolePage: page,
   company,

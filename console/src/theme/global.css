@@ -73,6 +73,12 @@ h1 {
   line-height: 1.3;
 }
 
+/* A dialog's buttons are at the bottom, where a notification would cover them. */
+body:has([aria-modal='true']) .mantine-Notifications-root[data-position='bottom-center'] {
+  top: var(--mantine-spacing-md);
+  bottom: auto;
+}
+
 .mantine-Tabs-tab[data-variant='pills'] {
   min-height: 36px;
   padding-inline: 14px;
