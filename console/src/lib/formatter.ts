@@ -53,6 +53,7 @@ export function createFormatter(language: Language, timeZone: string) {
   const dateFormats = new Map<DateStyle, Intl.DateTimeFormat>();
   const moneyFormat = new Intl.NumberFormat(locale, { style: 'currency', currency: 'EUR' });
   const relativeFormat = new Intl.RelativeTimeFormat(locale, { numeric: 'auto' });
+  const languageNames = new Intl.DisplayNames(locale, { type: 'language' });
 
   function getDateFormat(style: DateStyle): Intl.DateTimeFormat {
     const dateFormat =
@@ -97,6 +98,7 @@ export function createFormatter(language: Language, timeZone: string) {
     formatDate,
     formatTime,
     formatNumber,
+    formatLanguage: (code: Language) => languageNames.of(code) ?? code,
     formatMonth: (month: string) => formatDate(`${month}-01`, 'month'),
     formatDateRange: (from: string, to: string, style: DateStyle = 'medium') =>
       getDateFormat(style).formatRange(new Date(from), new Date(to)),

@@ -1,4 +1,4 @@
-import { nativeLanguageNames, type Schemas } from '@klarzeit/common';
+import { type Schemas } from '@klarzeit/common';
 import { Text } from '@mantine/core';
 import { Equal, Plus } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +19,7 @@ type ImportRowTableProps = { kind: ImportKind; rows: ImportRow[]; onResetFilters
 
 export function ImportRowTable({ kind, rows, onResetFilters }: ImportRowTableProps) {
   const { t } = useTranslation('import');
-  const { formatMoney } = useFormatter();
+  const { formatLanguage, formatMoney } = useFormatter();
   const { defaultHourlyRateCents } = useCompany();
 
   /** A faulty cell is left empty, because its value is only a default. */
@@ -43,10 +43,7 @@ export function ImportRowTable({ kind, rows, onResetFilters }: ImportRowTablePro
 
   const valueColumns = {
     employees: [
-      createColumn(
-        'language',
-        ({ employee }) => employee && nativeLanguageNames[employee.language],
-      ),
+      createColumn('language', ({ employee }) => employee && formatLanguage(employee.language)),
       createColumn('personnelNumber', ({ employee }) => employee?.personnelNumber),
       createColumn('phone', ({ employee }) => employee?.phone),
     ],

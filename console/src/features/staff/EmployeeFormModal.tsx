@@ -1,4 +1,4 @@
-import { languages, nativeLanguageNames, type Schemas } from '@klarzeit/common';
+import { languages, type Schemas } from '@klarzeit/common';
 import { NativeSelect, SimpleGrid, TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import { useTranslation } from 'react-i18next';
@@ -6,18 +6,18 @@ import { api } from '../../api/client';
 import { useApiMutation } from '../../api/useApiMutation';
 import { FormModal } from '../../components/FormModal';
 import { notifySuccess } from '../../components/notifications';
+import { useFormatter } from '../../hooks/useFormatter';
 import { useValidators } from '../../hooks/useValidators';
 import { pickChangedFields } from '../../lib/changedFields';
 import type { Employee } from './employee';
 
 type EmployeeValues = Required<Schemas['NewEmployee']>;
 
-const languageOptions = languages.map(value => ({ value, label: nativeLanguageNames[value] }));
-
 type EmployeeFormModalProps = { employee?: Employee; onClose: () => void };
 
 export function EmployeeFormModal({ employee, onClose }: EmployeeFormModalProps) {
   const { t } = useTranslation(['staff', 'common']);
+  const { formatLanguage } = useFormatter();
   const { validateRequired } = useValidators();
   const form = useForm<EmployeeValues>({
     initialValues: {
@@ -56,7 +56,7 @@ export function EmployeeFormModal({ employee, onClose }: EmployeeFormModalProps)
       <NativeSelect
         label={t('fields.language')}
         description={t('languageHint')}
-        data={languageOptions}
+        data={languages.map(value => ({ value, label: formatLanguage(value) }))}
         {...form.getInputProps('language')}
       />
       <SimpleGrid cols={{ base: 1, xs: 2 }}>

@@ -1,4 +1,3 @@
-import { nativeLanguageNames } from '@klarzeit/common';
 import { Anchor, Checkbox } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import type { Column } from '../../components/DataTable';
@@ -22,7 +21,7 @@ type StaffTableProps = EmployeeActions & {
 export function StaffTable(props: StaffTableProps) {
   const { employees, selectedIds, onSelectionChange, onResetFilters, ...actions } = props;
   const { t } = useTranslation(['staff', 'common']);
-  const { formatRelativeTime, formatDateTime } = useFormatter();
+  const { formatRelativeTime, formatDateTime, formatLanguage } = useFormatter();
   const now = useNow();
 
   function renderCheckbox(label: string, ids: string[]) {
@@ -61,7 +60,7 @@ export function StaffTable(props: StaffTableProps) {
     {
       key: 'language',
       header: t('fields.language'),
-      render: ({ language }) => <bdi lang={language}>{nativeLanguageNames[language]}</bdi>,
+      render: ({ language }) => formatLanguage(language),
     },
     {
       key: 'phone',
