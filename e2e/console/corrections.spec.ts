@@ -96,6 +96,17 @@ test('an open entry is closed on the next morning', async ({ consolePage: page, 
   await expect(getWorkedFigure(page)).toContainText('12:40');
 });
 
+test('the primary action of a forgotten timer ends it', async ({ consolePage: page, company }) => {
+  const staffedSite = await createStaffedSite(company);
+  const { id } = await company.createTimeEntry({ ...staffedSite, date: '2026-01-12', stop: null });
+
+  await page.goto(`/time-entries?entry=${id}`);
+
+  await expect(page.getByRole('dialog').locator('button[data-variant=filled]')).toHaveText(
+    'End the entry',
+  );
+});
+
 test("another manager's correction is not overwritten unseen", async ({
   consolePage: page,
   company,

@@ -19,6 +19,8 @@ export function EntryActions({ entry }: { entry: Schemas['TimeEntry'] }) {
   const closeModal = () => setOpenModal(null);
   const { id, version } = entry;
   const isOpen = entry.status !== 'done';
+  // Reviewing a forgotten timer takes it off the list, but its time still counts nowhere.
+  const isReviewPrimary = entry.needsReview && (!isOpen || entry.voided);
 
   const review = useApiMutation('time_entries_changed', () =>
     api.post('/time-entries/{id}/review', { path: { id }, body: { version } }),
@@ -41,7 +43,7 @@ export function EntryActions({ entry }: { entry: Schemas['TimeEntry'] }) {
               {t('void.action')}
             </Button>
             <Button
-              variant={entry.needsReview ? 'default' : 'filled'}
+              variant={isReviewPrimary ? 'default' : 'filled'}
               leftSection={isOpen ? <Square /> : <Pencil />}
               onClick={() => setOpenModal('correct')}
             >
@@ -50,7 +52,12 @@ export function EntryActions({ entry }: { entry: Schemas['TimeEntry'] }) {
           </>
         )}
         {entry.needsReview && (
-          <Button leftSection={<CheckCheck />} loading={review.isPending} onClick={markReviewed}>
+          <Button
+            variant={isReviewPrimary ? 'filled' : 'default'}
+            leftSection={<CheckCheck />}
+            loading={review.isPending}
+            onClick={markReviewed}
+          >
             {t('markReviewed')}
           </Button>
         )}
