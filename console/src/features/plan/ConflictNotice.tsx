@@ -5,9 +5,8 @@ import { Notice } from '../../components/Notice';
 type ConflictNoticeProps = {
   message: string;
   /** The newer version's values as display text. Empty ones are skipped. */
-  values?: (string | false | undefined)[];
-  /** Absent when the newer version is unknown. */
-  onLoad?: () => void;
+  values: (string | false | undefined)[];
+  onLoad: () => void;
   onKeep: () => void;
 };
 
@@ -17,13 +16,11 @@ export function ConflictNotice({ message, values, onLoad, onKeep }: ConflictNoti
   return (
     <Notice tone="paused">
       {message}
-      {values && <Text fw={600}>{values.filter(Boolean).join(' · ')}</Text>}
+      <Text fw={600}>{values.filter(Boolean).join(' · ')}</Text>
       <Group gap={8} mt={8}>
-        {onLoad && (
-          <Button size="xs" variant="default" onClick={onLoad}>
-            {t('conflict.load')}
-          </Button>
-        )}
+        <Button size="xs" variant="default" onClick={onLoad}>
+          {t('conflict.load')}
+        </Button>
         <Button size="xs" variant="default" onClick={onKeep}>
           {t('conflict.keep')}
         </Button>

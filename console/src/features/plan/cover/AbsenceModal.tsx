@@ -70,8 +70,8 @@ export function AbsenceModal({ absence, defaults, openDialog, onClose }: Absence
     form.setFieldValue('lastDate', lastDate);
   }
 
-  function keepInput(latest?: Absence) {
-    form.setFieldValue('version', latest?.version);
+  function keepInput(latest: Absence) {
+    form.setFieldValue('version', latest.version);
     update.reset();
   }
 
