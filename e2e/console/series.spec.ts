@@ -4,8 +4,8 @@ import { createCrewAndSite, getCard, getNextWeekDate, selectOption } from '../fi
 
 const cardName = /^\d\d:\d\d/;
 
-/** Opens Wednesday's dialog of a series on Mondays, Wednesdays and Fridays from next week on. */
-async function openWednesday(page: Page, company: TestCompany) {
+/** Plans Ayşe for Mondays, Wednesdays and Fridays from next week on. */
+async function createSeries(company: TestCompany) {
   const { ayse, site } = await createCrewAndSite(company);
   await company.api.post('/assignment-series', {
     body: {
@@ -18,6 +18,11 @@ async function openWednesday(page: Page, company: TestCompany) {
       plannedEnd: '10:00',
     },
   });
+  return { ayse };
+}
+
+async function openWednesday(page: Page, company: TestCompany) {
+  await createSeries(company);
   await page.goto(`/plan?week=${getNextWeekDate()}`);
   await getCard(page, 'Ayşe Demir', 2).click();
 }
@@ -69,6 +74,19 @@ test('edits this and following', async ({ consolePage: page, company }) => {
   await saveStart(page, '9');
 
   await expect(page.getByRole('button', { name: cardName })).toHaveText([/^08/, /^09/, /^09/]);
+});
+
+test("cover for a leaver's series explains how to replace them", async ({
+  consolePage: page,
+  company,
+}) => {
+  const { ayse } = await createSeries(company);
+  await company.api.patch('/employees/{id}', { path: { id: ayse.id }, body: { active: false } });
+  await page.goto(`/plan?week=${getNextWeekDate()}`);
+
+  await page.getByRole('button', { name: 'Find cover' }).click();
+
+  await expect(page.getByRole('dialog')).toContainText('choose “This and following”');
 });
 
 test('deletes this and following after asking', async ({ consolePage: page, company }) => {

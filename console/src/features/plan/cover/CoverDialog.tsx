@@ -24,6 +24,7 @@ function CoverList({ assignments }: { assignments: Assignment[] }) {
   const [chosenId, setChosenId] = useState<string>();
   const uncovered = assignments.filter(assignment => assignment.needsCover);
   const expanded = uncovered.find(({ id }) => id === chosenId) ?? uncovered[0];
+  const hasLeaverSeries = uncovered.some(({ seriesId, employee }) => seriesId && !employee.active);
   if (assignments.length === 0) {
     const texts = { title: t('cover.emptyTitle'), description: t('cover.emptyMessage') };
     return <EmptyState icon={UserRoundCheck} {...texts} />;
@@ -37,6 +38,7 @@ function CoverList({ assignments }: { assignments: Assignment[] }) {
       ) : (
         <Notice tone="done">{t('cover.complete')}</Notice>
       )}
+      {hasLeaverSeries && <Notice tone="planned">{t('cover.leaverHint')}</Notice>}
       {assignments.map(assignment => (
         <CoverCard
           key={assignment.id}
