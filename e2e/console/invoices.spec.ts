@@ -262,3 +262,28 @@ test('an entry voided after issue is visible on the invoice', async ({
   await expect(page.getByText('Times were changed after this invoice was issued')).toBeVisible();
   await expect(page.getByText('Changed, now 0:00')).toBeVisible();
 });
+
+test('time that arrives after issue is offered for a draft', async ({
+  company,
+  consolePage: page,
+}) => {
+  const { url, employee, site } = await createIssuedInvoice(company);
+  await page.goto(url);
+  await company.createTimeEntry({ employee, site, start: '13:00', stop: '15:00' });
+  await expect(page.getByText('on no invoice: 2.00 h, €50.00 net')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Create draft' }).click();
+
+  await expect(page.getByRole('button', { name: /Praxis am Park/ })).toContainText('€50.00');
+});
+
+test('a cancelled invoice can be billed again', async ({ company, consolePage: page }) => {
+  const { id, url } = await createIssuedInvoice(company);
+  await company.api.post('/invoices/{id}/cancel', { path: { id } });
+  await page.goto(url);
+
+  await page.getByRole('button', { name: 'Create draft' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Invoice draft' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /Praxis am Park/ })).toContainText('€87.50');
+});

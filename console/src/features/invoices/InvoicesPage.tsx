@@ -13,18 +13,21 @@ import { useUrlState } from '../../hooks/useUrlState';
 import { BatchIssueDialog } from './batch/BatchIssueDialog';
 import { InvoiceTable } from './InvoiceTable';
 import { InvoiceTotals } from './InvoiceTotals';
+import { LastMonthNotice } from './LastMonthNotice';
 import { NewDraftsModal } from './NewDraftsModal';
 import { useInvoiceList } from './queries';
 
 const filters = ['draft', 'open', 'overdue', 'paid', 'cancelled'] as const;
 const maxSearchLength = 120;
 
+type InvoicesDialog = { type: 'create'; month?: string } | { type: 'issue' };
+
 export function InvoicesPage() {
   const { t } = useTranslation(['invoices', 'common']);
   const [urlState, updateUrlState] = useUrlState({ filter: 'all', q: '' });
   const filter = filters.find(name => name === urlState.filter);
   const query = useInvoiceList(filter, urlState.q);
-  const [openDialog, setOpenDialog] = useState<'create' | 'issue' | null>(null);
+  const [openDialog, setOpenDialog] = useState<InvoicesDialog | null>(null);
   const closeDialog = () => setOpenDialog(null);
   const hasSeveralDrafts = (query.data?.pages[0]?.totals.draftCount ?? 0) > 1;
   const isFiltered = filter !== undefined || urlState.q !== '';
@@ -35,7 +38,7 @@ export function InvoicesPage() {
     <Button
       variant={hasSeveralDrafts ? 'default' : 'filled'}
       leftSection={<Plus />}
-      onClick={() => setOpenDialog('create')}
+      onClick={() => setOpenDialog({ type: 'create' })}
     >
       {t('create.open')}
     </Button>
@@ -56,6 +59,7 @@ export function InvoicesPage() {
     }
     return (
       <>
+        <LastMonthNotice onCreateDrafts={month => setOpenDialog({ type: 'create', month })} />
         {pages[0] && (
           <InvoiceTotals totals={pages[0].totals} onSelect={filter => updateUrlState({ filter })} />
         )}
@@ -103,7 +107,10 @@ export function InvoicesPage() {
             <>
               {createButton}
               {hasSeveralDrafts && (
-                <Button leftSection={<FileCheck />} onClick={() => setOpenDialog('issue')}>
+                <Button
+                  leftSection={<FileCheck />}
+                  onClick={() => setOpenDialog({ type: 'issue' })}
+                >
                   {t('batch.open')}
                 </Button>
               )}
@@ -114,8 +121,10 @@ export function InvoicesPage() {
       <QueryState query={query} namespace="invoices">
         {({ pages }) => renderList(pages)}
       </QueryState>
-      {openDialog === 'create' && <NewDraftsModal onClose={closeDialog} />}
-      {openDialog === 'issue' && <BatchIssueDialog onClose={closeDialog} />}
+      {openDialog?.type === 'create' && (
+        <NewDraftsModal initialMonth={openDialog.month} onClose={closeDialog} />
+      )}
+      {openDialog?.type === 'issue' && <BatchIssueDialog onClose={closeDialog} />}
     </>
   );
 }

@@ -26,12 +26,16 @@ function getMonthPeriod(month: string) {
   return { periodFrom: from, periodTo: to };
 }
 
-export function NewDraftsModal({ onClose }: { onClose: () => void }) {
+type NewDraftsModalProps = { initialMonth?: string; onClose: () => void };
+
+export function NewDraftsModal({ initialMonth, onClose }: NewDraftsModalProps) {
   const { t } = useTranslation('invoices');
   const { validateRequired } = useValidators();
   const navigate = useNavigate();
   const today = useToday();
-  const [month, setMonth] = useState(getMonth(addDays(today, -lastDayOfPreviousBillingMonth)));
+  const [month, setMonth] = useState(
+    initialMonth ?? getMonth(addDays(today, -lastDayOfPreviousBillingMonth)),
+  );
   const [periodType, setPeriodType] = useState('month');
   const form = useForm({
     initialValues: { ...getMonthPeriod(month), clientId: allClients },

@@ -10,6 +10,10 @@ export type InvoiceDetail = Schemas['InvoiceReview'] & { invoice: Invoice };
 /** The server sends no live event when a mail goes out. */
 const pendingMailPollIntervalMs = 3_000;
 
+function hasPendingMail(invoice?: Invoice): boolean {
+  return invoice?.mail?.status === 'pending';
+}
+
 export function useInvoiceList(filter: Schemas['InvoiceFilter'] | undefined, search: string) {
   return useInfiniteQuery({
     queryKey: ['invoices', 'list', filter, search],
@@ -18,6 +22,8 @@ export function useInvoiceList(filter: Schemas['InvoiceFilter'] | undefined, sea
     initialPageParam: undefined as string | undefined,
     getNextPageParam: page => page.nextCursor,
     placeholderData: keepPreviousData,
+    refetchInterval: ({ state }) =>
+      state.data?.pages.some(page => page.items.some(hasPendingMail)) && pendingMailPollIntervalMs,
   });
 }
 
@@ -32,7 +38,7 @@ export function useInvoiceDetail(id: string) {
       return { invoice, ...review };
     },
     refetchInterval: ({ state }) =>
-      state.data?.invoice.mail?.status === 'pending' && pendingMailPollIntervalMs,
+      hasPendingMail(state.data?.invoice) && pendingMailPollIntervalMs,
   });
 }
 
@@ -43,7 +49,7 @@ export function useFirstDraft() {
   });
 }
 
-export function useUnbilledTime(from: string, to: string, enabled: boolean) {
+export function useUnbilledTime(from: string, to: string, enabled = true) {
   return useQuery({
     queryKey: ['invoices', 'unbilled', from, to],
     queryFn: async () => (await api.get('/unbilled-time', { query: { from, to } })).items,
