@@ -1,6 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import type { Locator, Page } from '@playwright/test';
 import { expect, expectAccessible, getCompanyDate, test } from '../fixtures';
+import { createCrewAndSite } from '../fixtures/plan';
+import { createStaffedSite } from './staffedSite';
 
 const date = getCompanyDate(-2);
 const month = date.slice(0, 'YYYY-MM'.length);
@@ -26,6 +28,41 @@ test('an empty month leads to a new entry for that employee', async ({ company, 
 
   const dialog = consolePage.getByRole('dialog');
   await expect(dialog.getByRole('combobox', { name: 'Cleaner' })).toHaveValue(employee.name);
+});
+
+test("a missed assignment's time is added from the month", async ({
+  company,
+  consolePage: page,
+}) => {
+  const { employee, site } = await createStaffedSite(company);
+  const plan = { date, plannedStart: '06:00', plannedEnd: '08:30' };
+  await company.createAssignment({ employeeId: employee.id, siteId: site.id, ...plan });
+  await page.goto(`/timesheets?month=${month}`);
+  await page.getByRole('button', { name: 'Show assignments' }).click();
+  await expectAccessible(page);
+
+  await page.getByRole('link', { name: 'Add a time' }).click();
+  await page.getByRole('button', { name: 'Forgot to start' }).click();
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByRole('row', { name: employee.name })).toContainText('2:30');
+  await expect(page.getByText('without a recorded time')).toBeHidden();
+});
+
+test('an assignment on a sick day does not count as missed', async ({
+  company,
+  consolePage: page,
+}) => {
+  const { ayse, marek, site } = await createCrewAndSite(company);
+  const plan = { siteId: site.id, date, plannedStart: '06:00', plannedEnd: '08:30' };
+  for (const { id } of [ayse, marek]) await company.createAssignment({ employeeId: id, ...plan });
+  await company.api.post('/absences', {
+    body: { employeeId: ayse.id, kind: 'sick', firstDate: date, lastDate: date },
+  });
+
+  await page.goto(`/timesheets?month=${month}`);
+
+  await expect(page.getByText('Assignments without a recorded time: 1.')).toBeVisible();
 });
 
 test.describe('with a long shift', () => {

@@ -1,5 +1,5 @@
 import { useSearchParams } from 'react-router';
-import { getMonth, getWeekStart, isDate } from '../lib/calendar';
+import { getWeekStart, isDate } from '../lib/calendar';
 import { useToday } from './useNow';
 
 /**
@@ -32,12 +32,4 @@ export function useWeekParam() {
   const [{ week }, updateState] = useUrlState({ week: currentWeek });
   const weekStart = isDate(week) ? getWeekStart(week) : currentWeek;
   return [weekStart, (nextWeek: string) => updateState({ week: nextWeek })] as const;
-}
-
-/** `?month=YYYY-MM`, by default the current month. */
-export function useMonthParam() {
-  const currentMonth = getMonth(useToday());
-  const [{ month }, updateState] = useUrlState({ month: currentMonth });
-  const validMonth = isDate(`${month}-01`) ? month : currentMonth;
-  return [validMonth, (nextMonth: string) => updateState({ month: nextMonth })] as const;
 }

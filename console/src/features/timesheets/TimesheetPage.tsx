@@ -12,17 +12,20 @@ import { MonthPicker } from '../../components/PeriodPicker';
 import { QueryState } from '../../components/QueryState';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useIsPhone } from '../../hooks/useIsPhone';
-import { useMonthParam } from '../../hooks/useUrlState';
+import { useReturnState } from '../../hooks/useReturnPath';
 import { getNewEntryPath } from '../timeEntries/paths';
 import { DayList } from './DayList';
+import { MissedAssignments } from './MissedAssignments';
 import { TotalsOverview } from './TotalsOverview';
 import { UnfinishedNotice } from './UnfinishedNotice';
 import { useEmployeeDetail } from './useEmployeeDetail';
+import { useTimesheetMonth } from './useTimesheetMonth';
 
 export function TimesheetPage() {
   const { t } = useTranslation(['timesheets', 'common']);
   const { employeeId = '' } = useParams();
-  const [month, setMonth] = useMonthParam();
+  const [month, setMonth] = useTimesheetMonth();
+  const returnState = useReturnState();
   const { nightStart, nightEnd } = useCompany();
   const { isolateLtr } = useFormatter();
   const isPhone = useIsPhone();
@@ -53,6 +56,7 @@ export function TimesheetPage() {
         <Button
           component={Link}
           to={getNewEntryPath({ employeeId, date: `${month}-01` })}
+          state={returnState}
           variant="default"
         >
           {t('emptyMonth.action')}
@@ -88,6 +92,7 @@ export function TimesheetPage() {
           ) : (
             <Stack>
               <UnfinishedNotice summaries={[summary]} />
+              <MissedAssignments month={month} employeeId={employeeId} />
               <TotalsOverview summaries={[summary]} />
               <DayList days={days} />
               <Text size="xs" c="dimmed">

@@ -10,17 +10,19 @@ import { PageHeader } from '../../components/PageHeader';
 import { MonthPicker } from '../../components/PeriodPicker';
 import { QueryState } from '../../components/QueryState';
 import { SearchInput } from '../../components/SearchInput';
-import { useMonthParam, useUrlState } from '../../hooks/useUrlState';
+import { useUrlState } from '../../hooks/useUrlState';
 import { matchesSearch } from '../../lib/search';
 import { ExportMenu } from './ExportMenu';
+import { MissedAssignments } from './MissedAssignments';
 import { SummaryTable } from './SummaryTable';
 import { TotalsOverview } from './TotalsOverview';
 import { UnfinishedNotice } from './UnfinishedNotice';
+import { useTimesheetMonth } from './useTimesheetMonth';
 
 export function TimesheetsPage() {
   const { t } = useTranslation(['timesheets', 'common']);
   const navigate = useNavigate();
-  const [month, setMonth] = useMonthParam();
+  const [month, setMonth] = useTimesheetMonth();
   const [{ q: search }, updateUrlState] = useUrlState({ q: '' });
   const query = useQuery({
     queryKey: ['timesheets', month],
@@ -49,6 +51,7 @@ export function TimesheetsPage() {
     return (
       <Stack>
         <UnfinishedNotice summaries={summaries} />
+        <MissedAssignments month={month} />
         <TotalsOverview summaries={summaries} />
         <SearchInput
           w={{ base: '100%', sm: 240 }}

@@ -3,6 +3,7 @@ import { CalendarX, Pencil, Timer } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
+import { useReturnState } from '../../hooks/useReturnPath';
 import type { OpenDialog } from '../plan/planDialog';
 import type { Assignment } from '../plan/schedule';
 import { getNewEntryPath } from '../timeEntries/paths';
@@ -11,6 +12,7 @@ type AssignmentMenuProps = { assignment: Assignment; target: ReactNode; openDial
 
 export default function AssignmentMenu({ assignment, target, openDialog }: AssignmentMenuProps) {
   const { t } = useTranslation('plan');
+  const returnState = useReturnState();
   const { employeeId, date } = assignment;
   return (
     <Menu defaultOpened>
@@ -26,6 +28,7 @@ export default function AssignmentMenu({ assignment, target, openDialog }: Assig
           <Menu.Item
             component={Link}
             to={getNewEntryPath({ assignmentId: assignment.id, date })}
+            state={returnState}
             leftSection={<Timer />}
           >
             {t('addEntry')}
