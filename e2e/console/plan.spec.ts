@@ -1,7 +1,12 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { expect, expectAccessible, getCompanyDate, test, type TestCompany } from '../fixtures';
-import { createCrewAndSite, getCard, getCell } from '../fixtures/plan';
-import { getNextWeekDate, selectOption } from '../fixtures/plan';
+import {
+  createCrewAndSite,
+  getCard,
+  getCell,
+  getNextWeekDate,
+  selectOption,
+} from '../fixtures/plan';
 
 /** Opens next week, in which Ayşe works on Monday from 08:00 to 10:00. */
 async function openPlannedWeek(page: Page, company: TestCompany) {
@@ -18,11 +23,16 @@ async function openPlannedWeek(page: Page, company: TestCompany) {
   return assignment;
 }
 
+async function getCenter(locator: Locator) {
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
 async function dragMondayCard(page: Page, employeeName: string, dayIndex: number) {
-  const target = await getCell(page, employeeName, dayIndex).boundingBox();
+  const target = await getCenter(getCell(page, employeeName, dayIndex));
   await getCard(page, 'Ayşe Demir', 0).hover();
   await page.mouse.down();
-  await page.mouse.move(target.x + target.width / 2, target.y + target.height / 2, { steps: 8 });
+  await page.mouse.move(target.x, target.y, { steps: 8 });
   await expect(getCell(page, employeeName, dayIndex)).toContainText('Praxis am Park');
   await page.mouse.up();
 }
@@ -79,6 +89,41 @@ test('moves an assignment by dragging, and undoes that', async ({ consolePage: p
   await page.getByRole('button', { name: 'Undo' }).click();
 
   await expect(getCard(page, 'Ayşe Demir', 0)).toBeVisible();
+});
+
+test.describe('on a tablet', () => {
+  test.use({ viewport: { width: 1024, height: 768 }, hasTouch: true });
+
+  test('moves an assignment by holding and dragging it', async ({ consolePage: page, company }) => {
+    await openPlannedWeek(page, company);
+    const card = getCard(page, 'Ayşe Demir', 0);
+    const target = getCell(page, 'Marek Nowak', 3);
+    // Playwright's touchscreen can only tap.
+    const cdp = await page.context().newCDPSession(page);
+
+    await cdp.send('Input.dispatchTouchEvent', {
+      type: 'touchStart',
+      touchPoints: [await getCenter(card)],
+    });
+    await expect(card).toHaveAttribute('data-moving');
+    await cdp.send('Input.dispatchTouchEvent', {
+      type: 'touchMove',
+      touchPoints: [await getCenter(target)],
+    });
+    await expect(target).toContainText('Praxis am Park');
+    await cdp.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+
+    await expect(page.getByText(/^Moved: Praxis am Park/)).toBeVisible();
+    await expect(getCard(page, 'Marek Nowak', 3)).toBeVisible();
+  });
+
+  test('a tap opens an assignment', async ({ consolePage: page, company }) => {
+    await openPlannedWeek(page, company);
+
+    await getCard(page, 'Ayşe Demir', 0).tap();
+
+    await expect(page.getByRole('dialog', { name: 'Edit assignment' })).toBeVisible();
+  });
 });
 
 test('shows a move at once and takes it back if it fails', async ({
