@@ -3,6 +3,7 @@ package invoice_test
 import (
 	"fmt"
 	"net/http"
+	"slices"
 	"testing"
 	"time"
 
@@ -168,6 +169,25 @@ func TestExtendingThePeriodAddsOlderEntries(t *testing.T) {
 
 	assert.Equal(t, 7500, extended.TotalCents)
 	assert.Zero(t, f.getReview(extended).DraftCheck.OlderEntryCount)
+}
+
+func TestRefreshLocksAnEntryOutsideThePeriodInIDOrder(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t)
+	ids := []uuid.UUID{f.recordEntry("2027-01-05 08:00", time.Hour), f.recordEntry("2027-01-06 08:00", time.Hour)}
+	slices.SortFunc(ids, func(a, b uuid.UUID) int { return slices.Compare(a[:], b[:]) })
+	draft := f.createJanuaryDraft()
+	f.correctEntry(ids[0], "2027-02-01 08:00", time.Hour)
+	const lockSQL = "SELECT FROM time_entries WHERE id = '%s' FOR NO KEY UPDATE NOWAIT"
+	correction := f.Server.HoldLocks(fmt.Sprintf(lockSQL, ids[0]))
+	refreshed := make(chan apitest.Response, 1)
+	go func() { refreshed <- f.Patch(getPath(draft, ""), apitest.Object{}) }()
+	f.Server.WaitUntilBlockedBy(correction)
+
+	require.NoError(t, correction.Exec(fmt.Sprintf(lockSQL, ids[1])).Error)
+
+	require.NoError(t, correction.Commit().Error)
+	assert.Equal(t, 2500, apitest.Decode[api.Invoice](<-refreshed).TotalCents)
 }
 
 func TestOutdatedDraftReportsItsCurrentTotal(t *testing.T) {

@@ -1,6 +1,7 @@
 package invoice
 
 import (
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -20,6 +21,7 @@ type billableEntry struct {
 	StartedAt            time.Time
 	StoppedAt            time.Time
 	WorkedSeconds        int
+	IsVoided             bool
 	HasUnreviewedOverlap bool
 	SiteID               uuid.UUID
 	SiteName             string
@@ -46,19 +48,27 @@ func (i *Invoice) getEntryScope() entryScope {
 
 // listBillableEntries includes the entries of deleted employees, sites and clients.
 func listBillableEntries(db *gorm.DB, scope entryScope, locking ...clause.Expression) ([]billableEntry, error) {
-	query := db.Table("time_entries e").Joins("JOIN sites s ON s.id = e.site_id").
-		Select("e.id, e.date, e.started_at, e.stopped_at, e.worked_seconds, e.client_id, e.site_id, "+
-			"s.name AS site_name, s.address AS site_address, "+unreviewedOverlapColumn).
-		Where("e.company_id = ? AND e.date BETWEEN ? AND ?", scope.companyID, scope.from, scope.to).
-		Where("e.status = 'done' AND e.voided_at IS NULL").
-		Where("e.invoice_id IS NULL OR e.invoice_id = ?", scope.draftID)
+	unbilled := db.Where("e.invoice_id IS NULL AND e.voided_at IS NULL AND e.status = 'done'").
+		Where("e.company_id = ? AND e.date BETWEEN ? AND ?", scope.companyID, scope.from, scope.to)
 	if scope.clientID != nil {
-		query = query.Where("e.client_id = ?", scope.clientID)
+		unbilled = unbilled.Where("e.client_id = ?", scope.clientID)
+	}
+	query := db.Table("time_entries e").Joins("JOIN sites s ON s.id = e.site_id").
+		Select("e.id, e.date, e.started_at, e.stopped_at, e.worked_seconds, e.client_id, e.site_id, " +
+			"e.voided_at IS NOT NULL AS is_voided, s.name AS site_name, s.address AS site_address, " + unreviewedOverlapColumn).
+		Where(unbilled)
+	if scope.draftID != nil {
+		query = query.Or("e.invoice_id = ?", scope.draftID)
 	}
 	var entries []billableEntry
 	if err := query.Order("e.id").Clauses(locking...).Find(&entries).Error; err != nil {
 		return nil, err
 	}
+	// A reserved entry that has left the scope is selected only to be locked, in id order with the
+	// rest: locking it later, at its release, could deadlock with a correction.
+	entries = slices.DeleteFunc(entries, func(entry billableEntry) bool {
+		return entry.IsVoided || entry.Date < scope.from || entry.Date > scope.to
+	})
 	siteIDs := collection.CollectIDs(entries, func(entry billableEntry) uuid.UUID { return entry.SiteID })
 	rates, err := site.LoadRates(db, siteIDs)
 	if err != nil {
