@@ -61,7 +61,7 @@ func (s *Service) createDrafts(ctx context.Context, scope entryScope) ([]api.Inv
 		if err := tx.CreateInBatches(drafts, insertBatchSize).Error; err != nil {
 			return err
 		}
-		return reserveEntries(tx, drafts...)
+		return reserveEntries(tx, scope, drafts...)
 	})
 	return created, err
 }

@@ -85,8 +85,9 @@ func lockBillableEntries(tx *gorm.DB, scope entryScope) ([]billableEntry, error)
 	return listBillableEntries(tx, scope, clause.Locking{Strength: "NO KEY UPDATE", Table: clause.Table{Name: "e"}})
 }
 
-// reserveEntries assigns the entries of drafts to them.
-func reserveEntries(tx *gorm.DB, drafts ...Invoice) error {
+// reserveEntries assigns the entries of drafts to them. The conditions from scope select no
+// other rows, but keep the join from scanning the whole history.
+func reserveEntries(tx *gorm.DB, scope entryScope, drafts ...Invoice) error {
 	var entryIDs, draftIDs database.UUIDArray
 	for _, draft := range drafts {
 		for _, entry := range draft.Entries {
@@ -95,7 +96,8 @@ func reserveEntries(tx *gorm.DB, drafts ...Invoice) error {
 	}
 	return tx.Exec(`UPDATE time_entries e SET invoice_id = reservation.draft_id
 		FROM unnest(?::uuid[], ?::uuid[]) AS reservation (entry_id, draft_id)
-		WHERE e.id = reservation.entry_id`, entryIDs, draftIDs).Error
+		WHERE e.id = reservation.entry_id AND e.company_id = ? AND e.date BETWEEN ? AND ?`,
+		entryIDs, draftIDs, scope.companyID, scope.from, scope.to).Error
 }
 
 // releaseEntries makes the invoice's entries billable again.

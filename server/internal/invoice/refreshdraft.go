@@ -48,7 +48,7 @@ func rebuildDraft(tx *gorm.DB, seller company.Company, client site.Client, draft
 		if err := releaseEntries(tx, draft.ID); err != nil {
 			return nil, err
 		}
-		if err := reserveEntries(tx, *draft); err != nil {
+		if err := reserveEntries(tx, draft.getEntryScope(), *draft); err != nil {
 			return nil, err
 		}
 	}
