@@ -2,10 +2,8 @@
 package download
 
 import (
-	"archive/zip"
 	"io"
 	"strings"
-	"time"
 	"unicode"
 )
 
@@ -28,32 +26,6 @@ func NewFile(name, contentType string, content []byte) File {
 		_, err := output.Write(content)
 		return err
 	}}
-}
-
-// Archive adds files to a ZIP download.
-type Archive struct {
-	writer     *zip.Writer
-	modifiedAt time.Time
-}
-
-// NewArchive returns a ZIP download whose files addFiles writes.
-func NewArchive(name string, modifiedAt time.Time, addFiles func(Archive) error) File {
-	return File{Name: name, ContentType: "application/zip", Write: func(output io.Writer) error {
-		archive := Archive{writer: zip.NewWriter(output), modifiedAt: modifiedAt}
-		if err := addFiles(archive); err != nil {
-			return err
-		}
-		return archive.writer.Close()
-	}}
-}
-
-// AddFile writes file into the archive.
-func (a Archive) AddFile(file File) error {
-	output, err := a.writer.CreateHeader(&zip.FileHeader{Name: file.Name, Method: zip.Deflate, Modified: a.modifiedAt})
-	if err != nil {
-		return err
-	}
-	return file.Write(output)
 }
 
 // maxNamePartRunes keeps a name of two-byte letters below the 255 bytes that file systems allow.

@@ -27,18 +27,16 @@ var (
 
 // createPDFArchive holds a PDF per employee who has an entry or absence in the month.
 func (r report) createPDFArchive() download.File {
-	return download.NewArchive("Stundenzettel-"+r.month+".zip", r.now, func(archive download.Archive) error {
-		for index, timesheet := range r.timesheets {
-			if len(timesheet.Days) == 0 {
-				continue
-			}
+	var files []download.File
+	for index, timesheet := range r.timesheets {
+		if len(timesheet.Days) > 0 {
 			file := r.createPDF(timesheet)
 			file.Name = fmt.Sprintf("%03d-%s", index+1, file.Name) // two employees may share a name
-			if err := archive.AddFile(file); err != nil {
-				return err
-			}
+			files = append(files, file)
 		}
-		return nil
+	}
+	return download.NewArchive("Stundenzettel-"+r.month+".zip", r.now, func(archive download.Archive) error {
+		return archive.AddSmallFiles(files)
 	})
 }
 
