@@ -1,6 +1,5 @@
 import { readFile } from 'node:fs/promises';
 import {
-  createUniqueEmail,
   downloadAttachment,
   expect,
   expectAccessible,
@@ -10,8 +9,7 @@ import {
   yesterday,
   type TestCompany,
 } from '../fixtures';
-
-const billingAddress = { street: 'Ring 7', postalCode: '50667', city: 'Köln', countryCode: 'DE' };
+import { addBillingDetails } from './billingDetails';
 
 /** Records 3.5 hours at 25.00 for the client "Dr. Hoffmann", yesterday. */
 async function recordWork(company: TestCompany) {
@@ -23,17 +21,7 @@ async function recordWork(company: TestCompany) {
 async function createDraft(company: TestCompany, { hasDetails = true } = {}) {
   const work = await recordWork(company);
   const { clientId } = work.site;
-  const clientEmail = createUniqueEmail();
-  if (hasDetails) {
-    const contact = { email: 'buero@klarzeit.example', phone: '0221 123456' };
-    await company.api.patch('/company', {
-      body: { billingAddress, taxNumber: '214/5678/9012', ...contact },
-    });
-    await company.api.patch('/clients/{id}', {
-      path: { id: clientId },
-      body: { billingAddress, email: clientEmail },
-    });
-  }
+  const clientEmail = hasDetails ? await addBillingDetails(company, clientId) : '';
   const { id } = await company.api.post('/invoices', {
     body: { clientId, periodFrom: yesterday, periodTo: getCompanyDate(0) },
   });

@@ -62,8 +62,19 @@
 }
 
 @media (min-width: 48em) {
+  /* Names may break anywhere, so the other columns would otherwise take all the width. */
+  .table td[data-role='title'] {
+    min-width: 180px;
+  }
+
   .table [data-numeric] + :not([data-numeric], [data-role='actions']) {
     padding-inline-start: 28px;
+  }
+}
+
+@media (min-width: 48em) and (max-width: 74.99em) {
+  .table :is(th, td) {
+    padding-inline: 7px;
   }
 }
 

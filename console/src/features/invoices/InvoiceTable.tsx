@@ -5,6 +5,7 @@ import { useNavigate } from 'react-router';
 import { DataTable, type Column } from '../../components/DataTable';
 import { StatusChip } from '../../components/StatusChip';
 import { useFormatter } from '../../hooks/useFormatter';
+import { ClientAndPeriod } from './ClientAndPeriod';
 import { InvoiceStatusChip } from './InvoiceStatusChip';
 import { getInvoicePath } from './links';
 import { MailStatus } from './MailStatus';
@@ -12,7 +13,7 @@ import type { Invoice } from './queries';
 
 export function InvoiceTable({ invoices }: { invoices: Invoice[] }) {
   const { t } = useTranslation(['invoices', 'common']);
-  const { formatDate, formatDateRange, formatMoney } = useFormatter();
+  const { formatDate, formatMoney } = useFormatter();
   const navigate = useNavigate();
 
   const columns: Column<Invoice>[] = [
@@ -20,14 +21,14 @@ export function InvoiceTable({ invoices }: { invoices: Invoice[] }) {
       key: 'client',
       header: t('fields.client'),
       role: 'title',
-      render: invoice => <bdi>{invoice.clientName}</bdi>,
+      render: invoice => <ClientAndPeriod invoice={invoice} />,
     },
     {
       key: 'status',
       header: t('fields.status'),
       role: 'badges',
       render: invoice => (
-        <Group gap={6} w="max-content">
+        <Group gap={6}>
           <InvoiceStatusChip invoice={invoice} />
           {invoice.hasChangedEntries && (
             <StatusChip tone="paused" icon={TriangleAlert}>
@@ -41,13 +42,6 @@ export function InvoiceTable({ invoices }: { invoices: Invoice[] }) {
       key: 'number',
       header: t('fields.number'),
       render: ({ number }) => number && <bdi className="kz-numeric">{number}</bdi>,
-    },
-    {
-      key: 'period',
-      header: t('fields.period'),
-      render: ({ periodFrom, periodTo }) => (
-        <span className="kz-numeric">{formatDateRange(periodFrom, periodTo)}</span>
-      ),
     },
     {
       key: 'dueDate',

@@ -49,6 +49,7 @@ export function SummaryTable({ summaries, onOpen, onResetFilters }: SummaryTable
       key: 'employee',
       header: t('common:navigation.staff'),
       role: 'title',
+      width: '24%',
       render: ({ employee }) => (
         <PersonLabel name={employee.name} detail={formatEmployeeDetail(employee)} />
       ),
@@ -66,7 +67,7 @@ export function SummaryTable({ summaries, onOpen, onResetFilters }: SummaryTable
       numeric: true,
       render: (row: Summary) => (getSeconds(row) > 0 ? formatDuration(getSeconds(row)) : null),
     })),
-    { key: 'remarks', header: t('remarks'), width: '28%', render: renderRemarks },
+    { key: 'remarks', header: t('remarks'), width: '22%', render: renderRemarks },
   ];
 
   return (

@@ -6,6 +6,9 @@
 }
 
 .tile {
+  display: flex;
+  flex-direction: column;
+  justify-content: space-between;
   padding: 12px 16px;
   border: 1px solid var(--kz-border);
   border-radius: 14px;

@@ -62,7 +62,7 @@
   display: grid;
   grid-template:
     'person site state actions' / minmax(0, 1fr) minmax(0, 1.3fr) minmax(0, 1.2fr)
-    230px;
+    minmax(150px, auto);
   align-items: center;
   gap: 8px 16px;
   padding: 10px 14px;

@@ -1,9 +1,8 @@
-import { Anchor, Checkbox, Text } from '@mantine/core';
+import { Checkbox } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
-import { Link } from 'react-router';
 import { DataTable, type Column } from '../../../components/DataTable';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { getInvoicePath } from '../links';
+import { ClientAndPeriod } from '../ClientAndPeriod';
 import { DraftStatus } from './DraftStatus';
 import type { BatchIssue } from './useBatchIssue';
 import type { AssessedDraft } from './useDraftAssessment';
@@ -17,7 +16,7 @@ type BatchTableProps = {
 
 export function BatchTable({ drafts, batch, selectedIds, onSelectionChange }: BatchTableProps) {
   const { t } = useTranslation('invoices');
-  const { formatDateRange, formatMoney } = useFormatter();
+  const { formatMoney } = useFormatter();
 
   function renderCheckbox({ invoice: { id, clientName }, readiness }: AssessedDraft) {
     const otherIds = selectedIds.filter(selectedId => selectedId !== id);
@@ -33,27 +32,14 @@ export function BatchTable({ drafts, batch, selectedIds, onSelectionChange }: Ba
     );
   }
 
-  function renderClient({ invoice }: AssessedDraft) {
-    const name = <bdi>{invoice.clientName}</bdi>;
-    return (
-      <>
-        {batch.isRunning ? (
-          name
-        ) : (
-          <Anchor component={Link} to={getInvoicePath(invoice.id)}>
-            {name}
-          </Anchor>
-        )}
-        <Text size="xs" c="dimmed" fw={400}>
-          {formatDateRange(invoice.periodFrom, invoice.periodTo)}
-        </Text>
-      </>
-    );
-  }
-
   const columns: Column<AssessedDraft>[] = [
     { key: 'selection', role: 'selection', header: t('issue.open'), render: renderCheckbox },
-    { key: 'client', role: 'title', header: t('fields.client'), render: renderClient },
+    {
+      key: 'client',
+      role: 'title',
+      header: t('fields.client'),
+      render: ({ invoice }) => <ClientAndPeriod invoice={invoice} isLink={!batch.isRunning} />,
+    },
     {
       key: 'status',
       role: 'badges',
