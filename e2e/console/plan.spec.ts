@@ -203,6 +203,18 @@ test('refuses a stale edit and keeps the input', async ({ consolePage: page, com
   await expect(getCard(page, 'Ayşe Demir', 0)).toContainText('08:00–12:00');
 });
 
+test('a conflict scrolls into view in a low window', async ({ consolePage: page, company }) => {
+  const { id } = await openPlannedWeek(page, company);
+  await page.setViewportSize({ width: 1024, height: 450 });
+  await getCard(page, 'Ayşe Demir', 0).click();
+  await page.getByLabel('Notes for the cleaner').fill('Key at the gate');
+  await company.api.patch('/assignments/{id}', { path: { id }, body: { plannedEnd: '11:00' } });
+
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByRole('dialog').getByText('08:00–11:00')).toBeInViewport();
+});
+
 test('searches by site', async ({ consolePage: page, company }) => {
   await openPlannedWeek(page, company);
 

@@ -10,6 +10,11 @@ type ConflictNoticeProps = {
   onKeep: () => void;
 };
 
+/** In a tall form, the notice can appear above the visible part. */
+function scrollIntoView(element: HTMLElement | null) {
+  element?.scrollIntoView({ block: 'center' });
+}
+
 /** Shows what another manager saved, and lets this one choose which values to go on with. */
 export function ConflictNotice({ message, values, onLoad, onKeep }: ConflictNoticeProps) {
   const { t } = useTranslation('plan');
@@ -17,7 +22,7 @@ export function ConflictNotice({ message, values, onLoad, onKeep }: ConflictNoti
     <Notice tone="paused">
       {message}
       <Text fw={600}>{values.filter(Boolean).join(' · ')}</Text>
-      <Group gap={8} mt={8}>
+      <Group ref={scrollIntoView} gap={8} mt={8}>
         <Button size="xs" variant="default" onClick={onLoad}>
           {t('conflict.load')}
         </Button>
