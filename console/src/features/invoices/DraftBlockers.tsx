@@ -2,10 +2,10 @@ import type { Schemas } from '@klarzeit/common';
 import { Group, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
+import { NoticeLink } from '../../components/noticeActions';
 import { getTimeEntryPath } from '../timeEntries/paths';
 import { findBlockers } from './findBlockers';
 import { getDetailPath } from './links';
-import { NoticeLink } from './NoticeLink';
 import type { InvoiceDetail } from './queries';
 
 type RequiredDetail = Schemas['InvoiceRequiredDetail'];

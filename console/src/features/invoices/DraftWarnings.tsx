@@ -1,13 +1,12 @@
 import type { Schemas } from '@klarzeit/common';
-import { Anchor } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../api/client';
 import { useApiMutation } from '../../api/useApiMutation';
 import { useErrorText } from '../../api/useErrorText';
 import { Notice } from '../../components/Notice';
+import { NoticeButton, NoticeLink } from '../../components/noticeActions';
 import { notifyError, notifySuccess } from '../../components/notifications';
 import { MissingIbanNotice } from './MissingIbanNotice';
-import { NoticeLink } from './NoticeLink';
 import type { InvoiceDetail } from './queries';
 import { useDraftWarnings, type DraftWarning } from './useDraftWarnings';
 
@@ -29,15 +28,9 @@ export function DraftWarnings({ detail }: { detail: InvoiceDetail }) {
   function renderAction(warning: DraftWarning) {
     if ('path' in warning) return <NoticeLink to={warning.path}>{warning.actionLabel}</NoticeLink>;
     return (
-      <Anchor
-        component="button"
-        c="inherit"
-        underline="always"
-        disabled={refresh.isPending}
-        onClick={() => refreshDraft(warning.update)}
-      >
+      <NoticeButton disabled={refresh.isPending} onClick={() => refreshDraft(warning.update)}>
         {warning.actionLabel}
-      </Anchor>
+      </NoticeButton>
     );
   }
 

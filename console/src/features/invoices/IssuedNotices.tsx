@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
+import { NoticeLink } from '../../components/noticeActions';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useNow';
 import { countDaysBetween } from '../../lib/calendar';
 import { getInvoicePath } from './links';
-import { NoticeLink } from './NoticeLink';
 import type { Invoice } from './queries';
 import { UnbilledNotice } from './UnbilledNotice';
 

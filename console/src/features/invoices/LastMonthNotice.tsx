@@ -1,6 +1,6 @@
-import { Anchor } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
+import { NoticeButton } from '../../components/noticeActions';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useNow';
 import { addMonths, getMonth, getMonthRange } from '../../lib/calendar';
@@ -17,9 +17,7 @@ export function LastMonthNotice({ onCreateDrafts }: { onCreateDrafts: (month: st
 
   const totalCents = clients.reduce((sum, client) => sum + client.totalCents, 0);
   const createButton = (
-    <Anchor component="button" c="inherit" underline="always" onClick={() => onCreateDrafts(month)}>
-      {t('create.submitAll')}
-    </Anchor>
+    <NoticeButton onClick={() => onCreateDrafts(month)}>{t('create.submitAll')}</NoticeButton>
   );
   return (
     <Notice tone="paused" mb="md" action={createButton}>

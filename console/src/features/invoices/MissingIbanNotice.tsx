@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
-import { NoticeLink } from './NoticeLink';
+import { NoticeLink } from '../../components/noticeActions';
 
 export function MissingIbanNotice() {
   const { t } = useTranslation(['invoices', 'common']);

@@ -1,10 +1,10 @@
-import { Anchor } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
 import { api } from '../../api/client';
 import { useApiMutation } from '../../api/useApiMutation';
 import { useErrorText } from '../../api/useErrorText';
 import { Notice } from '../../components/Notice';
+import { NoticeButton } from '../../components/noticeActions';
 import { notifyError } from '../../components/notifications';
 import { useFormatter } from '../../hooks/useFormatter';
 import { getInvoicePath } from './links';
@@ -28,17 +28,14 @@ export function UnbilledNotice({ invoice }: { invoice: Invoice }) {
   if (!unbilled) return null;
 
   const createButton = (
-    <Anchor
-      component="button"
-      c="inherit"
-      underline="always"
+    <NoticeButton
       disabled={creation.isPending}
       onClick={() =>
         creation.mutate(undefined, { onError: error => notifyError(getErrorMessage(error)) })
       }
     >
       {t('create.submit')}
-    </Anchor>
+    </NoticeButton>
   );
   return (
     <Notice tone="paused" action={createButton}>

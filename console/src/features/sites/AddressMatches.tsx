@@ -1,9 +1,10 @@
-import { Anchor, Paper, Radio, Skeleton, Stack } from '@mantine/core';
+import { Paper, Radio, Skeleton, Stack } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../api/client';
 import { useErrorText } from '../../api/useErrorText';
 import { Notice } from '../../components/Notice';
+import { NoticeButton } from '../../components/noticeActions';
 import { formatCoordinates } from './coordinates';
 import { OsmCredit } from './OsmCredit';
 
@@ -29,15 +30,7 @@ export function AddressMatches({ address, coordinates, onPick }: AddressMatchesP
     return <Skeleton h={84} role="status" aria-label={t('common:states.loading')} />;
   if (search.isError) {
     const retryButton = (
-      <Anchor
-        component="button"
-        type="button"
-        c="inherit"
-        fw={700}
-        onClick={() => search.refetch()}
-      >
-        {t('common:actions.retry')}
-      </Anchor>
+      <NoticeButton onClick={() => search.refetch()}>{t('common:actions.retry')}</NoticeButton>
     );
     return (
       <Notice tone="paused" action={retryButton}>

@@ -1,9 +1,10 @@
-import { Anchor, Button, Grid, TextInput } from '@mantine/core';
+import { Button, Grid, TextInput } from '@mantine/core';
 import { Search } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IntegerInput } from '../../components/IntegerInput';
 import { Notice } from '../../components/Notice';
+import { NoticeButton } from '../../components/noticeActions';
 import { AddressMatches } from './AddressMatches';
 import { formatCoordinates, parseCoordinates } from './coordinates';
 import type { Site } from './site';
@@ -60,15 +61,9 @@ export function LocationFields({ form, site }: { form: SiteForm; site?: Site }) 
         <Notice
           tone="paused"
           action={
-            <Anchor
-              component="button"
-              type="button"
-              c="inherit"
-              fw={700}
-              onClick={() => setCoordinates(values.coordinates)}
-            >
+            <NoticeButton onClick={() => setCoordinates(values.coordinates)}>
               {t('location.keep')}
-            </Anchor>
+            </NoticeButton>
           }
         >
           {t('location.stale')}

@@ -1,8 +1,8 @@
-import { Anchor, Progress } from '@mantine/core';
+import { Progress } from '@mantine/core';
 import { MapPinOff, MapPinned } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
-import { Link } from 'react-router';
 import { Notice } from '../../components/Notice';
+import { NoticeLink } from '../../components/noticeActions';
 import { needsLocation, type Site } from './site';
 
 type LocationNoticesProps = { sites: Site[]; isFiltered?: boolean };
@@ -35,14 +35,9 @@ export function LocationNotices({ sites, isFiltered = false }: LocationNoticesPr
           icon={MapPinOff}
           mb="sm"
           action={
-            <Anchor
-              component={Link}
-              to={isFiltered ? '/sites' : '/sites?location=missing'}
-              c="inherit"
-              fw={700}
-            >
+            <NoticeLink to={isFiltered ? '/sites' : '/sites?location=missing'}>
               {t(isFiltered ? 'location.showAll' : 'location.showMissing')}
-            </Anchor>
+            </NoticeLink>
           }
         >
           {t('location.missingCount', { number: unlocatedCount })}

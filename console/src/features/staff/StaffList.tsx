@@ -1,9 +1,10 @@
-import { Anchor, Tabs } from '@mantine/core';
+import { Tabs } from '@mantine/core';
 import { QrCode } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CountedTab } from '../../components/CountedTab';
 import { Notice } from '../../components/Notice';
+import { NoticeButton } from '../../components/noticeActions';
 import { useUrlState } from '../../hooks/useUrlState';
 import { matchesSearch } from '../../lib/search';
 import { employeeStatuses, getEmployeeStatus, type Employee } from './employee';
@@ -40,15 +41,9 @@ export function StaffList({ employees, onEdit }: StaffListProps) {
           icon={QrCode}
           mb="md"
           action={
-            <Anchor
-              component="button"
-              c="inherit"
-              fw={700}
-              disabled={isIssuing}
-              onClick={() => requestCards(withoutCode)}
-            >
+            <NoticeButton disabled={isIssuing} onClick={() => requestCards(withoutCode)}>
               {t('code.issueMany')}
-            </Anchor>
+            </NoticeButton>
           }
         >
           {t('code.missingCount', { number: withoutCode.length })}

@@ -1,10 +1,11 @@
-import { Anchor, Button, Group, Stack, Text } from '@mantine/core';
+import { Button, Group, Stack, Text } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { api } from '../../api/client';
 import { Dialog } from '../../components/Dialog';
 import { Notice } from '../../components/Notice';
+import { NoticeButton } from '../../components/noticeActions';
 import { PersonLabel } from '../../components/PersonLabel';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useReturnState } from '../../hooks/useReturnPath';
@@ -63,9 +64,7 @@ export function MissedAssignments({ month, employeeId }: { month: string; employ
   if (missed.length === 0) return null;
 
   const showButton = (
-    <Anchor component="button" c="inherit" fw={700} onClick={() => updateParams({ missed: '1' })}>
-      {t('missed.action')}
-    </Anchor>
+    <NoticeButton onClick={() => updateParams({ missed: '1' })}>{t('missed.action')}</NoticeButton>
   );
   return (
     <>

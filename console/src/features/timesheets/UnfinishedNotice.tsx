@@ -1,7 +1,6 @@
-import { Anchor } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
-import { Link } from 'react-router';
 import { Notice } from '../../components/Notice';
+import { NoticeLink } from '../../components/noticeActions';
 import { sumSummaries, type Summary } from './sumSummaries';
 
 /** Names what should be settled before the month goes to payroll. */
@@ -14,14 +13,9 @@ export function UnfinishedNotice({ summaries }: { summaries: Summary[] }) {
     <Notice
       tone="paused"
       action={
-        <Anchor
-          component={Link}
-          to={unreviewedCount > 0 ? '/time-entries?view=review' : '/time-entries'}
-          c="inherit"
-          fw={700}
-        >
+        <NoticeLink to={unreviewedCount > 0 ? '/time-entries?view=review' : '/time-entries'}>
           {t('unfinished.action')}
-        </Anchor>
+        </NoticeLink>
       }
     >
       {openCount > 0 && t('unfinished.open', { number: openCount })}{' '}

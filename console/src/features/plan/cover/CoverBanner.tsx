@@ -1,6 +1,6 @@
-import { Anchor } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/Notice';
+import { NoticeButton } from '../../../components/noticeActions';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { findAbsence, type Absence, type Assignment } from '../schedule';
 
@@ -36,17 +36,7 @@ export function CoverBanner({ assignments, absences, onFindCover }: CoverBannerP
     <Notice
       tone="paused"
       mb="md"
-      action={
-        <Anchor
-          component="button"
-          c="inherit"
-          fw={700}
-          mih={{ base: 44, sm: 0 }}
-          onClick={onFindCover}
-        >
-          {t('cover.find')}
-        </Anchor>
-      }
+      action={<NoticeButton onClick={onFindCover}>{t('cover.find')}</NoticeButton>}
     >
       {cause}{' '}
       {uncovered.length === 1 ? t('cover.one') : t('cover.several', { number: uncovered.length })}
