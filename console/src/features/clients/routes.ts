@@ -1,9 +1,9 @@
 import type { RouteObject } from 'react-router';
-import { lazyPage } from '../../app/lazyPage';
+import { createPageLoader } from '../../app/createPageLoader';
 
 export const clientsRoutes: RouteObject[] = [
   {
     path: 'clients',
-    lazy: lazyPage(['clients'], async () => (await import('./ClientsPage')).ClientsPage),
+    lazy: createPageLoader(['clients'], async () => (await import('./ClientsPage')).ClientsPage),
   },
 ];

@@ -1,9 +1,9 @@
 import type { RouteObject } from 'react-router';
-import { lazyPage } from '../../app/lazyPage';
+import { createPageLoader } from '../../app/createPageLoader';
 
 export const companyRoutes: RouteObject[] = [
   {
     path: 'company',
-    lazy: lazyPage(['company'], async () => (await import('./CompanyPage')).CompanyPage),
+    lazy: createPageLoader(['company'], async () => (await import('./CompanyPage')).CompanyPage),
   },
 ];

@@ -1,13 +1,13 @@
 import type { RouteObject } from 'react-router';
-import { lazyPage } from '../../app/lazyPage';
+import { createPageLoader } from '../../app/createPageLoader';
 
 export const invoicesRoutes: RouteObject[] = [
   {
     path: 'invoices',
-    lazy: lazyPage(['invoices'], async () => (await import('./InvoicesPage')).InvoicesPage),
+    lazy: createPageLoader(['invoices'], async () => (await import('./InvoicesPage')).InvoicesPage),
   },
   {
     path: 'invoices/:id',
-    lazy: lazyPage(['invoices'], async () => (await import('./InvoicePage')).InvoicePage),
+    lazy: createPageLoader(['invoices'], async () => (await import('./InvoicePage')).InvoicePage),
   },
 ];

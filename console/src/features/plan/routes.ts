@@ -1,9 +1,9 @@
 import type { RouteObject } from 'react-router';
-import { lazyPage } from '../../app/lazyPage';
+import { createPageLoader } from '../../app/createPageLoader';
 
 export const planRoutes: RouteObject[] = [
   {
     path: 'plan',
-    lazy: lazyPage(['plan'], async () => (await import('./PlanPage')).PlanPage),
+    lazy: createPageLoader(['plan'], async () => (await import('./PlanPage')).PlanPage),
   },
 ];

@@ -1,14 +1,14 @@
 import type { RouteObject } from 'react-router';
-import { lazyPage } from '../../app/lazyPage';
+import { createPageLoader } from '../../app/createPageLoader';
 
 export const sitesRoutes: RouteObject[] = [
   {
     path: 'sites',
-    lazy: lazyPage(['sites'], async () => (await import('./SitesPage')).SitesPage),
+    lazy: createPageLoader(['sites'], async () => (await import('./SitesPage')).SitesPage),
   },
   {
     path: 'sites/import',
-    lazy: lazyPage(
+    lazy: createPageLoader(
       ['import', 'sites'],
       async () => (await import('../import/ImportPage')).SitesImportPage,
     ),

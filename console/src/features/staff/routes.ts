@@ -1,13 +1,16 @@
 import type { RouteObject } from 'react-router';
-import { lazyPage } from '../../app/lazyPage';
+import { createPageLoader } from '../../app/createPageLoader';
 
 export const staffRoutes: RouteObject[] = [
   {
     path: 'staff',
-    lazy: lazyPage(['staff'], async () => (await import('./StaffPage')).StaffPage),
+    lazy: createPageLoader(['staff'], async () => (await import('./StaffPage')).StaffPage),
   },
   {
     path: 'staff/import',
-    lazy: lazyPage(['import'], async () => (await import('../import/ImportPage')).StaffImportPage),
+    lazy: createPageLoader(
+      ['import'],
+      async () => (await import('../import/ImportPage')).StaffImportPage,
+    ),
   },
 ];

@@ -1,10 +1,10 @@
 import type { RouteObject } from 'react-router';
-import { lazyPage } from '../../app/lazyPage';
+import { createPageLoader } from '../../app/createPageLoader';
 
 export const timeEntriesRoutes: RouteObject[] = [
   {
     path: 'time-entries',
-    lazy: lazyPage(
+    lazy: createPageLoader(
       ['timeEntries'],
       async () => (await import('./TimeEntriesPage')).TimeEntriesPage,
     ),

@@ -1,13 +1,19 @@
 import type { RouteObject } from 'react-router';
-import { lazyPage } from '../../app/lazyPage';
+import { createPageLoader } from '../../app/createPageLoader';
 
 export const timesheetsRoutes: RouteObject[] = [
   {
     path: 'timesheets',
-    lazy: lazyPage(['timesheets'], async () => (await import('./TimesheetsPage')).TimesheetsPage),
+    lazy: createPageLoader(
+      ['timesheets'],
+      async () => (await import('./TimesheetsPage')).TimesheetsPage,
+    ),
   },
   {
     path: 'timesheets/:employeeId',
-    lazy: lazyPage(['timesheets'], async () => (await import('./TimesheetPage')).TimesheetPage),
+    lazy: createPageLoader(
+      ['timesheets'],
+      async () => (await import('./TimesheetPage')).TimesheetPage,
+    ),
   },
 ];

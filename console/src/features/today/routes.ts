@@ -1,10 +1,10 @@
 import type { RouteObject } from 'react-router';
-import { lazyPage } from '../../app/lazyPage';
+import { createPageLoader } from '../../app/createPageLoader';
 
 export const todayRoutes: RouteObject[] = [
   {
     index: true,
-    lazy: lazyPage(
+    lazy: createPageLoader(
       ['today', 'plan', 'onboarding'],
       async () => (await import('./TodayPage')).TodayPage,
     ),
