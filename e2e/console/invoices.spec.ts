@@ -155,7 +155,7 @@ test('issuing all drafts mails the ready one and leaves the incomplete one', asy
   await company.api.post('/invoice-drafts', {
     body: { periodFrom: yesterday, periodTo: yesterday },
   });
-  await page.goto('/invoices');
+  await page.goto('/invoices?filter=draft');
   await page.getByRole('button', { name: 'Issue drafts' }).click();
   const dialog = page.getByRole('dialog');
   await dialog.getByLabel('Also send each invoice').check();
@@ -166,6 +166,7 @@ test('issuing all drafts mails the ready one and leaves the incomplete one', asy
   await expect(dialog.getByRole('row', { name: 'Dr. Hoffmann' })).toContainText('Invoice 1');
   await expect(dialog.getByRole('row', { name: 'Weber' })).toContainText('details are missing');
   expect((await waitForMail(clientEmail)).attachments).toHaveLength(2);
+  await expect(page).toHaveURL('/invoices');
 });
 
 test('a changed draft shows its new total before it is issued', async ({
@@ -204,6 +205,20 @@ test('deleting a draft leads back to the list', async ({ company, consolePage: p
   await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
 
   await expect(page.getByText('No invoices yet')).toBeVisible();
+});
+
+test("the way back from an invoice keeps the list's filter", async ({
+  company,
+  consolePage: page,
+}) => {
+  await createIssuedInvoice(company);
+  await page.goto('/invoices?filter=open');
+  await page.getByRole('button', { name: 'Dr. Hoffmann' }).click();
+  await expect(page.getByRole('heading', { name: 'Invoice 1' })).toBeVisible();
+
+  await page.getByRole('link', { name: 'Back' }).click();
+
+  await expect(page).toHaveURL('/invoices?filter=open');
 });
 
 test('a paid invoice leaves the open total', async ({ company, consolePage: page }) => {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useParams } from 'react-router';
 import { PageHeader } from '../../components/PageHeader';
 import { QueryState } from '../../components/QueryState';
+import { useReturnPath } from '../../hooks/useReturnPath';
 import { DraftActions } from './DraftActions';
 import { DraftBlockers } from './DraftBlockers';
 import { DraftWarnings } from './DraftWarnings';
@@ -18,13 +19,14 @@ import { useInvoiceText } from './useInvoiceText';
 
 function InvoiceView({ detail }: { detail: InvoiceDetail }) {
   const { getTitle } = useInvoiceText();
+  const returnPath = useReturnPath();
   const { invoice, entries } = detail;
   const isDraft = invoice.status === 'draft';
   return (
     <>
       <PageHeader
         title={getTitle(invoice)}
-        backTo="/invoices"
+        backTo={returnPath ?? '/invoices'}
         actions={isDraft ? <DraftActions detail={detail} /> : <IssuedActions invoice={invoice} />}
       />
       <div className={classes.columns}>

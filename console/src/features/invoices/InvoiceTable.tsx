@@ -5,6 +5,7 @@ import { useNavigate } from 'react-router';
 import { DataTable, type Column } from '../../components/DataTable';
 import { StatusChip } from '../../components/StatusChip';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useReturnState } from '../../hooks/useReturnPath';
 import { ClientAndPeriod } from './ClientAndPeriod';
 import { InvoiceStatusChip } from './InvoiceStatusChip';
 import { getInvoicePath } from './links';
@@ -15,6 +16,7 @@ export function InvoiceTable({ invoices }: { invoices: Invoice[] }) {
   const { t } = useTranslation(['invoices', 'common']);
   const { formatDate, formatMoney } = useFormatter();
   const navigate = useNavigate();
+  const returnState = useReturnState();
 
   const columns: Column<Invoice>[] = [
     {
@@ -78,7 +80,7 @@ export function InvoiceTable({ invoices }: { invoices: Invoice[] }) {
       columns={columns}
       rows={invoices}
       getRowKey={invoice => invoice.id}
-      onRowClick={invoice => navigate(getInvoicePath(invoice.id))}
+      onRowClick={invoice => navigate(getInvoicePath(invoice.id), { state: returnState })}
     />
   );
 }

@@ -45,6 +45,12 @@ export function InvoicesPage() {
   );
   const resetFilters = () => updateUrlState({ filter: null, q: null });
 
+  function openBatchIssue() {
+    // The dialog lists all drafts, and afterwards the page should list the invoices.
+    resetFilters();
+    setOpenDialog({ type: 'issue' });
+  }
+
   function renderList(pages: Schemas['InvoiceList'][]) {
     const invoices = pages.flatMap(page => page.items);
     if (hasNoInvoices) {
@@ -107,10 +113,7 @@ export function InvoicesPage() {
             <>
               {createButton}
               {hasSeveralDrafts && (
-                <Button
-                  leftSection={<FileCheck />}
-                  onClick={() => setOpenDialog({ type: 'issue' })}
-                >
+                <Button leftSection={<FileCheck />} onClick={openBatchIssue}>
                   {t('batch.open')}
                 </Button>
               )}
