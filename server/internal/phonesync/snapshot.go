@@ -3,7 +3,6 @@ package phonesync
 import (
 	"database/sql"
 	"errors"
-	"fmt"
 	"slices"
 	"time"
 
@@ -13,6 +12,7 @@ import (
 
 	"klarzeit/server/internal/apperror"
 	"klarzeit/server/internal/calendar"
+	"klarzeit/server/internal/database"
 	"klarzeit/server/internal/timeentry"
 )
 
@@ -61,12 +61,12 @@ var (
 	// newEntriesSnapshotSQL leaves out the records that can only belong to a stored entry.
 	newEntriesSnapshotSQL = buildSnapshotSQL("")
 	fullSnapshotSQL       = buildSnapshotSQL(`,
-		` + buildSitesSQL("ARRAY(SELECT site_id FROM "+buildLookup("time_entries", "id", "entry_ids")+")") + ` AS entry_sites,
-		ARRAY(SELECT found FROM ` + buildLookup("pauses", "id", "pause_ids") + ` UNION ALL
-			SELECT found FROM ` + buildLookup("pauses", "time_entry_id", "entry_ids") + `) AS pauses,
-		ARRAY(SELECT found FROM ` + buildLookup("gps_fixes", "id", "fix_ids") + `) AS gps_fixes,
-		ARRAY(SELECT found FROM ` + buildLookup("history_events", "time_entry_id", "entry_ids") + ` ORDER BY sequence) AS history,
-		ARRAY(SELECT found FROM ` + buildLookup("correction_requests", "id", "request_ids") + `) AS requests,
+		` + buildSitesSQL("ARRAY(SELECT site_id FROM "+database.BuildLookup("time_entries", "id", "entry_ids")+")") + ` AS entry_sites,
+		ARRAY(SELECT found FROM ` + database.BuildLookup("pauses", "id", "pause_ids") + ` UNION ALL
+			SELECT found FROM ` + database.BuildLookup("pauses", "time_entry_id", "entry_ids") + `) AS pauses,
+		ARRAY(SELECT found FROM ` + database.BuildLookup("gps_fixes", "id", "fix_ids") + `) AS gps_fixes,
+		ARRAY(SELECT found FROM ` + database.BuildLookup("history_events", "time_entry_id", "entry_ids") + ` ORDER BY sequence) AS history,
+		ARRAY(SELECT found FROM ` + database.BuildLookup("correction_requests", "id", "request_ids") + `) AS requests,
 		ARRAY(SELECT record_id FROM rejected_ops
 			WHERE employee_id = input.employee_id AND record_id = ANY(entry_ids) AND sync_table = 'time_entries') AS rejected_entry_ids`)
 )
@@ -80,7 +80,7 @@ func buildSnapshotSQL(extraColumnsSQL string) string {
 		ARRAY(SELECT assignment FROM (
 			SELECT id, site_id, employee_id <> input.employee_id AS is_reassigned, deleted_at IS NOT NULL AS is_deleted,
 				` + buildSitesSQL("previous_site_ids || site_id") + ` AS sites
-			FROM ` + buildLookup("assignments", "id", "assignment_ids") + `
+			FROM ` + database.BuildLookup("assignments", "id", "assignment_ids") + `
 			WHERE input.employee_id = ANY(previous_employee_ids || employee_id)) assignment) AS assignments,
 		ARRAY(SELECT entry FROM unnest(entry_ids) key, LATERAL (SELECT entry FROM time_entries entry WHERE id = key OFFSET 0) found
 			UNION ALL ` + timeentry.OverlapCandidatesSQL + `) AS entries` + extraColumnsSQL + `
@@ -93,14 +93,7 @@ func buildSnapshotSQL(extraColumnsSQL string) string {
 
 // buildSitesSQL returns an SQL array of the sites whose id is in the SQL array keys.
 func buildSitesSQL(keys string) string {
-	return "ARRAY(SELECT site FROM (SELECT id, client_id, lat, lng, radius_m FROM " + buildLookup("sites", "id", keys) + ") site)"
-}
-
-// buildLookup returns FROM items that name "found" the rows of table whose column is in the SQL
-// array keys. OFFSET 0 keeps it one index lookup per key. With `= ANY(keys)`, a plan that was cached
-// while the table was small scans all of it until the next ANALYZE.
-func buildLookup(table, column, keys string) string {
-	return fmt.Sprintf("unnest(%s) key, LATERAL (SELECT * FROM %s WHERE %s = key OFFSET 0) found", keys, table, column)
+	return "ARRAY(SELECT site FROM (SELECT id, client_id, lat, lng, radius_m FROM " + database.BuildLookup("sites", "id", keys) + ") site)"
 }
 
 // readSnapshot tries the cheaper statement for a batch that only starts entries. If the id of one

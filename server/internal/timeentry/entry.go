@@ -53,10 +53,12 @@ type Pause struct {
 	EndedAt     *time.Time `json:"ended_at,omitempty"`
 }
 
-// LoadPauses sets the pauses of every entry, in order of their start, with one statement.
+// LoadPauses sets the pauses of every entry, in order of their start, with one statement. The
+// entries must be distinct.
 func LoadPauses(db *gorm.DB, entries []TimeEntry) error {
 	var pauses []Pause
-	if err := db.Order("started_at, id").Find(&pauses, "time_entry_id = ANY(?)", ListIDs(entries)).Error; err != nil {
+	statement := "SELECT found.* FROM " + database.BuildLookup("pauses", "time_entry_id", "?::uuid[]") + " ORDER BY started_at, id"
+	if err := db.Raw(statement, ListIDs(entries)).Scan(&pauses).Error; err != nil {
 		return err
 	}
 	pausesByEntryID := collection.GroupBy(pauses, func(pause Pause) uuid.UUID { return pause.TimeEntryID })
