@@ -17,8 +17,7 @@ export function NoticeLink({ to, children }: { to: string; children: ReactNode }
 
 type NoticeButtonProps = { disabled?: boolean; onClick: () => void; children: ReactNode };
 
+/** Its padding makes a 44 px target, and its margin keeps the notice from growing. */
 export function NoticeButton(props: NoticeButtonProps) {
-  return (
-    <Anchor component="button" type="button" mih={{ base: 44, sm: 0 }} {...styleProps} {...props} />
-  );
+  return <Anchor component="button" type="button" py={12} my={-12} {...styleProps} {...props} />;
 }
