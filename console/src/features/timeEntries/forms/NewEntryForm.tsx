@@ -18,6 +18,15 @@ import { createMoment } from './wallClock';
 
 type Assignment = Schemas['Assignment'];
 
+/** The assignment, or none, that an entry of this employee, site and date fulfils. */
+type AssignmentLink = Pick<Assignment, 'employeeId' | 'siteId' | 'date'> & {
+  assignmentId?: string;
+};
+
+function createLink({ id, employeeId, siteId, date }: Assignment): AssignmentLink {
+  return { employeeId, siteId, date, assignmentId: id };
+}
+
 function getPlannedValues({ employeeId, siteId, date, plannedStart, plannedEnd }: Assignment) {
   return {
     employeeId,
@@ -40,7 +49,7 @@ export function NewEntryForm(props: NewEntryFormProps) {
   const { initialAssignment, initialEmployeeId, initialDate, onClose } = props;
   const { t } = useTranslation(['timeEntries', 'common']);
   const { formatWallTimeRange } = useFormatter();
-  const [chosenAssignment, setChosenAssignment] = useState(initialAssignment);
+  const [fixedLink, setFixedLink] = useState(initialAssignment && createLink(initialAssignment));
   const entryForm = useEntryForm({
     employeeId: initialEmployeeId,
     siteId: '',
@@ -60,22 +69,24 @@ export function NewEntryForm(props: NewEntryFormProps) {
   const unrecordedAssignments = (schedule?.assignments ?? []).filter(
     assignment => assignment.employeeId === employeeId && !assignment.timeEntry,
   );
-  const linkedAssignment = [chosenAssignment, ...unrecordedAssignments].find(
-    assignment =>
-      assignment?.employeeId === employeeId &&
-      assignment.siteId === siteId &&
-      assignment.date === date,
-  );
+  const isLinkFixed =
+    fixedLink?.employeeId === employeeId && fixedLink.siteId === siteId && fixedLink.date === date;
+  const assignmentId = isLinkFixed
+    ? fixedLink.assignmentId
+    : unrecordedAssignments.find(
+        assignment => assignment.siteId === siteId && assignment.date === date,
+      )?.id;
 
   const creation = useApiMutation('time_entries_changed', async () => {
-    const assignmentId = linkedAssignment?.id;
+    // If the reply is lost, the schedule changes, but a retry must send the same body.
+    setFixedLink({ employeeId, siteId, date, assignmentId });
     const body = { ...entryForm.getCorrection(), employeeId, siteId, assignmentId };
     await api.post('/time-entries', { body });
     notifySuccess(t('create.done'));
   });
 
   function chooseAssignment(assignment: Assignment) {
-    setChosenAssignment(assignment);
+    setFixedLink(createLink(assignment));
     form.setValues(getPlannedValues(assignment));
   }
 
@@ -106,7 +117,7 @@ export function NewEntryForm(props: NewEntryFormProps) {
             {t('create.plannedThatDay')}
           </Text>
           {unrecordedAssignments.map(assignment => {
-            const isLinked = assignment.id === linkedAssignment?.id;
+            const isLinked = assignment.id === assignmentId;
             return (
               <Button
                 key={assignment.id}
