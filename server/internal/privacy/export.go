@@ -23,8 +23,9 @@ var exportQueries = []struct{ tableName, query string }{
 	{"employees", `SELECT to_jsonb(r) FROM employees AS r WHERE id = @id`},
 	{"sign_in_codes", `SELECT to_jsonb(r) - 'code_hash' - 'lookup_index' FROM sign_in_codes AS r
 		WHERE employee_id = @id ORDER BY issued_at`},
-	{"assignment_series", `SELECT to_jsonb(r) - 'employee_ids' - 'earlier_rules' FROM assignment_series AS r
-		WHERE company_id = @companyID AND jsonb_exists(employee_ids, @idText) ORDER BY first_date`},
+	{"assignment_series", `SELECT rule - 'employee_ids' || jsonb_build_object('id', id)
+		FROM assignment_series AS r, jsonb_array_elements(earlier_rules || (to_jsonb(r) - 'earlier_rules')) AS rule
+		WHERE company_id = @companyID AND jsonb_exists(rule -> 'employee_ids', @idText) ORDER BY rule ->> 'first_date'`},
 	{"assignments", `SELECT to_jsonb(r) - 'employee_id' - 'previous_employee_ids' - 'series_employee_id' - 'substituted_employee_id'
 			|| jsonb_build_object('reassigned', employee_id <> @id) FROM assignments AS r
 		WHERE company_id = @companyID AND (employee_id = @id OR CAST(@id AS uuid) = ANY(previous_employee_ids))

@@ -109,17 +109,35 @@ func TestExportHoldsNeitherCodeHashesNorAColleague(t *testing.T) {
 	assert.NotContains(t, content, "code_hash")
 }
 
+// handOverSeries creates a series for firstEmployeeID, which secondEmployeeID takes two weeks later.
+func (f fixture) handOverSeries(firstEmployeeID, secondEmployeeID uuid.UUID) (seriesID uuid.UUID) {
+	body := apitest.Object{
+		"employeeIds": []uuid.UUID{firstEmployeeID}, "siteId": f.assignment.SiteID, "firstDate": "2027-01-13",
+		"weekdays": []int{3}, "intervalWeeks": 1, "plannedStart": "08:00", "plannedEnd": "10:00",
+	}
+	seriesID = apitest.Decode[api.AssignmentSeries](f.manager.Post("/assignment-series", body)).ID
+	body["employeeIds"], body["firstDate"] = []uuid.UUID{secondEmployeeID}, "2027-01-27"
+	f.manager.Put("/assignment-series/"+seriesID.String(), body).RequireSuccess()
+	return seriesID
+}
+
 func TestExportOfASeriesHoldsNoEarlierCrewMember(t *testing.T) {
 	t.Parallel()
 	f := recordPositions(t)
 	colleagueID := f.manager.CreateEmployee("Marek Nowak").ID
-	body := apitest.Object{
-		"employeeIds": []uuid.UUID{colleagueID}, "siteId": f.assignment.SiteID, "firstDate": "2027-01-13",
-		"weekdays": []int{3}, "intervalWeeks": 1, "plannedStart": "08:00", "plannedEnd": "10:00",
-	}
-	seriesID := apitest.Decode[api.AssignmentSeries](f.manager.Post("/assignment-series", body)).ID
-	body["employeeIds"], body["firstDate"] = []uuid.UUID{f.employeeID}, "2027-01-27"
-	f.manager.Put("/assignment-series/"+seriesID.String(), body).RequireSuccess()
+	seriesID := f.handOverSeries(colleagueID, f.employeeID)
+
+	contentsByName, content := f.export(t, f.employeeID)
+
+	assert.Contains(t, contentsByName["assignment_series"], seriesID.String())
+	assert.NotContains(t, content, colleagueID.String())
+}
+
+func TestExportHoldsASeriesThatTheEmployeeHasLeft(t *testing.T) {
+	t.Parallel()
+	f := recordPositions(t)
+	colleagueID := f.manager.CreateEmployee("Marek Nowak").ID
+	seriesID := f.handOverSeries(f.employeeID, colleagueID)
 
 	contentsByName, content := f.export(t, f.employeeID)
 
