@@ -3272,6 +3272,7 @@ components:
           type: integer
     PlanAssignment:
       type: object
+      description: It has `absence` if the employee is absent on its date.
       required:
         - id
         - siteId
@@ -3302,6 +3303,8 @@ components:
           format: date-time
         notes:
           type: string
+        absence:
+          $ref: "#/components/schemas/AbsenceKind"
     PlanSite:
       type: object
       required:

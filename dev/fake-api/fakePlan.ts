@@ -10,6 +10,7 @@ export type AssignmentInput = {
   plannedStart: string;
   plannedEnd: string;
   notes?: string;
+  absence?: Schemas['AbsenceKind'];
   /** Overrides fields of a new site, which by default lies at the fake device's position. */
   site?: Partial<Schemas['PlanSite']>;
 };
@@ -27,7 +28,15 @@ export function listBerlinOffsets(firstYear: number, lastYear: number): Schemas[
 
 export function addAssignment(
   records: FakeRecords,
-  { siteName, date, plannedStart, plannedEnd, notes = '', site: siteFields }: AssignmentInput,
+  {
+    siteName,
+    date,
+    plannedStart,
+    plannedEnd,
+    notes = '',
+    absence,
+    site: siteFields,
+  }: AssignmentInput,
 ): Schemas['PlanAssignment'] {
   let site = records.sites.find(({ name }) => name === siteName);
   if (!site) {
@@ -45,6 +54,7 @@ export function addAssignment(
     startsAt: toInstant(date, plannedStart),
     endsAt: toInstant(plannedEnd < plannedStart ? addDays(date, 1) : date, plannedEnd),
     notes,
+    absence,
   };
   records.assignments.push(assignment);
   return assignment;

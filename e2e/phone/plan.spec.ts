@@ -50,3 +50,17 @@ test('a Week that stays in memory opens on the new day', async ({
 
   await expect(phone.page.getByRole('heading', { name: /^Today · / })).toBeInViewport();
 });
+
+test('a recorded absence reaches an open phone', async ({
+  signedInPhone: phone,
+  company,
+  employee,
+}) => {
+  const dates = { firstDate: getCompanyDate(-1), lastDate: getCompanyDate(1) };
+
+  await company.api.post('/absences', {
+    body: { employeeId: employee.id, kind: 'sick', ...dates },
+  });
+
+  await expect(phone.hero).toContainText('You do not need to work today.');
+});

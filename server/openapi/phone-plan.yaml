@@ -65,6 +65,7 @@ components:
         offsetMinutes: { type: integer }
     PlanAssignment:
       type: object
+      description: It has `absence` if the employee is absent on its date.
       required: [id, siteId, date, plannedStart, plannedEnd, startsAt, endsAt, notes]
       properties:
         id: { type: string, format: uuid }
@@ -75,6 +76,7 @@ components:
         startsAt: { type: string, format: date-time }
         endsAt: { type: string, format: date-time }
         notes: { type: string }
+        absence: { $ref: '#/components/schemas/AbsenceKind' }
     PlanSite:
       type: object
       required: [id, name, address, lat, lng, radiusM, notes]

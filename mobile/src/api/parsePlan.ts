@@ -48,6 +48,7 @@ export function parsePlan(plan: Schemas['Plan']): PlanSnapshot {
       site: getSite(siteId),
       startsAt: Date.parse(assignment.startsAt),
       endsAt: Date.parse(assignment.endsAt),
+      absence: assignment.absence ?? null,
     })),
     timeEntries: plan.timeEntries.map(entry => parseTimeEntry(entry, getSite(entry.siteId))),
     correctionRequests: plan.correctionRequests.map(({ siteId, ...request }) => ({

@@ -1,6 +1,7 @@
 import type { Schemas } from '@klarzeit/common';
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import type {
+  AbsenceKind,
   Correction,
   CorrectionReason,
   CorrectionRequest,
@@ -47,6 +48,7 @@ export const assignments = sqliteTable(
     startsAt: integer().notNull(),
     endsAt: integer().notNull(),
     notes: text().notNull(),
+    absence: text().$type<AbsenceKind>(),
   },
   table => [index('assignments_date').on(table.date)],
 );

@@ -34,7 +34,7 @@ function getUnstartedState(assignment: Assignment, context: ViewContext): ViewSt
   return {
     date: assignment.date,
     site: assignment.site,
-    status: context.now < closesAt ? 'planned' : 'missed',
+    status: assignment.absence ?? (context.now < closesAt ? 'planned' : 'missed'),
     canStart: isStartWindowOpen(assignment, context),
     startOpensAt: context.now < opensAt ? opensAt : null,
     dueReminder: null,

@@ -6,7 +6,7 @@ import {
 } from './assignmentViews';
 import { sumBy } from './collections';
 import { toLocalDate } from './companyTime';
-import type { AssignmentView, Instant, Records, TimeEntry, TodayView } from './types';
+import type { AbsenceKind, AssignmentView, Instant, Records, TimeEntry, TodayView } from './types';
 
 function selectHero(items: AssignmentView[], now: Instant): AssignmentView | null {
   const remaining = items.filter(
@@ -17,6 +17,11 @@ function selectHero(items: AssignmentView[], now: Instant): AssignmentView | nul
   const startable = remaining.filter(item => item.canStart);
   const current = startable.find(({ assignment }) => assignment && now < assignment.endsAt);
   return items.find(hasOpenEntry) ?? current ?? startable.at(-1) ?? remaining[0] ?? null;
+}
+
+function findAbsence(items: AssignmentView[]): AbsenceKind | null {
+  const absence = items[0]?.assignment?.absence ?? null;
+  return items.every(item => item.status === absence) ? absence : null;
 }
 
 export function buildTodayView(records: Records, context: ViewContext): TodayView {
@@ -34,6 +39,7 @@ export function buildTodayView(records: Records, context: ViewContext): TodayVie
     date,
     items,
     hero: selectHero(items, context.now),
+    absence: findAbsence(items),
     doneCount: items.filter(item => item.status === 'done').length,
     workedSeconds: sumBy(items, item => item.workedSeconds),
   };

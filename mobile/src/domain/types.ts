@@ -15,6 +15,7 @@ export type UtcOffset = { from: Instant; offsetMinutes: number };
 export type TimerEvent = Schemas['TimerEvent'];
 export type GpsFlag = Schemas['GpsFlag'];
 export type CorrectionReason = Schemas['CorrectionRequestReason'];
+export type AbsenceKind = Schemas['AbsenceKind'];
 export type Site = Schemas['PlanSite'];
 
 export type Profile = {
@@ -33,6 +34,8 @@ export type Assignment = {
   startsAt: Instant;
   endsAt: Instant;
   notes: string;
+  /** Set when the employee is absent on `date`. Start stays possible. */
+  absence: AbsenceKind | null;
 };
 
 export type Pause = { id: string; startedAt: Instant; endedAt: Instant | null };
@@ -97,7 +100,7 @@ export type Records = {
 };
 
 export type TimerStatus = 'running' | 'paused' | 'done';
-export type AssignmentStatus = TimerStatus | 'planned' | 'missed';
+export type AssignmentStatus = TimerStatus | AbsenceKind | 'planned' | 'missed';
 
 /** An assignment with what was recorded for it, or an entry whose assignment is not in the plan. */
 export type AssignmentView = {
@@ -148,6 +151,8 @@ export type TodayView = {
   items: AssignmentView[];
   /** The open entry, or else the next assignment. Null when nothing is left to do. */
   hero: AssignmentView | null;
+  /** Set when an absence covers every one of `items`, and none was started. */
+  absence: AbsenceKind | null;
   doneCount: number;
   workedSeconds: number;
 };

@@ -41,6 +41,7 @@ export function buildAssignment(id: string, start: string, end: string): Assignm
     startsAt: parseBerlinTime(start),
     endsAt: parseBerlinTime(end),
     notes: '',
+    absence: null,
   };
 }
 

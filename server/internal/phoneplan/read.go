@@ -29,7 +29,7 @@ func readPlan(tx *gorm.DB, phone phonetoken.Identity, from, to calendar.Date) (*
 	}
 	pulled := &api.Plan{Version: owner.PlanVersion, Company: employer.ToPhoneAPI(), Employee: owner.ToPhoneAPI()}
 	monthStartsAt := calendar.ToInstant(from.MonthStart(), "00:00", employer.Zone)
-	if pulled.Assignments, err = listAssignments(tx, phone.EmployeeID, from, to, employer.Zone); err != nil {
+	if pulled.Assignments, err = listAssignments(tx, phone, from, to, employer.Zone); err != nil {
 		return nil, err
 	}
 	if pulled.TimeEntries, err = listEntries(tx, phone, from.MonthStart()); err != nil {
@@ -49,10 +49,14 @@ func readPlan(tx *gorm.DB, phone phonetoken.Identity, from, to calendar.Date) (*
 	return pulled, nil
 }
 
-func listAssignments(tx *gorm.DB, employeeID uuid.UUID, from, to calendar.Date, zone *time.Location) ([]api.PlanAssignment, error) {
+func listAssignments(tx *gorm.DB, phone phonetoken.Identity, from, to calendar.Date, zone *time.Location) ([]api.PlanAssignment, error) {
+	absences, err := plan.ListAbsences(tx.Where("employee_id = ?", phone.EmployeeID), phone.CompanyID, from, to)
+	if err != nil {
+		return nil, err
+	}
 	var rows []plan.Assignment
-	err := tx.Select("id", "site_id", "date", "planned_start", "planned_end", "notes").Order("date, planned_start, id").
-		Find(&rows, "employee_id = ? AND date BETWEEN ? AND ? AND deleted_at IS NULL", employeeID, from, to).Error
+	err = tx.Select("id", "site_id", "date", "planned_start", "planned_end", "notes").Order("date, planned_start, id").
+		Find(&rows, "employee_id = ? AND date BETWEEN ? AND ? AND deleted_at IS NULL", phone.EmployeeID, from, to).Error
 	assignments := make([]api.PlanAssignment, len(rows))
 	for index, row := range rows {
 		startsAt, endsAt := row.GetInterval(zone)
@@ -65,6 +69,7 @@ func listAssignments(tx *gorm.DB, employeeID uuid.UUID, from, to calendar.Date, 
 			StartsAt:     startsAt,
 			EndsAt:       endsAt,
 			Notes:        row.Notes,
+			Absence:      plan.FindAbsenceKind(absences, row.Date),
 		}
 	}
 	return assignments, err

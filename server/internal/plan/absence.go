@@ -42,6 +42,16 @@ func ListAbsences(db *gorm.DB, companyID uuid.UUID, from, to calendar.Date) ([]A
 	return absences, err
 }
 
+// FindAbsenceKind returns the kind of the absence that covers date, or nil if none does.
+func FindAbsenceKind(absences []Absence, date calendar.Date) *api.AbsenceKind {
+	for _, absence := range absences {
+		if absence.FirstDate <= date && date <= absence.LastDate {
+			return &absence.Kind
+		}
+	}
+	return nil
+}
+
 // ToAPI returns the absence as the console sees it.
 func (a Absence) ToAPI() api.Absence {
 	return api.Absence{

@@ -59,7 +59,14 @@ func (s *Service) UpdateAbsence(ctx context.Context, companyID, id uuid.UUID, in
 // DeleteAbsence removes the absence. Substitutes keep the assignments that they were given.
 func (s *Service) DeleteAbsence(ctx context.Context, companyID, id uuid.UUID) error {
 	return s.changePlan(ctx, companyID, func(tx *transaction) error {
-		return database.RequireRow(tx.filterByCompany().Delete(&Absence{}, "id = ?", id), "absence")
+		absence, err := findAbsence(tx.db, companyID, id)
+		if err != nil {
+			return err
+		}
+		if err := tx.incrementPlanVersions(absence.EmployeeID); err != nil {
+			return err
+		}
+		return tx.db.Delete(&absence).Error
 	})
 }
 
@@ -68,6 +75,9 @@ func (tx *transaction) applyAbsenceInput(absence *Absence, input api.AbsenceInpu
 		if err := tx.requireActiveEmployees("employeeId", input.EmployeeID); err != nil {
 			return err
 		}
+	}
+	if err := tx.incrementPlanVersions(absence.EmployeeID, input.EmployeeID); err != nil {
+		return err
 	}
 	absence.EmployeeID, absence.Kind = input.EmployeeID, input.Kind
 	absence.FirstDate, absence.LastDate = input.FirstDate, input.LastDate

@@ -8,7 +8,6 @@ import (
 	"klarzeit/server/internal/api"
 	"klarzeit/server/internal/collection"
 	"klarzeit/server/internal/database"
-	"klarzeit/server/internal/planversion"
 )
 
 // saveAssignments inserts or overwrites the assignments, in a fixed number of statements. Call it
@@ -24,7 +23,7 @@ func (tx *transaction) saveAssignments(assignments ...Assignment) error {
 		return err
 	}
 	employeeIDs := append(collection.CollectIDs(assignments, getEmployeeID), collection.CollectIDs(storedRows, getEmployeeID)...)
-	if tx.notifiedEmployeeIDs, err = planversion.Increment(tx.db, tx.company.ID, employeeIDs...); err != nil {
+	if err := tx.incrementPlanVersions(employeeIDs...); err != nil {
 		return err
 	}
 	if err := tx.upsertAssignments(assignments); err != nil {

@@ -12,6 +12,7 @@ import (
 	"klarzeit/server/internal/apperror"
 	"klarzeit/server/internal/calendar"
 	"klarzeit/server/internal/company"
+	"klarzeit/server/internal/planversion"
 )
 
 // scope is one company's plan at one instant.
@@ -59,6 +60,12 @@ func (s *Service) changePlan(ctx context.Context, companyID uuid.UUID, apply fun
 		s.Events.NotifyManagers(companyID, api.LiveEventTypeTimeEntriesChanged)
 	}
 	return nil
+}
+
+// incrementPlanVersions makes the employees' phones pull their plans again after the commit.
+func (tx *transaction) incrementPlanVersions(employeeIDs ...uuid.UUID) (err error) {
+	tx.notifiedEmployeeIDs, err = planversion.Increment(tx.db, tx.company.ID, employeeIDs...)
+	return err
 }
 
 // filterByCompany starts a query on the rows of the scope's company.

@@ -1,7 +1,6 @@
 package plan
 
 import (
-	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -32,9 +31,7 @@ func isStartable(status api.AssignmentStatus) bool {
 }
 
 func isAbsent(absences []Absence, date calendar.Date) bool {
-	return slices.ContainsFunc(absences, func(absence Absence) bool {
-		return absence.FirstDate <= date && date <= absence.LastDate
-	})
+	return FindAbsenceKind(absences, date) != nil
 }
 
 func isOverlapping(firstStart, firstEnd, secondStart, secondEnd time.Time) bool {

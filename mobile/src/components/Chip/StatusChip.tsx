@@ -1,17 +1,21 @@
 import { formatDuration, type Tone } from '@klarzeit/common';
+import type { LucideIcon } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
-import { Check, CircleAlert, Clock, Pause, Play } from '../Icon/icons';
+import type { AssignmentStatus } from '../../hooks';
+import { Check, CircleAlert, Clock, Pause, Play, Thermometer, TreePalm } from '../Icon/icons';
 import { Chip } from './Chip';
 
-export const statusIcons = {
-  planned: Clock,
-  running: Play,
-  paused: Pause,
-  done: Check,
-  missed: CircleAlert,
+export const statusAppearances: Record<AssignmentStatus, { icon: LucideIcon; tone: Tone }> = {
+  planned: { icon: Clock, tone: 'planned' },
+  running: { icon: Play, tone: 'running' },
+  paused: { icon: Pause, tone: 'paused' },
+  done: { icon: Check, tone: 'done' },
+  missed: { icon: CircleAlert, tone: 'missed' },
+  sick: { icon: Thermometer, tone: 'planned' },
+  holiday: { icon: TreePalm, tone: 'planned' },
 };
 
-type Props = { status: Tone; workedSeconds?: number; maxFontSizeMultiplier?: number };
+type Props = { status: AssignmentStatus; workedSeconds?: number; maxFontSizeMultiplier?: number };
 
 export function StatusChip({ status, workedSeconds, ...chipProps }: Props) {
   const { t } = useTranslation();
@@ -20,5 +24,5 @@ export function StatusChip({ status, workedSeconds, ...chipProps }: Props) {
     status === 'done' && workedSeconds !== undefined
       ? `${statusName} · ${formatDuration(workedSeconds)}`
       : statusName;
-  return <Chip icon={statusIcons[status]} label={label} tone={status} {...chipProps} />;
+  return <Chip {...statusAppearances[status]} label={label} {...chipProps} />;
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useOpenAssignment } from '../../hooks';
 import { radii, shadows, spacing, useTheme } from '../../theme';
-import { statusIcons } from '../Chip/StatusChip';
+import { statusAppearances } from '../Chip/StatusChip';
 import { Icon } from '../Icon/Icon';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
@@ -17,14 +17,15 @@ export function TimerBar() {
   const { data: view } = useOpenAssignment();
   if (!view?.timeEntry) return null;
 
-  const { fill, text } = colors.tones[view.status];
+  const { icon, tone } = statusAppearances[view.status];
+  const { fill, text } = colors.tones[tone];
   return (
     <Touchable
       aria-label={`${t(`status.${view.status}`)}: ${view.site.name}`}
       onPress={() => navigation.navigate('Assignment', { viewId: view.id })}
       style={[styles.bar, { backgroundColor: fill }]}
     >
-      <Icon icon={statusIcons[view.status]} color={text} />
+      <Icon icon={icon} color={text} />
       <Text
         variant="strong"
         content="user"

@@ -33,6 +33,8 @@ export const ar: Translation = {
     paused: 'في استراحة',
     done: 'تم',
     missed: 'فائت',
+    sick: 'إجازة مرضية',
+    holiday: 'إجازة',
   },
   error: {
     loadTitle: 'تعذّر التحميل',
@@ -95,6 +97,7 @@ export const ar: Translation = {
     next: 'التالي',
     progress: 'تم: {{doneCount}} من {{totalCount}}',
     finishedTitle: 'انتهى عمل اليوم',
+    absent: 'لا يلزمك العمل اليوم.',
     worked: 'مدة العمل: {{duration}}',
     emptyTitle: 'لا توجد مهام اليوم.',
     emptyMessage: 'تظهر المهام الجديدة هنا تلقائيًا.',

@@ -33,6 +33,8 @@ export const bg: Translation = {
     paused: 'В почивка',
     done: 'Готово',
     missed: 'Пропуснато',
+    sick: 'Болничен',
+    holiday: 'Отпуск',
   },
   error: {
     loadTitle: 'Неуспешно зареждане',
@@ -95,6 +97,7 @@ export const bg: Translation = {
     next: 'Следва',
     progress: 'Готови: {{doneCount}} от {{totalCount}}',
     finishedTitle: 'Готово за днес',
+    absent: 'Днес не е нужно да работите.',
     worked: 'Отработено: {{duration}}',
     emptyTitle: 'Днес няма задачи.',
     emptyMessage: 'Новите задачи се появяват тук сами.',

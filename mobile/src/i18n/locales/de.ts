@@ -33,6 +33,8 @@ export const de: Translation = {
     paused: 'Pausiert',
     done: 'Erledigt',
     missed: 'Verpasst',
+    sick: 'Krank',
+    holiday: 'Urlaub',
   },
   error: {
     loadTitle: 'Laden fehlgeschlagen',
@@ -97,6 +99,7 @@ export const de: Translation = {
     next: 'Als Nächstes',
     progress: 'Erledigt: {{doneCount}} von {{totalCount}}',
     finishedTitle: 'Fertig für heute',
+    absent: 'Sie müssen heute nicht arbeiten.',
     worked: 'Gearbeitet: {{duration}}',
     emptyTitle: 'Heute keine Einsätze.',
     emptyMessage: 'Neue Einsätze erscheinen hier von selbst.',

@@ -26,6 +26,8 @@ export const en = {
     paused: 'Paused',
     done: 'Done',
     missed: 'Missed',
+    sick: 'Sick',
+    holiday: 'Holiday',
   },
   error: {
     loadTitle: 'This could not be loaded',
@@ -85,6 +87,7 @@ export const en = {
     next: 'Next',
     progress: 'Done: {{doneCount}} of {{totalCount}}',
     finishedTitle: 'Done for today',
+    absent: 'You do not need to work today.',
     worked: 'Worked: {{duration}}',
     emptyTitle: 'No assignments today.',
     emptyMessage: 'New assignments appear here by themselves.',

@@ -33,6 +33,8 @@ export const pl: Translation = {
     paused: 'Przerwa',
     done: 'Gotowe',
     missed: 'Pominięte',
+    sick: 'Chorobowe',
+    holiday: 'Urlop',
   },
   error: {
     loadTitle: 'Nie udało się wczytać',
@@ -96,6 +98,7 @@ export const pl: Translation = {
     next: 'Następne',
     progress: 'Gotowe: {{doneCount}} z {{totalCount}}',
     finishedTitle: 'Na dziś koniec',
+    absent: 'Dziś nie trzeba pracować.',
     worked: 'Przepracowano: {{duration}}',
     emptyTitle: 'Dziś brak zleceń.',
     emptyMessage: 'Nowe zlecenia pojawią się tu same.',

@@ -33,6 +33,8 @@ export const ro: Translation = {
     paused: 'În pauză',
     done: 'Finalizat',
     missed: 'Ratat',
+    sick: 'Concediu medical',
+    holiday: 'Concediu',
   },
   error: {
     loadTitle: 'Încărcarea nu a reușit',
@@ -96,6 +98,7 @@ export const ro: Translation = {
     next: 'Urmează',
     progress: 'Finalizate: {{doneCount}} din {{totalCount}}',
     finishedTitle: 'Gata pe azi',
+    absent: 'Astăzi nu trebuie să lucrați.',
     worked: 'Lucrat: {{duration}}',
     emptyTitle: 'Nicio lucrare astăzi.',
     emptyMessage: 'Lucrările noi apar aici automat.',

@@ -33,6 +33,8 @@ export const ru: Translation = {
     paused: 'На паузе',
     done: 'Готово',
     missed: 'Пропущено',
+    sick: 'Больничный',
+    holiday: 'Отпуск',
   },
   error: {
     loadTitle: 'Не удалось загрузить',
@@ -95,6 +97,7 @@ export const ru: Translation = {
     next: 'Далее',
     progress: 'Готово: {{doneCount}} из {{totalCount}}',
     finishedTitle: 'На сегодня всё',
+    absent: 'Сегодня работать не нужно.',
     worked: 'Отработано: {{duration}}',
     emptyTitle: 'Сегодня заданий нет.',
     emptyMessage: 'Новые задания появятся здесь сами.',

@@ -33,6 +33,8 @@ export const tr: Translation = {
     paused: 'Molada',
     done: 'Bitti',
     missed: 'Kaçırıldı',
+    sick: 'Raporlu',
+    holiday: 'İzinli',
   },
   error: {
     loadTitle: 'Yüklenemedi',
@@ -95,6 +97,7 @@ export const tr: Translation = {
     next: 'Sıradaki',
     progress: 'Biten: {{doneCount}} / {{totalCount}}',
     finishedTitle: 'Bugünlük bu kadar',
+    absent: 'Bugün çalışmanız gerekmiyor.',
     worked: 'Çalışılan: {{duration}}',
     emptyTitle: 'Bugün görev yok.',
     emptyMessage: 'Yeni görevler burada kendiliğinden görünür.',

@@ -33,6 +33,8 @@ export const uk: Translation = {
     paused: 'На паузі',
     done: 'Готово',
     missed: 'Пропущено',
+    sick: 'Лікарняний',
+    holiday: 'Відпустка',
   },
   error: {
     loadTitle: 'Не вдалося завантажити',
@@ -95,6 +97,7 @@ export const uk: Translation = {
     next: 'Далі',
     progress: 'Готово: {{doneCount}} з {{totalCount}}',
     finishedTitle: 'На сьогодні все',
+    absent: 'Сьогодні працювати не потрібно.',
     worked: 'Відпрацьовано: {{duration}}',
     emptyTitle: 'Сьогодні завдань немає.',
     emptyMessage: 'Нові завдання з’являться тут самі.',

@@ -35,7 +35,7 @@ export function Hero({ todayView }: { todayView: TodayView }) {
       <View testID="hero" style={styles.hero}>
         <View style={styles.heroSummary}>
           {view ? <SiteSummary view={view} /> : <DaySummary todayView={todayView} />}
-          {width / fontScale >= minWidthForRing && (
+          {!todayView.absence && width / fontScale >= minWidthForRing && (
             <DayProgress doneCount={todayView.doneCount} totalCount={todayView.items.length} />
           )}
         </View>
@@ -96,16 +96,19 @@ function SiteSummary({ view }: { view: AssignmentView }) {
 }
 
 function DaySummary({ todayView }: { todayView: TodayView }) {
+  const { absence, workedSeconds } = todayView;
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const textColor = useTheme().colors.tones.done.text;
   return (
     <View style={styles.heroTexts}>
       <Text variant="section" color={textColor} maxFontSizeMultiplier={1.3}>
-        {t('today.finishedTitle')}
+        {absence ? t(`status.${absence}`) : t('today.finishedTitle')}
       </Text>
       <Text color={textColor}>
-        {t('today.worked', { duration: formatDuration(todayView.workedSeconds) })}
+        {absence
+          ? t('today.absent')
+          : t('today.worked', { duration: formatDuration(workedSeconds) })}
       </Text>
     </View>
   );

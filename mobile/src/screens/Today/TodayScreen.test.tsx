@@ -224,3 +224,22 @@ describe('after the planned end', () => {
     expect(screen.getByText('Worked: 2:00')).toBeOnTheScreen();
   });
 });
+
+describe('on a sick day', () => {
+  const sickAssignment = { ...officeAssignment, absence: 'sick' };
+
+  test('Today says so, and offers no Start', async () => {
+    await renderSignedInApp([sickAssignment]);
+
+    expect(screen.getByTestId('hero')).toHaveTextContent('SickYou do not need to work today.');
+  });
+
+  test('the assignment can still be started', async () => {
+    const { api } = await renderSignedInApp([sickAssignment]);
+    await press(/Kanzlei Weber/);
+
+    await press('Start');
+
+    expect(api.timeEntries).toMatchObject([{ status: 'running' }]);
+  });
+});

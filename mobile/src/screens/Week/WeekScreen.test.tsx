@@ -33,6 +33,12 @@ test('a past assignment without an entry shows its times, address and Missed', a
   );
 });
 
+test('a past assignment during an absence shows the absence instead of Missed', async () => {
+  await openWeek([{ ...mondayAssignment, absence: 'holiday' }]);
+
+  expect(screen.getByRole('button', { name: /Kanzlei Weber/ })).toHaveTextContent(/Holiday$/);
+});
+
 test.each(['2027-01-11', '2027-01-13'])('the assignment of %s cannot be started', async date => {
   await openWeek([{ ...officeAssignment, date }]);
 
