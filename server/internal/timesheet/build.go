@@ -45,7 +45,7 @@ func (p period) buildTimesheet(employee api.TimesheetEmployee, records employeeR
 	timesheet := api.Timesheet{Summary: api.TimesheetSummary{Employee: employee}, Days: []api.TimesheetDay{}}
 	for date := p.from; date <= p.to; date = date.AddDays(1) {
 		day := p.buildDay(date, entriesByDate[date])
-		day.Absence = findAbsenceKind(records.absences, date)
+		day.Absence = plan.FindAbsenceKind(records.absences, date)
 		day.Warnings = append(day.Warnings, warningsByDate[date]...)
 		if len(day.Entries) > 0 || day.Absence != nil {
 			timesheet.Days = append(timesheet.Days, day)
@@ -99,13 +99,4 @@ func (p period) buildEntry(entry countedEntry) api.TimesheetEntry {
 			PublicHolidaySeconds: countSharedSeconds(entry.counted, p.surcharges.publicHolidays),
 		},
 	}
-}
-
-func findAbsenceKind(absences []plan.Absence, date calendar.Date) *api.AbsenceKind {
-	for _, absence := range absences {
-		if absence.FirstDate <= date && date <= absence.LastDate {
-			return &absence.Kind
-		}
-	}
-	return nil
 }
