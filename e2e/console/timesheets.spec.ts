@@ -1,6 +1,17 @@
+import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import type { Locator, Page } from '@playwright/test';
-import { expect, expectAccessible, getCompanyDate, test } from '../fixtures';
+import {
+  createShiftOps,
+  expect,
+  expectAccessible,
+  getCompanyDate,
+  pushSyncOps,
+  sitePosition,
+  test,
+  toInstant,
+  type TestCompany,
+} from '../fixtures';
 import { createCrewAndSite } from '../fixtures/plan';
 import { createStaffedSite } from './staffedSite';
 
@@ -47,6 +58,46 @@ test("a missed assignment's time is added from the month", async ({
 
   await expect(page.getByRole('row', { name: employee.name })).toContainText('2:30');
   await expect(page.getByText('without a recorded time')).toBeHidden();
+});
+
+test.describe('a missed assignment whose time arrives', () => {
+  /** Opens a month in which Ayşe and Marek missed a shift, and returns what records Ayşe's. */
+  async function openMonth(page: Page, company: TestCompany) {
+    const { ayse, marek, site } = await createCrewAndSite(company);
+    const plan = { siteId: site.id, date, plannedStart: '06:00', plannedEnd: '08:30' };
+    await company.createAssignment({ employeeId: marek.id, ...plan });
+    const assignment = await company.createAssignment({ employeeId: ayse.id, ...plan });
+    const ops = createShiftOps({
+      timeEntryId: randomUUID(),
+      assignmentId: assignment.id,
+      startedAt: toInstant(date, '06:00'),
+      stoppedAt: toInstant(date, '08:30'),
+      position: sitePosition,
+    });
+    await page.goto(`/timesheets?month=${month}`);
+    await expect(page.getByText('without a recorded time: 2.')).toBeVisible();
+    return async () => pushSyncOps(await company.signInPhone(ayse.code), ops);
+  }
+
+  test('is not listed afterwards', async ({ company, consolePage: page }) => {
+    const uploadShift = await openMonth(page, company);
+    await uploadShift();
+    await expect(page.getByRole('row', { name: 'Ayşe Demir' })).toContainText('2:30');
+
+    await page.getByRole('button', { name: 'Show assignments' }).click();
+
+    await expect(page.getByRole('link', { name: 'Add a time' })).toHaveCount(1);
+  });
+
+  test('leaves the open list', async ({ company, consolePage: page }) => {
+    const uploadShift = await openMonth(page, company);
+    await page.getByRole('button', { name: 'Show assignments' }).click();
+    await expect(page.getByRole('link', { name: 'Add a time' })).toHaveCount(2);
+
+    await uploadShift();
+
+    await expect(page.getByRole('link', { name: 'Add a time' })).toHaveCount(1);
+  });
 });
 
 test('an assignment on a sick day does not count as missed', async ({

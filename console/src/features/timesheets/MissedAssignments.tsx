@@ -50,22 +50,39 @@ function MissedRow({ assignment }: { assignment: Assignment }) {
 
 /** The month's planned work that has no entry and no absence, optionally of one employee. */
 export function MissedAssignments({ month, employeeId }: { month: string; employeeId?: string }) {
-  const { t } = useTranslation('timesheets');
+  const { t } = useTranslation(['timesheets', 'common']);
   // In the URL, so that the list is open again after a time has been added.
   const [params, updateParams] = useUrlState({ missed: '' });
-  const { data: allMissed = [] } = useQuery({
+  const query = useQuery({
     queryKey: ['timesheets', 'missedAssignments', month],
     queryFn: () => fetchMissedAssignments(month),
-    // A month's schedule is too large to refetch on each live event, so it is read once per mount.
-    staleTime: 'static',
+    // A month's schedule is too large to refetch on each live event, unless its list is open.
+    staleTime: params.missed ? 0 : 'static',
     gcTime: 0,
   });
-  const missed = allMissed.filter(({ employee }) => !employeeId || employee.id === employeeId);
+
+  if (query.isLoadingError) {
+    const retryButton = (
+      <NoticeButton onClick={() => query.refetch()}>{t('common:actions.retry')}</NoticeButton>
+    );
+    return (
+      <Notice tone="missed" action={retryButton}>
+        {t('missed.loadFailed')}
+      </Notice>
+    );
+  }
+
+  const missed = (query.data ?? []).filter(
+    ({ employee }) => !employeeId || employee.id === employeeId,
+  );
   if (missed.length === 0) return null;
 
-  const showButton = (
-    <NoticeButton onClick={() => updateParams({ missed: '1' })}>{t('missed.action')}</NoticeButton>
-  );
+  function openList() {
+    updateParams({ missed: '1' });
+    void query.refetch();
+  }
+
+  const showButton = <NoticeButton onClick={openList}>{t('missed.action')}</NoticeButton>;
   return (
     <>
       <Notice tone="paused" action={showButton}>
