@@ -4,6 +4,7 @@ import { Plus } from 'lucide-react';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useHolidayName } from '../../hooks/useHolidayName';
 import { useToday } from '../../hooks/useNow';
 import { useUrlState } from '../../hooks/useUrlState';
 import { AbsenceCard, AssignmentCard } from './cards';
@@ -69,6 +70,7 @@ type DayViewProps = {
 export function DayView({ rows, dates, defaultDate: date, holidays, openDialog }: DayViewProps) {
   const { t } = useTranslation('plan');
   const { formatDate } = useFormatter();
+  const translateHolidayName = useHolidayName();
   const today = useToday();
   const [, updateUrlState] = useUrlState({ day: '' });
   const dayRows = useMemo(
@@ -84,6 +86,7 @@ export function DayView({ rows, dates, defaultDate: date, holidays, openDialog }
   );
   const { containerRef, totalHeight, virtualRows } = useVirtualRows(rowHeights);
   const daySeconds = sumPlannedSeconds(listDayAssignments(rows, dates.indexOf(date)));
+  const holiday = holidays.find(candidate => candidate.date === date);
 
   return (
     <>
@@ -112,7 +115,7 @@ export function DayView({ rows, dates, defaultDate: date, holidays, openDialog }
         </Title>
         <Text c="dimmed" size="xs">
           {[
-            holidays.find(holiday => holiday.date === date)?.name,
+            holiday && translateHolidayName(holiday.name),
             t('total', { duration: formatDuration(daySeconds) }),
           ]
             .filter(Boolean)

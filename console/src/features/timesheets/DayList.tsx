@@ -4,6 +4,7 @@ import { Scale } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { StatusChip } from '../../components/StatusChip';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useHolidayName } from '../../hooks/useHolidayName';
 import { absenceIcons } from '../plan/appearance';
 import classes from './DayList.module.css';
 import { extraDurationKinds } from './durationKinds';
@@ -39,6 +40,7 @@ function DayChips({ day }: { day: Day }) {
 export function DayList({ days }: { days: Day[] }) {
   const { t } = useTranslation('timesheets');
   const { formatDate } = useFormatter();
+  const translateHolidayName = useHolidayName();
   return (
     <div>
       <div aria-hidden className={classes.header}>
@@ -54,7 +56,7 @@ export function DayList({ days }: { days: Day[] }) {
               <Text fw={700}>{formatDate(day.date, 'short')}</Text>
               {day.publicHoliday && (
                 <Text size="xs" c="dimmed">
-                  <bdi>{day.publicHoliday}</bdi>
+                  <bdi>{translateHolidayName(day.publicHoliday)}</bdi>
                 </Text>
               )}
             </div>

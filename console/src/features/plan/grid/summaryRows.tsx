@@ -2,6 +2,7 @@ import { formatDuration } from '@klarzeit/common';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useHolidayName } from '../../../hooks/useHolidayName';
 import { listDayAssignments, sumPlannedSeconds, type PlanRow, type Schedule } from '../schedule';
 import type { DayKind } from './GridRow';
 import classes from './PlanGrid.module.css';
@@ -11,12 +12,14 @@ type HeaderRowProps = { dates: string[]; dayKinds: DayKind[]; holidays: Schedule
 export const HeaderRow = memo(function HeaderRow({ dates, dayKinds, holidays }: HeaderRowProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
+  const translateHolidayName = useHolidayName();
   return (
     <div role="rowgroup" className={classes.head}>
       <div role="row" aria-rowindex={1} className={classes.summaryRow}>
         <div role="columnheader">{t('navigation.staff')}</div>
         {dates.map((date, dayIndex) => {
-          const holidayName = holidays.find(holiday => holiday.date === date)?.name;
+          const holiday = holidays.find(candidate => candidate.date === date);
+          const holidayName = holiday && translateHolidayName(holiday.name);
           return (
             <div key={date} role="columnheader" data-day={dayKinds[dayIndex]} title={holidayName}>
               {formatDate(date, 'weekdayDay')}
