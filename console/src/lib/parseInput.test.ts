@@ -59,8 +59,8 @@ describe('parseDate', () => {
   test.each([
     ['1.1.', '2026-12-14', '2027-01-01'],
     ['30.12.', '2027-01-04', '2026-12-30'],
-  ])('reads "%s", typed on %s, as the nearest such day', (text, today, expectedDate) => {
-    expect(parseDate(text, today)).toBe(expectedDate);
+  ])('reads "%s", given %s, as the nearest such day', (text, referenceDate, expectedDate) => {
+    expect(parseDate(text, referenceDate)).toBe(expectedDate);
   });
 
   test.each(['', '31.02.2027', '1.13.2027', '1.2.1999', '1.2.202'])('refuses "%s"', text => {

@@ -25,9 +25,9 @@ export function parseMoney(text: string): number | null {
 
 /**
  * Returns YYYY-MM-DD for a day-first date such as "1.2.", "1/2/27" or "01022027", or null. Without
- * a year, it is the occurrence nearest to `today`.
+ * a year, it is the occurrence nearest to `referenceDate`.
  */
-export function parseDate(text: string, today: string): string | null {
+export function parseDate(text: string, referenceDate: string): string | null {
   const input = normalizeInput(text);
   if (isDate(input)) return input;
   const match =
@@ -35,14 +35,14 @@ export function parseDate(text: string, today: string): string | null {
     /^(\d{2})(\d{2})(\d{2}|\d{4})?$/.exec(input);
   if (!match) return null;
   const [, day = '', month = '', typedYear] = match;
-  const currentYear = Number(today.slice(0, 4));
+  const referenceYear = Number(referenceDate.slice(0, 4));
   const years = typedYear
     ? [typedYear.padStart(4, '20')]
-    : [currentYear - 1, currentYear, currentYear + 1];
+    : [referenceYear - 1, referenceYear, referenceYear + 1];
   const dates = years
     .map(year => `${year}-${padToTwoDigits(month)}-${padToTwoDigits(day)}`)
     .filter(isDate);
-  const getDistance = (date: string) => Math.abs(countDaysBetween(today, date));
+  const getDistance = (date: string) => Math.abs(countDaysBetween(referenceDate, date));
   return dates.sort((first, second) => getDistance(first) - getDistance(second))[0] ?? null;
 }
 

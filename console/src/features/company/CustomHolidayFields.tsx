@@ -22,6 +22,7 @@ export function CustomHolidayFields({ form }: CompanyFieldsProps) {
               {...form.getInputProps(`customHolidays.${index}.name`)}
             />
             <DateInput
+              expectedDirection="future"
               label={t('customHolidays.date')}
               flex="1 1 140px"
               {...form.getInputProps(`customHolidays.${index}.date`)}

@@ -103,8 +103,16 @@ export function NewDraftsModal({ initialMonth, onClose }: NewDraftsModalProps) {
         <MonthPicker value={month} onChange={selectMonth} />
       ) : (
         <SimpleGrid cols={2} spacing="sm">
-          <DateInput label={t('create.from')} {...form.getInputProps('periodFrom')} />
-          <DateInput label={t('create.to')} {...form.getInputProps('periodTo')} />
+          <DateInput
+            expectedDirection="past"
+            label={t('create.from')}
+            {...form.getInputProps('periodFrom')}
+          />
+          <DateInput
+            expectedDirection="past"
+            label={t('create.to')}
+            {...form.getInputProps('periodTo')}
+          />
         </SimpleGrid>
       )}
       {hasPeriod && (

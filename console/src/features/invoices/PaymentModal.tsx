@@ -32,7 +32,12 @@ export function PaymentModal({ invoice, onClose }: { invoice: Invoice; onClose: 
       onClose={onClose}
     >
       <AmountCard invoice={invoice} />
-      <DateInput label={t('fields.paidOn')} data-autofocus {...form.getInputProps('paidOn')} />
+      <DateInput
+        expectedDirection="past"
+        label={t('fields.paidOn')}
+        data-autofocus
+        {...form.getInputProps('paidOn')}
+      />
     </FormModal>
   );
 }

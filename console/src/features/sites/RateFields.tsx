@@ -84,7 +84,11 @@ export function RateFields({ form, site }: { form: SiteForm; site: Site }) {
           {...form.getInputProps('hourlyRateCents')}
         />
         {hasNewRate && rateMode === 'change' && (
-          <DateInput label={t('rate.validFrom')} {...form.getInputProps('rateValidFrom')} />
+          <DateInput
+            expectedDirection="future"
+            label={t('rate.validFrom')}
+            {...form.getInputProps('rateValidFrom')}
+          />
         )}
       </SimpleGrid>
       {hasNewRate && (

@@ -24,7 +24,11 @@ export function ScheduleFields({ form }: { form: AssignmentForm }) {
   const isOvernight = plannedEnd !== '' && plannedEnd < plannedStart;
   return (
     <SimpleGrid cols={{ base: 1, xs: 2 }} spacing="sm" verticalSpacing="md">
-      <DateInput label={t(repeats ? 'firstDay' : 'form.date')} {...form.getInputProps('date')} />
+      <DateInput
+        expectedDirection="future"
+        label={t(repeats ? 'firstDay' : 'form.date')}
+        {...form.getInputProps('date')}
+      />
       <SimpleGrid cols={2} spacing="sm">
         <TimeInput label={t('form.start')} {...form.getInputProps('plannedStart')} />
         <TimeInput
@@ -77,6 +81,7 @@ export function RepeatFields({ form }: { form: AssignmentForm }) {
           {...form.getInputProps('intervalWeeks')}
         />
         <DateInput
+          expectedDirection="future"
           label={t('lastDay')}
           placeholder={t('series.noEnd')}
           {...form.getInputProps('lastDate')}

@@ -138,11 +138,13 @@ export function AbsenceModal({ absence, defaults, openDialog, onClose }: Absence
       />
       <SimpleGrid cols={2} spacing="sm">
         <DateInput
+          expectedDirection="future"
           label={t('firstDay')}
           {...form.getInputProps('firstDate')}
           onChange={changeFirstDate}
         />
         <DateInput
+          expectedDirection="future"
           label={t('lastDay')}
           {...form.getInputProps('lastDate')}
           onChange={changeLastDate}

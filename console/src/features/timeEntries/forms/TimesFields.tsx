@@ -51,6 +51,7 @@ export function TimesFields({ entryForm, autoFocus }: TimesFieldsProps) {
     <>
       <Group gap="sm" align="flex-start">
         <DateInput
+          expectedDirection="past"
           label={t('fields.date')}
           flex={{ base: '1 1 100%', sm: '1 1 160px' }}
           {...form.getInputProps('date')}
