@@ -1,11 +1,9 @@
 import { Button } from '@mantine/core';
-import { useWindowEvent } from '@mantine/hooks';
 import { Printer } from 'lucide-react';
 import { createPortal } from 'react-dom';
 import { useTranslation } from 'react-i18next';
-import { useBlocker } from 'react-router';
 import { Dialog, DialogFooter } from '../../components/Dialog';
-import { isHistoryNavigation } from '../../components/LeaveGuard';
+import { NavigationLock } from '../../components/NavigationLock';
 import { Notice } from '../../components/Notice';
 import { CodeCard, type CodeCardProps } from './CodeCard';
 import classes from './CodeCard.module.css';
@@ -15,8 +13,6 @@ type CodeCardsDialogProps = { cards: CodeCardProps[]; onClose: () => void };
 /** The only display of the codes, so Escape, a click outside and Back don't close it. */
 export function CodeCardsDialog({ cards, onClose }: CodeCardsDialogProps) {
   const { t } = useTranslation(['staff', 'common']);
-  useBlocker(isHistoryNavigation);
-  useWindowEvent('beforeunload', event => event.preventDefault());
   const cardElements = cards.map(card => <CodeCard key={card.employee.id} {...card} />);
   return (
     <Dialog
@@ -25,6 +21,7 @@ export function CodeCardsDialog({ cards, onClose }: CodeCardsDialogProps) {
       closable={false}
       onClose={onClose}
     >
+      <NavigationLock />
       <Notice tone="planned" mb="md">
         {t('cards.shownOnce')}
       </Notice>

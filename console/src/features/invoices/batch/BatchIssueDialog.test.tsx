@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react';
+import { act, fireEvent, screen } from '@testing-library/react';
 import { expect, test, vi } from 'vitest';
 import { renderWithProviders } from '../../../testing/renderWithProviders';
 import { Refusal, stubApi, type StubRequest } from '../../../testing/stubApi';
@@ -36,9 +36,9 @@ async function openDialog(replies: Record<string, unknown> = {}) {
     'POST /invoices/Weber/issue': { ...createDraft('Weber'), number: '2' },
     ...replies,
   });
-  const { user } = renderWithProviders(<BatchIssueDialog onClose={vi.fn()} />);
+  const { user, router } = renderWithProviders(<BatchIssueDialog onClose={vi.fn()} />);
   const issueButton = await screen.findByRole('button', { name: /^Issue/ });
-  return { user, requests, issueButton };
+  return { user, router, requests, issueButton };
 }
 
 function listPosts(requests: StubRequest[]) {
@@ -118,4 +118,53 @@ test('an invoice whose mail is refused counts as issued', async () => {
 
   await screen.findByText('Issued: 1 of 1');
   expect(getRowText('Roth')).toMatch(/Invoice 1.*cannot send e-mail/);
+});
+
+test('a draft without a reply is not reported as failed', async () => {
+  const { user, issueButton } = await openDialog({
+    'POST /invoices/Roth/issue': new Refusal(504, { code: 'internal' }),
+  });
+
+  await user.click(issueButton);
+
+  await vi.waitFor(() => expect(getRowText('Roth')).toContain('whether it was issued'));
+});
+
+/** Starts a batch on /invoices whose first request never ends. */
+async function startPendingBatch() {
+  const { user, router, issueButton } = await openDialog({
+    'POST /invoices/Roth/issue': () => new Promise(() => {}),
+  });
+  await act(() => router.navigate('/invoices'));
+  await user.click(issueButton);
+  await screen.findByText('Issued: 0 of 2');
+  return router;
+}
+
+test("the browser's Back does not leave a running batch", async () => {
+  const router = await startPendingBatch();
+
+  await act(() => router.navigate(-1));
+
+  expect(router.state.location.pathname).toBe('/invoices');
+});
+
+test('a reload asks while the batch is running', async () => {
+  await startPendingBatch();
+  const event = new Event('beforeunload', { cancelable: true });
+
+  fireEvent(window, event);
+
+  expect(event.defaultPrevented).toBe(true);
+});
+
+test("the browser's Back leaves a finished batch", async () => {
+  const { user, router, issueButton } = await openDialog();
+  await act(() => router.navigate('/invoices'));
+  await user.click(issueButton);
+  await vi.waitFor(() => expect(screen.queryByRole('button', { name: /^Issue/ })).toBeNull());
+
+  await act(() => router.navigate(-1));
+
+  expect(router.state.location.pathname).toBe('/');
 });

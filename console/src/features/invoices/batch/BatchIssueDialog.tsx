@@ -2,6 +2,7 @@ import { Button, Checkbox, Stack, Text } from '@mantine/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog, DialogFooter } from '../../../components/Dialog';
+import { NavigationLock } from '../../../components/NavigationLock';
 import { Notice } from '../../../components/Notice';
 import { QueryState } from '../../../components/QueryState';
 import { useFormatter } from '../../../hooks/useFormatter';
@@ -87,6 +88,7 @@ export function BatchIssueDialog({ onClose }: { onClose: () => void }) {
   const batch = useBatchIssue();
   return (
     <Dialog title={t('batch.open')} size={760} closable={!batch.isRunning} onClose={onClose}>
+      {batch.isRunning && <NavigationLock />}
       <QueryState query={query} namespace="invoices">
         {details => <BatchForm details={details} batch={batch} onClose={onClose} />}
       </QueryState>

@@ -9,6 +9,7 @@ import {
   type LucideIcon,
 } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
+import { isServerFailure } from '../../../api/serverStatus';
 import { useErrorText } from '../../../api/useErrorText';
 import { StatusChip } from '../../../components/StatusChip';
 import { useInvoiceText } from '../useInvoiceText';
@@ -51,6 +52,10 @@ export function DraftStatus({ draft, hasBatchStarted, outcome }: DraftStatusProp
   }
   if (!outcome) {
     return <Status tone="planned" icon={Pencil} label={t('status.draft')} remarks={remarks} />;
+  }
+  if ('error' in outcome && isServerFailure(outcome.error)) {
+    const texts = { label: t('batch.unconfirmed'), remarks: [t('batch.unconfirmedHint')] };
+    return <Status tone="paused" icon={TriangleAlert} {...texts} />;
   }
   if ('error' in outcome) {
     const cause = getErrorMessage(outcome.error);

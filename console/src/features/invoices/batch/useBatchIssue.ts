@@ -1,4 +1,3 @@
-import { useWindowEvent } from '@mantine/hooks';
 import { useState } from 'react';
 import { isServerFailure } from '../../../api/serverStatus';
 import { useApiMutation } from '../../../api/useApiMutation';
@@ -27,6 +26,5 @@ export function useBatchIssue() {
   }
 
   const { mutate, isIdle, isPending } = useApiMutation('invoices_changed', issueDrafts);
-  useWindowEvent('beforeunload', event => isPending && event.preventDefault());
   return { startBatch: mutate, hasStarted: !isIdle, isRunning: isPending, outcomesById };
 }
