@@ -1,27 +1,26 @@
-import { Select, type ComboboxItem, type OptionsFilter, type SelectProps } from '@mantine/core';
+import { Select, type SelectProps } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { useEmployees, useSites, type ListOptions } from '../api/lists';
 import { useErrorText } from '../api/useErrorText';
+import { useOptionsFilter } from '../hooks/useOptionsFilter';
 import { createRecordLabels, type NamedRecord } from '../lib/recordLabels';
-import { matchesSearch } from '../lib/search';
 
-type RecordSelectProps = Omit<SelectProps, 'data' | 'value' | 'onChange'> & {
+type RecordSelectProps = Omit<SelectProps, 'data' | 'value' | 'onChange' | 'filter'> & {
   /** A record's id, or '' for none. */
   value?: string;
   onChange: (id: string) => void;
   /** Offered even if the list lacks it, such as a deleted record that is selected. */
   extraRecord?: NamedRecord;
+  isOffered?: (id: string) => boolean;
 };
 
 type ListQuery = { data: NamedRecord[] | undefined; error: unknown };
 
-const filterOptions: OptionsFilter = ({ options, search }) =>
-  (options as ComboboxItem[]).filter(option => matchesSearch(search, option.label));
-
 function RecordSelect(props: RecordSelectProps & { query: ListQuery }) {
-  const { query, value, onChange, extraRecord, error, ...selectProps } = props;
+  const { query, value, onChange, extraRecord, isOffered, error, ...selectProps } = props;
   const { t } = useTranslation();
   const { getErrorMessage } = useErrorText();
+  const filterOptions = useOptionsFilter({ selectedValue: value, isOffered });
   const records = query.data ?? [];
   const isExtraMissing = extraRecord && !records.some(({ id }) => id === extraRecord.id);
   const labelsById = createRecordLabels(isExtraMissing ? [...records, extraRecord] : records);

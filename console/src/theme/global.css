@@ -79,6 +79,13 @@ body:has([aria-modal='true']) .mantine-Notifications-root[data-position='bottom-
   bottom: auto;
 }
 
+/* A disabled option is a hint, which has to stay legible. */
+[data-combobox-option][data-combobox-disabled] {
+  color: var(--kz-secondary-text);
+  cursor: default;
+  opacity: 1;
+}
+
 .mantine-Tabs-tab[data-variant='pills'] {
   min-height: 36px;
   padding-inline: 14px;

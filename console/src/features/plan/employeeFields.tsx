@@ -1,34 +1,32 @@
-import { MultiSelect, type ComboboxItem, type MultiSelectProps } from '@mantine/core';
-import type { OptionsFilter } from '@mantine/core';
+import { MultiSelect, type MultiSelectProps } from '@mantine/core';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEmployees } from '../../api/lists';
 import { EmployeeSelect } from '../../components/RecordSelect';
+import { useOptionsFilter } from '../../hooks/useOptionsFilter';
 import { createRecordLabels } from '../../lib/recordLabels';
-import { matchesSearch } from '../../lib/search';
 
 const maxCrewSize = 30;
 
 /** Offers active employees only. A selected one who has left keeps their name in the field. */
-function useActiveEmployeeFilter() {
+function useOfferedEmployees() {
   const { data: employees = [] } = useEmployees({ includeDeleted: true });
   const activeIds = new Set(employees.filter(({ active }) => active).map(({ id }) => id));
-  const filter: OptionsFilter = ({ options, search }) =>
-    (options as ComboboxItem[]).filter(
-      ({ value, label }) => activeIds.has(value) && matchesSearch(search, label),
-    );
-  return { employees, filter };
+  return { employees, isOffered: (id: string) => activeIds.has(id) };
 }
 
 export function EmployeeField(props: ComponentProps<typeof EmployeeSelect>) {
   const { t } = useTranslation();
-  const { filter } = useActiveEmployeeFilter();
-  return <EmployeeSelect label={t('inputs.employee')} includeDeleted filter={filter} {...props} />;
+  const { isOffered } = useOfferedEmployees();
+  return (
+    <EmployeeSelect label={t('inputs.employee')} includeDeleted isOffered={isOffered} {...props} />
+  );
 }
 
 export function CrewField(props: Omit<MultiSelectProps, 'data'>) {
   const { t } = useTranslation(['plan', 'common']);
-  const { employees, filter } = useActiveEmployeeFilter();
+  const { employees, isOffered } = useOfferedEmployees();
+  const filterOptions = useOptionsFilter({ isOffered });
   const labelsById = createRecordLabels(employees);
   const options = employees.map(({ id, active }) => ({
     value: id,
@@ -38,7 +36,7 @@ export function CrewField(props: Omit<MultiSelectProps, 'data'>) {
     <MultiSelect
       label={t('series.crew')}
       data={options}
-      filter={filter}
+      filter={filterOptions}
       searchable
       hidePickedOptions
       maxValues={maxCrewSize}
