@@ -19,6 +19,8 @@ type FormModalProps<Values> = FormSubmitOptions<Values> & {
   secondaryAction?: ReactNode;
   /** Set when the form holds links, so that they too ask before dropping unsaved input. */
   hasLinks?: boolean;
+  /** Hides the message of the last failed submit, as after a conflict has been settled. */
+  isFailureResolved?: boolean;
   children: ReactNode;
 };
 
@@ -48,7 +50,7 @@ export function FormModal<Values>(props: FormModalProps<Values>) {
           {props.children}
         </Stack>
         <DialogFooter>
-          {errorMessage && (
+          {errorMessage && !props.isFailureResolved && (
             <Notice tone="missed" w="100%" mb={4}>
               {errorMessage}
             </Notice>

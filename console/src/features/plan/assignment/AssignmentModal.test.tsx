@@ -132,23 +132,45 @@ test('the entry link asks before dropping edits', async () => {
   expect(router.state.location.pathname).not.toBe('/');
 });
 
-test.each([
-  ['Keep my input', '11:00'],
-  ['Use their version', '12:00'],
-])('after a stale series edit, "%s" saves the end %s', async (choice, plannedEnd) => {
+/** Saves the end 11:00 after another manager has set 12:00 from 25 January on. */
+async function saveStaleSeriesEdit() {
   let stored = { ...series, version: 1 };
   const replies = {
     'GET /assignment-series/series': () => stored,
     'PUT /assignment-series/series': ({ body }) =>
       body.version === stored.version ? stored : new Refusal(409, { code: 'stale_version' }),
   };
-  const { user, editEnd, selectFollowing, submitForm } = renderModal({}, replies);
-  await selectFollowing();
-  await editEnd();
-  stored = { ...series, plannedEnd: '12:00', version: 2 };
+  const modal = renderModal({}, replies);
+  await modal.selectFollowing();
+  await modal.editEnd();
+  stored = { ...series, firstDate: '2027-01-25', plannedEnd: '12:00', version: 2 };
+  await modal.user.click(screen.getByText('Save'));
+  await screen.findByText('Keep my input');
+  return modal;
+}
 
-  await user.click(screen.getByText('Save'));
-  await user.click(await screen.findByText(choice));
+test.each([
+  ['Keep my input', '11:00'],
+  ['Use their version', '12:00'],
+])('after a stale series edit, "%s" saves the end %s', async (choice, plannedEnd) => {
+  const { user, submitForm } = await saveStaleSeriesEdit();
+
+  await user.click(screen.getByText(choice));
 
   expect(await submitForm()).toMatchObject({ plannedEnd, version: 2 });
+});
+
+test('a series conflict names the date from which the other edit applies', async () => {
+  await saveStaleSeriesEdit();
+
+  expect(screen.getByText(/First day: 25 Jan 2027/)).toBeTruthy();
+});
+
+test('settling a conflict removes the failure message', async () => {
+  const { user } = await saveStaleSeriesEdit();
+  const failure = screen.getByText(t('plan:errors.stale_version'));
+
+  await user.click(screen.getByText('Keep my input'));
+
+  await waitFor(() => expect(failure.isConnected).toBe(false));
 });

@@ -89,6 +89,16 @@ export function AssignmentModal(props: AssignmentModalProps) {
     form.setValues({ ...sharedFields, repeats: false, date: occurrence.date });
   }
 
+  function rebaseOnAssignment(latestAssignment: Assignment) {
+    setAssignment(latestAssignment);
+    saving.reset();
+  }
+
+  function rebaseOnSeries(latestSeries: Schemas['AssignmentSeries']) {
+    setSeries(latestSeries);
+    saving.reset();
+  }
+
   function requestDialog(dialog: PlanDialog) {
     if (form.isDirty()) setPendingDialog(dialog);
     else openDialog(dialog);
@@ -102,6 +112,7 @@ export function AssignmentModal(props: AssignmentModalProps) {
       hasLinks
       mapFieldPath={path => (path === 'firstDate' ? 'date' : path)}
       submitDisabled={seriesRequest.isPending}
+      isFailureResolved={saving.isIdle}
       onSubmit={saving.mutateAsync}
       onClose={onClose}
       secondaryAction={
@@ -126,9 +137,9 @@ export function AssignmentModal(props: AssignmentModalProps) {
       {isStale && !repeats && latest && latest.version !== assignment?.version && (
         <AssignmentConflict
           latest={latest}
-          onKeep={() => setAssignment(latest)}
+          onKeep={() => rebaseOnAssignment(latest)}
           onLoad={() => {
-            setAssignment(latest);
+            rebaseOnAssignment(latest);
             form.setValues(getInitialValues(latest));
             form.resetDirty(getInitialValues(latest));
           }}
@@ -137,9 +148,9 @@ export function AssignmentModal(props: AssignmentModalProps) {
       {isStale && repeats && series && (
         <SeriesConflict
           series={series}
-          onKeep={setSeries}
+          onKeep={rebaseOnSeries}
           onLoad={latestSeries => {
-            setSeries(latestSeries);
+            rebaseOnSeries(latestSeries);
             form.setValues({ ...getSeriesValues(latestSeries), ...getSharedFields(latestSeries) });
             form.resetDirty();
           }}

@@ -53,6 +53,7 @@ export function SeriesConflict({ series: { id, version }, onLoad, onKeep }: Seri
     weekdayNames.join(', '),
     t(`series.interval.${latest.intervalWeeks as 1 | 2 | 3 | 4}`),
     formatWallTimeRange(latest.plannedStart, latest.plannedEnd),
+    `${t('firstDay')}: ${formatDate(latest.firstDate)}`,
     latest.lastDate && `${t('lastDay')}: ${formatDate(latest.lastDate)}`,
     latest.skipHolidays && t('series.skipHolidays'),
     latest.notes,

@@ -120,6 +120,7 @@ export function AbsenceModal({ absence, defaults, openDialog, onClose }: Absence
       size={460}
       form={form}
       namespace="plan"
+      isFailureResolved={absence && update.isIdle}
       onSubmit={saveAbsence}
       onClose={onClose}
       secondaryAction={absence && <DeleteButton onClick={() => void deleteAbsence(absence)} />}
