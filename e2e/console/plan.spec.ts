@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 import { expect, expectAccessible, getCompanyDate, test, type TestCompany } from '../fixtures';
+import { isTextClipped } from '../fixtures/clipping';
 import {
   createCrewAndSite,
   getCard,
@@ -68,8 +69,7 @@ test("a night shift's times fit its card at 1280 px", async ({ consolePage: page
 
   await page.goto(`/plan?week=${plan.date}`, { waitUntil: 'networkidle' });
 
-  const times = page.getByText('22:00–02:00 +1');
-  expect(await times.evaluate(element => element.scrollWidth - element.clientWidth)).toBe(0);
+  expect(await isTextClipped(page.getByRole('table'), '22:00–02:00 +1')).toBe(false);
 });
 
 test('warns of an overlap', async ({ consolePage: page, company }) => {

@@ -44,15 +44,17 @@
   gap: 3px;
 }
 
-.time,
-.site {
-  overflow: hidden;
-  text-overflow: ellipsis;
-  white-space: nowrap;
+.icons {
+  display: flex;
+  align-items: center;
+  gap: 1px;
 }
 
+/* The basis fits both times. A night shift's "+1" wraps out of view where it has no room. */
 .time {
-  flex: 1;
+  flex: 1 0 6.3em;
+  height: 1lh;
+  overflow: hidden;
   font-size: 0.94em;
   font-weight: 500;
 }
@@ -60,7 +62,10 @@
 .site {
   align-self: flex-start;
   max-width: 100%;
+  overflow: hidden;
   font-weight: 600;
+  text-overflow: ellipsis;
+  white-space: nowrap;
 }
 
 .absence {
@@ -102,15 +107,28 @@
   }
 }
 
-/* In the narrowest grid the time needs the whole first line, so the icons cover the site's end. */
+/* In the narrowest grid the time needs the whole first line, and the site gets two. */
 @media (min-width: 62em) and (max-width: 77.99em) {
-  .firstLine svg {
+  .card {
+    height: 47px;
+    line-height: 1.15;
+  }
+
+  .firstLine + .site {
+    display: -webkit-box;
+    height: 2lh;
+    font-size: 11px;
+    overflow-wrap: anywhere;
+    white-space: normal;
+    -webkit-box-orient: vertical;
+    -webkit-line-clamp: 2;
+  }
+
+  .icons {
     position: absolute;
     inset-inline-end: 3px;
-    bottom: 7px;
-    box-sizing: content-box;
+    bottom: 3px;
     padding-inline-start: 2px;
     background: var(--card-fill);
-    opacity: 1;
   }
 }

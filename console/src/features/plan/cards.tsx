@@ -28,12 +28,14 @@ function CardContent({ assignment, formatter }: CardProps) {
         <span className={classes.time}>
           {formatter.formatWallTimeRange(assignment.plannedStart, assignment.plannedEnd)}
         </span>
-        {assignment.overlapping && <TriangleAlert size={13} color="var(--kz-paused-text)" />}
-        {tone === 'planned' ? (
-          hasOrigin && <OriginIcon size={11} opacity={0.7} />
-        ) : (
-          <StatusIcon size={13} strokeWidth={2.4} />
-        )}
+        <span className={classes.icons}>
+          {assignment.overlapping && <TriangleAlert size={13} color="var(--kz-paused-text)" />}
+          {tone === 'planned' ? (
+            hasOrigin && <OriginIcon size={11} opacity={0.7} />
+          ) : (
+            <StatusIcon size={13} strokeWidth={2.4} />
+          )}
+        </span>
       </span>
       <bdi className={classes.site}>{assignment.site.name}</bdi>
     </>

@@ -147,6 +147,7 @@
 
 @media (max-width: 77.99em) {
   .cell {
+    gap: 2px;
     padding-inline: 2px;
   }
 
