@@ -3,6 +3,7 @@ import type { Locator, Page } from '@playwright/test';
 import jsQR from 'jsqr';
 import { PNG } from 'pngjs';
 import { expect, expectAccessible, getCompanyDate, test } from '../fixtures';
+import { isTextClipped } from '../fixtures/clipping';
 
 async function chooseRowAction(page: Page, name: string, action: string) {
   await page.getByRole('button', { name: `More actions: ${name}` }).click();
@@ -34,6 +35,19 @@ test("a new cleaner signs in with the QR code of a card printed in the cleaner's
 
   const session = await company.api.post('/auth/code', { body });
   expect(session.employee.name).toBe('Şükrü Yıldız');
+});
+
+test('a printed card shows a long company name in full', async ({ consolePage: page, company }) => {
+  const name = 'Rheinglanz Gebäudereinigung und Hausmeisterservice Müller & Söhne GmbH & Co. KG';
+  await company.api.patch('/company', { body: { name } });
+  await company.api.post('/employees', { body: { name: 'Ayşe Demir', language: 'de' } });
+  await page.goto('/staff');
+  await page.getByRole('button', { name: 'Generate code', exact: true }).click();
+  await expect(page.getByRole('article')).toBeVisible();
+
+  await page.emulateMedia({ media: 'print' });
+
+  expect(await isTextClipped(page.getByRole('article'), name)).toBe(false);
 });
 
 test('cards for a selection replace valid codes only after a confirmation', async ({

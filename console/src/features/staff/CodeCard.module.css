@@ -35,10 +35,10 @@
 }
 
 .company {
-  overflow: hidden;
   color: var(--kz-secondary-text);
-  text-overflow: ellipsis;
-  white-space: nowrap;
+  font-size: 11px;
+  line-height: 1.2;
+  text-align: end;
 }
 
 .name {
