@@ -81,3 +81,18 @@ test('saving again keeps the assignment that the form had linked by itself', asy
   await expect(page.getByText('Time added')).toBeVisible();
   expect((await company.api.get('/time-entries')).items).toHaveLength(1);
 });
+
+test('saving once more after that refusal adds the other entry', async ({
+  consolePage: page,
+  company,
+}) => {
+  await saveEntryWithoutReply(page, company);
+  await page.getByRole('textbox', { name: 'End', exact: true }).fill('900');
+  await clickSave(page);
+  await expect(page.getByText('To add another one, save again')).toBeVisible();
+
+  await clickSave(page);
+
+  await expect(page.getByText('Time added')).toBeVisible();
+  expect((await company.api.get('/time-entries')).items).toHaveLength(2);
+});
