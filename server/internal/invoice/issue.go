@@ -93,7 +93,7 @@ func newMissingDetailsError(missing []api.InvoiceRequiredDetail) error {
 }
 
 func newDraftChangedError(draft *Invoice) error {
-	message := fmt.Sprintf("the draft's entries, rates or VAT have changed; totalCents is now %d", draft.TotalCents)
+	message := fmt.Sprintf("the draft's period, entries, rates or VAT have changed; totalCents is now %d", draft.TotalCents)
 	return apperror.Conflict("draft_changed", message).
 		WithDetail("totalCents", draft.TotalCents).WithDetail("grossCents", draft.GetGrossCents())
 }

@@ -108,6 +108,17 @@ func TestIssuingRefusesAVersionThatAnotherManagerReplaced(t *testing.T) {
 	response.RequireError(http.StatusConflict, "draft_changed")
 }
 
+func TestIssuingRefusesAPeriodThatAnotherManagerChanged(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t)
+	draft := f.createDraftOfDay(5)
+	f.Patch(getPath(draft, ""), apitest.Object{"periodFrom": "2026-11-01"}).RequireSuccess()
+
+	response := f.Post(getPath(draft, fmt.Sprint("/issue?version=", draft.Version)), nil)
+
+	response.RequireError(http.StatusConflict, "draft_changed")
+}
+
 func TestIssuingTakesTheCurrentNames(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)

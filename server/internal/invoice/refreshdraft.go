@@ -19,8 +19,12 @@ func (s *Service) RefreshDraft(ctx context.Context, companyID, id uuid.UUID, inp
 		if err := draft.checkDraft(); err != nil {
 			return err
 		}
+		previousFrom, previousTo := draft.PeriodFrom, draft.PeriodTo
 		patch.SetValue(&draft.PeriodFrom, input.PeriodFrom)
 		patch.SetValue(&draft.PeriodTo, input.PeriodTo)
+		if draft.PeriodFrom != previousFrom || draft.PeriodTo != previousTo {
+			draft.Version++
+		}
 		if err := calendar.ValidateRange(draft.PeriodFrom, draft.PeriodTo, maxPeriodDays, "periodTo"); err != nil {
 			return err
 		}
