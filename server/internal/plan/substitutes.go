@@ -16,8 +16,8 @@ import (
 const (
 	// siteHistoryDays is how far back an assignment counts as knowing its site.
 	siteHistoryDays = 180
-	// minRest is the time between two working days that ArbZG §5 requires.
-	minRest = 11 * time.Hour
+	// MinRest is the time between two working days that ArbZG §5 requires.
+	MinRest = 11 * time.Hour
 )
 
 // FindSubstitutes returns the employees who are free for the assignment, the best suited first.
@@ -87,10 +87,10 @@ func (s scope) countRecentAssignments(target Assignment) (map[uuid.UUID]int, err
 	return countsByEmployee, err
 }
 
-// shortensRest reports whether target leaves less than minRest to an assignment of another date.
+// shortensRest reports whether target leaves less than MinRest to an assignment of another date.
 func (s scope) shortensRest(assignments []Assignment, target Assignment) bool {
 	otherDates := slices.DeleteFunc(slices.Clone(assignments), func(assignment Assignment) bool { return assignment.Date == target.Date })
-	return s.hasAssignmentWithin(minRest, otherDates, target)
+	return s.hasAssignmentWithin(MinRest, otherDates, target)
 }
 
 // hasAssignmentWithin reports whether one of assignments overlaps target, widened by margin at both ends.

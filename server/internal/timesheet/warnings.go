@@ -5,13 +5,13 @@ import (
 
 	"klarzeit/server/internal/api"
 	"klarzeit/server/internal/calendar"
+	"klarzeit/server/internal/plan"
 	"klarzeit/server/internal/timeentry"
 )
 
-// The limits of ArbZG §§3–5.
+// The limits of ArbZG §§3 and 4.
 const (
 	maxDailyWork = 10 * time.Hour
-	minRest      = 11 * time.Hour
 	minBreakPart = 15 * time.Minute
 )
 
@@ -40,7 +40,7 @@ func findWarnings(entries []countedEntry) map[calendar.Date][]api.WorkingTimeWar
 		if sumBreaks(day.worked) < getRequiredBreak(workedTime) {
 			warnings = append(warnings, api.WorkingTimeWarningBreakTooShort)
 		}
-		if index > 0 && day.worked[0].Start.Sub(days[index-1].getEnd()) < minRest {
+		if index > 0 && day.worked[0].Start.Sub(days[index-1].getEnd()) < plan.MinRest {
 			warnings = append(warnings, api.WorkingTimeWarningRestTooShort)
 		}
 		warningsByDate[day.date] = warnings
