@@ -25,18 +25,12 @@ func runConcurrently(actions ...func()) {
 
 // pushDuringUpdate lets a batch read, and holds its write until update has committed.
 func pushDuringUpdate(t *testing.T, day *apitest.Workday, update string, ops ...apitest.Op) {
-	tx := day.Server.DB.Begin()
-	defer tx.Rollback()
-	var processID int
-	require.NoError(t, tx.Raw("SELECT pg_backend_pid()").Scan(&processID).Error)
-	require.NoError(t, tx.Exec(update).Error)
-	isBatchWaiting := func() bool {
-		return day.Server.DB.Exec("SELECT FROM pg_stat_activity WHERE ? = ANY(pg_blocking_pids(pid))", processID).RowsAffected > 0
-	}
-	runConcurrently(func() { day.Phone.PushAccepted(ops...) }, func() {
-		assert.Eventually(t, isBatchWaiting, apitest.WaitTimeout, 10*time.Millisecond)
-		assert.NoError(t, tx.Commit().Error)
-	})
+	tx := day.Server.HoldLocks(update)
+	var push sync.WaitGroup
+	push.Go(func() { day.Phone.PushAccepted(ops...) })
+	day.Server.WaitUntilBlockedBy(tx)
+	require.NoError(t, tx.Commit().Error)
+	push.Wait()
 }
 
 func TestTheSameBatchAtOnceIsStoredOnce(t *testing.T) {
