@@ -73,7 +73,8 @@ var (
 
 // buildSnapshotSQL returns one statement, so its parts are consistent without a lock. Its only
 // parameter is snapshotKeys as JSON, which the planner can't look into and so has no reason to plan
-// again for. Its cost is mostly the start-up of its plan nodes, so it uses no CTE.
+// again for. Its cost is mostly the start-up of its plan nodes, so it uses no CTE. Entries
+// bypass BuildLookup, because their UNION needs the row type time_entries.
 func buildSnapshotSQL(extraColumnsSQL string) string {
 	return `SELECT row_to_json(snapshot) FROM (
 	SELECT plan_version, least(revoked_at, employees.deleted_at) AS revoked_at, last_contact_at, time_zone,
